@@ -1,0 +1,123 @@
+import type { Lap, LapSummary } from '@/types/session';
+
+import { getFirstRow, type SqlExecutor } from './database';
+
+interface LapRow extends Omit<Lap, 'sectorTimesMs' | 'measurements'> {
+  sectorTimesJson: string;
+  measurementsJson: string;
+}
+
+/** Selects sessions on one track. An absent property selects all of them. */
+export interface BestLapFilter {
+  trackId: string;
+  vehicleId?: string;
+  sessionId?: string;
+  startedBeforeMs?: number;
+  minSampleRateHz?: number;
+}
+
+const SUMMARY_COLUMNS = `laps.id, session_id AS sessionId, number, time_ms AS timeMs,
+  invalid_reason AS invalidReason`;
+
+const SELECT_LAPS = `
+  SELECT ${SUMMARY_COLUMNS}, detected_invalid_reason AS detectedInvalidReason,
+    start_time_ms AS startTimeMs, start_index AS startIndex, end_index AS endIndex,
+    sector_times_json AS sectorTimesJson, measurements_json AS measurementsJson
+  FROM laps`;
+
+export async function findLap(executor: SqlExecutor, lapId: string): Promise<Lap | null> {
+  const row = await getFirstRow<LapRow>(executor, `${SELECT_LAPS} WHERE id = ?`, [lapId]);
+  return row && parseLapRow(row);
+}
+
+export async function listSessionLaps(executor: SqlExecutor, sessionId: string): Promise<Lap[]> {
+  const rows = await executor.getRows<LapRow>(
+    `${SELECT_LAPS} WHERE session_id = ? ORDER BY number`,
+    [sessionId],
+  );
+  return rows.map(parseLapRow);
+}
+
+/** Returns the newest session's laps first, each session's in the order driven. */
+export function listTrackLaps(executor: SqlExecutor, trackId: string): Promise<LapSummary[]> {
+  return executor.getRows(
+    `SELECT ${SUMMARY_COLUMNS}, vehicle_id AS vehicleId,
+      vehicle_name_snapshot AS vehicleNameSnapshot, started_at_ms AS startedAtMs, source
+    FROM sessions JOIN laps ON session_id = sessions.id
+    WHERE track_id = ? ORDER BY started_at_ms DESC, session_id, number`,
+    [trackId],
+  );
+}
+
+/** Returns the fastest valid lap; of equal laps, the one driven first. */
+export async function findBestLap(
+  executor: SqlExecutor,
+  filter: BestLapFilter,
+): Promise<Lap | null> {
+  const row = await getFirstRow<LapRow>(
+    executor,
+    `${SELECT_LAPS} WHERE rowid = (
+      SELECT laps.rowid FROM sessions JOIN laps ON session_id = sessions.id
+      WHERE track_id = ?1 AND invalid_reason IS NULL
+        AND (?2 IS NULL OR vehicle_id = ?2)
+        AND (?3 IS NULL OR sessions.id = ?3)
+        AND (?4 IS NULL OR started_at_ms < ?4)
+        AND (?5 IS NULL OR sample_rate_hz >= ?5)
+      ORDER BY time_ms, started_at_ms, sessions.rowid, laps.rowid LIMIT 1)`,
+    [
+      filter.trackId,
+      filter.vehicleId ?? null,
+      filter.sessionId ?? null,
+      filter.startedBeforeMs ?? null,
+      filter.minSampleRateHz ?? null,
+    ],
+  );
+  return row && parseLapRow(row);
+}
+
+/** `laps` must be in the order driven. */
+export async function insertLaps(executor: SqlExecutor, laps: readonly Lap[]): Promise<void> {
+  for (const lap of laps) {
+    await executor.runStatement(
+      `INSERT INTO laps (id, session_id, number, time_ms, invalid_reason, detected_invalid_reason,
+        start_time_ms, start_index, end_index, sector_times_json, measurements_json)
+      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      [
+        lap.id,
+        lap.sessionId,
+        lap.number,
+        lap.timeMs,
+        lap.invalidReason,
+        lap.detectedInvalidReason,
+        lap.startTimeMs,
+        lap.startIndex,
+        lap.endIndex,
+        JSON.stringify(lap.sectorTimesMs),
+        JSON.stringify(lap.measurements),
+      ],
+    );
+  }
+}
+
+export function updateLapValidity(
+  executor: SqlExecutor,
+  lapId: string,
+  invalidReason: Lap['invalidReason'],
+): Promise<void> {
+  return executor.runStatement('UPDATE laps SET invalid_reason = ? WHERE id = ?', [
+    invalidReason,
+    lapId,
+  ]);
+}
+
+export function deleteSessionLaps(executor: SqlExecutor, sessionId: string): Promise<void> {
+  return executor.runStatement('DELETE FROM laps WHERE session_id = ?', [sessionId]);
+}
+
+function parseLapRow({ sectorTimesJson, measurementsJson, ...columns }: LapRow): Lap {
+  return {
+    ...columns,
+    sectorTimesMs: JSON.parse(sectorTimesJson),
+    measurements: JSON.parse(measurementsJson),
+  };
+}
