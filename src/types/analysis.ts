@@ -1,4 +1,5 @@
 import type { GeoPoint, TimingLine } from './geo';
+import type { ChannelPresence, MetricChannel } from './recording';
 
 /** A span of track distance: metres along the reference path, from 0 at the start line. */
 export interface TrackRange {
@@ -101,4 +102,114 @@ export interface Tip {
   consideredLapCount: number;
   /** Number of the lap that shows the fault most clearly. */
   exampleLapNumber: number;
+}
+
+export interface KnownTrack {
+  id: string;
+  layout: TrackLayout;
+}
+
+export interface SessionAnalysis {
+  /** Null at a new track and without a track. */
+  matchedTrackId: string | null;
+  /** The matched or newly detected layout; null when the recording holds no closed circuit. */
+  layout: TrackLayout | null;
+  gpsOffset: GpsOffset;
+  laps: MeasuredLap[];
+  peaks: Peaks;
+  durationS: number;
+  sampleRateHz: number;
+  /** Number of samples that remain after cleaning; 0 means that the recording is unusable. */
+  usableSampleCount: number;
+}
+
+/** A span of a trace whose values must not be drawn or measured as driving data. */
+export interface UnusableRange extends TrackRange {
+  reason: Exclude<DetectedInvalidReason, 'lapTimeOutlier'>;
+  startMs: number;
+  endMs: number;
+}
+
+/**
+ * Clean, offset-corrected samples as one array per channel. `elapsedMs` rises from 0 to `timeMs`,
+ * and `distanceM` never falls on its way from 0 to `lengthM`.
+ */
+export interface Trace {
+  sampleCount: number;
+  channels: ChannelPresence;
+  timeMs: number;
+  lengthM: number;
+  elapsedMs: Float64Array;
+  distanceM: Float64Array;
+  lat: Float64Array;
+  lon: Float64Array;
+  speedKmh: Float32Array;
+  leanDeg: Float32Array;
+  gLong: Float32Array;
+  gLat: Float32Array;
+  unusableRanges: UnusableRange[];
+}
+
+/** A trace whose `distanceM` is track distance, and whose two ends lie on the start line. */
+export type LapTrace = Trace;
+
+export interface TracePoint extends GeoPoint, Record<MetricChannel, number> {
+  elapsedMs: number;
+  distanceM: number;
+}
+
+/** Lap B's elapsed time minus lap A's, at evenly spaced track distances from 0 to the length. */
+export interface DeltaCurve {
+  distanceM: Float64Array;
+  deltaMs: Float64Array;
+  /** Ascending, disjoint ranges in which either lap has no usable data. */
+  unusableRanges: TrackRange[];
+}
+
+export type SectorRating = 'green' | 'amber' | 'red';
+
+/** A stored lap after the user's choice to exclude or count it. */
+export interface ScoredLap extends Pick<
+  MeasuredLap,
+  'number' | 'timeMs' | 'sectorTimesMs' | 'measurements'
+> {
+  invalidReason: InvalidReason | null;
+}
+
+/** `sessionBestOffPace`: the session's best is over 107% of the personal best, as on a wet track. */
+export type TipReference = 'personalBest' | 'sessionBest' | 'sessionBestOffPace';
+
+/** `noLapToCompare`: the only lap within 110% of the session's best is the reference itself. */
+export type NoTipsReason = 'lowSampleRate' | 'noValidLap' | 'noLapToCompare' | 'noTimeLost';
+
+export interface SessionTips {
+  /** At most five, by descending `gainMs`. */
+  tips: Tip[];
+  reference: TipReference;
+  /** Null when `tips` is not empty. */
+  noTipsReason: NoTipsReason | null;
+}
+
+export interface LiveLap {
+  number: number;
+  timeMs: number;
+  invalidReason: DetectedInvalidReason | null;
+  /** Against the best time before this lap; null without one and for an invalid lap. */
+  deltaMs: number | null;
+  isNewBest: boolean;
+}
+
+export interface LiveTiming {
+  /** `outLap`: the track is known, and the start line has not been crossed yet. */
+  phase: 'findingTrack' | 'outLap' | 'timing';
+  /** Null until a known track is recognised, and at a new track. */
+  trackId: string | null;
+  lapNumber: number | null;
+  lapTimeMs: number | null;
+  /** Null without a reference lap, off the track, and in a lap with a gap or a stop. */
+  deltaMs: number | null;
+  /** The same object until the next lap ends. */
+  lastLap: LiveLap | null;
+  /** The personal best, or a faster valid lap of this session. */
+  bestLapTimeMs: number | null;
 }
