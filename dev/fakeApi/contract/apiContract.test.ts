@@ -1,0 +1,40 @@
+import '../installWebSocket';
+
+import { randomBytes } from 'node:crypto';
+
+import { readSignInCode, startTestBackend } from '../../backend/startTestBackend';
+import { FakeApi } from '../FakeApi';
+import type { ApiUnderTest } from '../testUsers';
+import { defineAccountContract } from './accountContract';
+import { defineFileContract } from './fileContract';
+import { defineInboxContract } from './inboxContract';
+
+const SERVER_BUILD_TIMEOUT_MS = 20 * 60_000;
+
+async function startFakeApi(): Promise<ApiUnderTest> {
+  const fakeApi = await FakeApi.start();
+  fakeApi.state.firmware = { version: '1.5.0', image: randomBytes(300_000) };
+  return fakeApi;
+}
+
+async function startRealApi(): Promise<ApiUnderTest> {
+  const backend = await startTestBackend();
+  return { ...backend, readSignInCode: (email) => readSignInCode(backend.mailUrl, email) };
+}
+
+describe.each([
+  ['the fake', startFakeApi],
+  ['the real server', startRealApi],
+])('API contract of %s', (_name, startApi) => {
+  let api: ApiUnderTest;
+
+  beforeAll(async () => {
+    api = await startApi();
+  }, SERVER_BUILD_TIMEOUT_MS);
+
+  afterAll(() => api?.stop());
+
+  describe('accounts', () => defineAccountContract(() => api));
+  describe('files', () => defineFileContract(() => api));
+  describe('inbox', () => defineInboxContract(() => api));
+});
