@@ -14,6 +14,7 @@ use axum::http::{HeaderValue, Uri};
 use ipnet::IpNet;
 use lettre::message::Mailbox;
 use sqlx::postgres::PgConnectOptions;
+use tower_http::cors::AllowOrigin;
 
 const MIN_SECRET_KEY_BYTES: usize = 32;
 /// The notification listener and the mail worker can each hold a connection for a long time.
@@ -29,7 +30,7 @@ pub struct Config {
     pub mail_from: Mailbox,
     pub media_directory: PathBuf,
     pub firmware_directory: Option<PathBuf>,
-    pub cors_origins: Vec<HeaderValue>,
+    pub cors_origins: AllowOrigin,
     pub trusted_proxies: Vec<IpNet>,
     pub codes_per_client_per_hour: NonZeroU32,
     pub heartbeat_interval: Duration,
@@ -47,7 +48,7 @@ impl Config {
             mail_from: read_required("MAIL_FROM")?,
             media_directory: read_required("MEDIA_DIRECTORY")?,
             firmware_directory: read_variable("FIRMWARE_DIRECTORY").map(PathBuf::from),
-            cors_origins: read_list("CORS_ORIGINS", parse_origin)?,
+            cors_origins: read_origins("CORS_ORIGINS")?,
             trusted_proxies: read_list("TRUSTED_PROXIES", parse_network)?,
             codes_per_client_per_hour: read_or_default("CODES_PER_CLIENT_PER_HOUR", "60")?,
             heartbeat_interval: Duration::from_secs(heartbeat_interval_s.get().into()),
@@ -101,6 +102,13 @@ fn read_list<T>(name: &str, parse_entry: fn(&str) -> Result<T>) -> Result<Vec<T>
             parse_entry(entry).with_context(|| format!("{name} has an invalid entry {entry:?}"))
         })
         .collect()
+}
+
+fn read_origins(name: &str) -> Result<AllowOrigin> {
+    if read_variable(name).as_deref() == Some("*") {
+        return Ok(AllowOrigin::any());
+    }
+    Ok(read_list(name, parse_origin)?.into())
 }
 
 fn parse_origin(text: &str) -> Result<HeaderValue> {
