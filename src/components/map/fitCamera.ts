@@ -1,0 +1,89 @@
+import { range } from 'd3-array';
+
+import type { GeoPoint } from '@/types/geo';
+import type { MapCamera, ViewSize } from '@/types/map';
+import { createMetricProjection, type ViewPoint, type ViewRect } from '@/utils/mapProjection';
+
+/** Keeps a stationary recording from zooming in without limit. */
+const MIN_SPAN_M = 30;
+const MAX_TESTED_POINT_COUNT = 200;
+const OBSTACLE_CLEARANCE_PT = 12;
+const ZOOM_OUT_FACTORS = range(1, 1.5, 0.05);
+/** Fractions of the free space on each axis, nearest to the centre first. */
+const SHIFTS = [0, -0.5, 0.5, -1, 1]
+  .flatMap((x, _, fractions) => fractions.map((y) => ({ x, y })))
+  .sort((first, second) => Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y));
+
+interface GeoBounds {
+  northWest: GeoPoint;
+  southEast: GeoPoint;
+}
+
+export function computeBounds(points: GeoPoint[]): GeoBounds {
+  const first = points[0] ?? { lat: 0, lon: 0 };
+  const northWest = { ...first };
+  const southEast = { ...first };
+  for (const { lat, lon } of points) {
+    northWest.lat = Math.max(northWest.lat, lat);
+    northWest.lon = Math.min(northWest.lon, lon);
+    southEast.lat = Math.min(southEast.lat, lat);
+    southEast.lon = Math.max(southEast.lon, lon);
+  }
+  return { northWest, southEast };
+}
+
+function isNearRect({ x, y }: ViewPoint, rect: ViewRect): boolean {
+  return (
+    x > rect.x - OBSTACLE_CLEARANCE_PT &&
+    x < rect.x + rect.width + OBSTACLE_CLEARANCE_PT &&
+    y > rect.y - OBSTACLE_CLEARANCE_PT &&
+    y < rect.y + rect.height + OBSTACLE_CLEARANCE_PT
+  );
+}
+
+/**
+ * Returns the closest camera that shows all `points` inside `paddingPt`. It shifts and zooms out
+ * as far as needed to keep them from under `obstacles`, and centres them if that is impossible.
+ */
+export function fitCamera(
+  points: GeoPoint[],
+  size: ViewSize,
+  paddingPt: number,
+  obstacles: ViewRect[] = [],
+): MapCamera {
+  const { northWest, southEast } = computeBounds(points);
+  const center = {
+    lat: (northWest.lat + southEast.lat) / 2,
+    lon: (northWest.lon + southEast.lon) / 2,
+  };
+  const { projectPosition, unprojectPoint } = createMetricProjection(center);
+  const halfSpanM = projectPosition(southEast);
+  const halfWidthPt = Math.max(1, size.width / 2 - paddingPt);
+  const halfHeightPt = Math.max(1, size.height / 2 - paddingPt);
+  const closestMetresPerPoint = Math.max(
+    halfSpanM.x / halfWidthPt,
+    halfSpanM.y / halfHeightPt,
+    MIN_SPAN_M / Math.max(size.width, size.height),
+  );
+  const stride = Math.ceil(points.length / MAX_TESTED_POINT_COUNT);
+  const testedPointsM = points.filter((_, index) => index % stride === 0).map(projectPosition);
+
+  for (const zoomOutFactor of ZOOM_OUT_FACTORS) {
+    const metresPerPoint = closestMetresPerPoint * zoomOutFactor;
+    for (const shift of SHIFTS) {
+      const centerM = {
+        x: shift.x * (halfWidthPt * metresPerPoint - halfSpanM.x),
+        y: shift.y * (halfHeightPt * metresPerPoint - halfSpanM.y),
+      };
+      const isObstructed = testedPointsM.some(({ x, y }) => {
+        const point = {
+          x: size.width / 2 + (x - centerM.x) / metresPerPoint,
+          y: size.height / 2 + (y - centerM.y) / metresPerPoint,
+        };
+        return obstacles.some((obstacle) => isNearRect(point, obstacle));
+      });
+      if (!isObstructed) return { center: unprojectPoint(centerM), metresPerPoint };
+    }
+  }
+  return { center, metresPerPoint: closestMetresPerPoint };
+}

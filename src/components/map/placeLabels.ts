@@ -1,0 +1,100 @@
+import { range } from 'd3-array';
+
+import type { GeoPoint } from '@/types/geo';
+import type { MapCamera, MapLabel, MapStroke, ViewSize } from '@/types/map';
+import { createMapProjection, type ViewPoint, type ViewRect } from '@/utils/mapProjection';
+
+import { OccupancyGrid } from './OccupancyGrid';
+
+const LINE_COST = 1;
+/** A label covers a line rather than a control or another label. */
+const OBSTACLE_COST = 50;
+const LABEL_MARGIN_PT = 3;
+/** Distances from the anchor to the label's edge, tried in this order. */
+const GAPS_PT = { pill: [12, 18, 26, 36, 48, 62, 80], caption: [9, 13, 18, 24, 30] };
+const DIRECTION_COUNT = 16;
+/** Angles from the outward direction, alternating between its two sides. */
+const ANGLE_OFFSETS_RAD = range(DIRECTION_COUNT).map(
+  (index) => (Math.ceil(index / 2) * (index % 2 === 0 ? -2 : 2) * Math.PI) / DIRECTION_COUNT,
+);
+
+export interface PlacedLabel {
+  label: MapLabel;
+  /** The label's centre. */
+  position: GeoPoint;
+  size: ViewSize;
+}
+
+interface LabelEnvironment {
+  camera: MapCamera;
+  size: ViewSize;
+  strokes: MapStroke[];
+  obstacles: ViewRect[];
+}
+
+/** Label text has a fixed font size, so its width follows from its length. */
+function estimateLabelSize({ kind, text }: MapLabel): ViewSize {
+  return kind === 'caption'
+    ? { width: text.length * 7 + 2, height: 12 }
+    : { width: Math.ceil(text.length * 6.4) + 16, height: 22 };
+}
+
+export function createCenteredRect(center: ViewPoint, { width, height }: ViewSize): ViewRect {
+  return { x: center.x - width / 2, y: center.y - height / 2, width, height };
+}
+
+function findCheapestCenter(
+  grid: OccupancyGrid,
+  anchor: ViewPoint,
+  outwardRad: number,
+  footprint: ViewSize,
+  gapsPt: number[],
+): { center: ViewPoint; cost: number } {
+  let cheapest = { center: anchor, cost: Infinity };
+  for (const gapPt of gapsPt) {
+    for (const angleOffsetRad of ANGLE_OFFSETS_RAD) {
+      const cosine = Math.cos(outwardRad + angleOffsetRad);
+      const sine = Math.sin(outwardRad + angleOffsetRad);
+      const centerToEdgePt = Math.min(
+        footprint.width / 2 / Math.abs(cosine),
+        footprint.height / 2 / Math.abs(sine),
+      );
+      const distancePt = centerToEdgePt + gapPt - LABEL_MARGIN_PT;
+      const center = { x: anchor.x + cosine * distancePt, y: anchor.y + sine * distancePt };
+      const cost = grid.sumCosts(createCenteredRect(center, footprint));
+      if (cost === 0) return { center, cost };
+      if (cost < cheapest.cost) cheapest = { center, cost };
+    }
+  }
+  return cheapest;
+}
+
+/** Places each label whose anchor is in view at the nearest free spot, earlier labels first. */
+export function placeLabels(
+  labels: MapLabel[],
+  { camera, size, strokes, obstacles }: LabelEnvironment,
+): PlacedLabel[] {
+  if (labels.length === 0) return [];
+  const { projectPosition, unprojectPoint } = createMapProjection(camera, size);
+  const grid = new OccupancyGrid(size);
+  for (const stroke of strokes) {
+    grid.markLine(stroke.points.map(projectPosition), Math.max(4, stroke.widthPt), LINE_COST);
+  }
+  for (const obstacle of obstacles) grid.markRect(obstacle, OBSTACLE_COST);
+
+  return labels.flatMap((label) => {
+    const anchor = projectPosition(label.anchor);
+    if (anchor.x < 0 || anchor.y < 0 || anchor.x > size.width || anchor.y > size.height) return [];
+    const labelSize = estimateLabelSize(label);
+    const footprint = {
+      width: labelSize.width + 2 * LABEL_MARGIN_PT,
+      height: labelSize.height + 2 * LABEL_MARGIN_PT,
+    };
+    const outwardRad = Math.atan2(anchor.y - size.height / 2, anchor.x - size.width / 2);
+    const gapsPt = GAPS_PT[label.kind ?? 'pill'];
+    const { center, cost } = findCheapestCenter(grid, anchor, outwardRad, footprint, gapsPt);
+    if (label.kind === 'caption' && cost > 0) return [];
+    grid.markRect(createCenteredRect(center, footprint), OBSTACLE_COST);
+    return [{ label, position: unprojectPoint(center), size: labelSize }];
+  });
+}

@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+
+import type { MapCamera, MapScene, MapStroke, ViewSize } from '@/types/map';
+import { createMapProjection, type ViewRect } from '@/utils/mapProjection';
+
+import { createCenteredRect, placeLabels, type PlacedLabel } from './placeLabels';
+import { createLeaderStrokes } from './sceneAnnotations';
+import { createSceneStrokes } from './sceneStrokes';
+
+const HANDLE_FOOTPRINT = { width: 30, height: 30 };
+
+interface SceneLayout {
+  strokes: MapStroke[];
+  placedLabels: PlacedLabel[];
+}
+
+/** Lays a scene out for a settled camera. Imagery shows the real track, so it gets no band. */
+export function useSceneLayout(
+  scene: MapScene,
+  camera: MapCamera,
+  size: ViewSize,
+  controlRects: ViewRect[],
+  hasImagery: boolean,
+): SceneLayout {
+  return useMemo(() => {
+    const drawnScene = hasImagery ? { ...scene, band: undefined } : scene;
+    const strokes = createSceneStrokes(drawnScene, camera.metresPerPoint);
+    const { projectPosition } = createMapProjection(camera, size);
+    const handleRects = (scene.markers ?? [])
+      .filter((marker) => marker.kind === 'handle')
+      .map((marker) => createCenteredRect(projectPosition(marker.position), HANDLE_FOOTPRINT));
+    const obstacles = [...controlRects, ...handleRects];
+    const placedLabels = placeLabels(scene.labels ?? [], { camera, size, strokes, obstacles });
+    return { strokes: [...strokes, ...createLeaderStrokes(placedLabels)], placedLabels };
+  }, [scene, camera, size, controlRects, hasImagery]);
+}

@@ -1,0 +1,1 @@
+export const MAP_CAMERA_ANIMATION_MS = 400;
