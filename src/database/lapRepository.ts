@@ -16,6 +16,9 @@ export interface BestLapFilter {
   minSampleRateHz?: number;
 }
 
+/** Each statement is a call to the native module, so a re-analysis inserts laps in batches. */
+const LAPS_PER_INSERT = 50;
+
 const SUMMARY_COLUMNS = `laps.id, session_id AS sessionId, number, time_ms AS timeMs,
   invalid_reason AS invalidReason`;
 
@@ -50,7 +53,7 @@ export function listTrackLaps(executor: SqlExecutor, trackId: string): Promise<L
 }
 
 /** Returns the fastest valid lap; of equal laps, the one driven first. */
-export async function findBestLap(
+export async function findFastestLap(
   executor: SqlExecutor,
   filter: BestLapFilter,
 ): Promise<Lap | null> {
@@ -77,12 +80,13 @@ export async function findBestLap(
 
 /** `laps` must be in the order driven. */
 export async function insertLaps(executor: SqlExecutor, laps: readonly Lap[]): Promise<void> {
-  for (const lap of laps) {
+  for (let startIndex = 0; startIndex < laps.length; startIndex += LAPS_PER_INSERT) {
+    const batch = laps.slice(startIndex, startIndex + LAPS_PER_INSERT);
     await executor.runStatement(
       `INSERT INTO laps (id, session_id, number, time_ms, invalid_reason, detected_invalid_reason,
         start_time_ms, start_index, end_index, sector_times_json, measurements_json)
-      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-      [
+      VALUES ${batch.map(() => '(?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)').join(', ')}`,
+      batch.flatMap((lap) => [
         lap.id,
         lap.sessionId,
         lap.number,
@@ -94,7 +98,7 @@ export async function insertLaps(executor: SqlExecutor, laps: readonly Lap[]): P
         lap.endIndex,
         JSON.stringify(lap.sectorTimesMs),
         JSON.stringify(lap.measurements),
-      ],
+      ]),
     );
   }
 }

@@ -1,7 +1,7 @@
 import type { Lap, PersonalBest } from '@/types/session';
 
 import type { SqlExecutor } from './database';
-import { findBestLap } from './lapRepository';
+import { findFastestLap } from './lapRepository';
 import { listTrackSummaries } from './trackRepository';
 
 interface PersonalBestRow extends Omit<PersonalBest, 'track'> {
@@ -15,7 +15,7 @@ export function findPersonalBestLap(
   vehicleId: string,
   minSampleRateHz?: number,
 ): Promise<Lap | null> {
-  return findBestLap(executor, { trackId, vehicleId, minSampleRateHz });
+  return findFastestLap(executor, { trackId, vehicleId, minSampleRateHz });
 }
 
 /** Returns one entry per track and vehicle, the most recently set first. */

@@ -7,7 +7,7 @@ export interface TrackIdentity {
   id: string;
   /** Empty until the user or an import gives one. */
   name: string;
-  /** The number in the default name, from 1 among own tracks. */
+  /** The number in the default name: from 1 among own tracks, and 0 for a received track. */
   number: number;
 }
 

@@ -1,0 +1,45 @@
+import { listTrackSessions } from '@/database/sessionRepository';
+import { SampleFileError } from '@/formats/sampleFile';
+import type { Session, Track } from '@/types/session';
+
+import type { ServiceContext } from '../serviceContext';
+import { isRouteNearTrack } from './outline';
+import { readSessionRecording } from './sampleFiles';
+import { analyzeStoredSession, writeAnalysisResult } from './sessionAnalysis';
+import { SessionError } from './sessionError';
+
+/** True for the errors of a sample file that is absent, corrupt or holds no usable sample. */
+export function isUnreadableRecordingError(error: unknown): boolean {
+  return (
+    error instanceof SampleFileError ||
+    (error instanceof SessionError && error.code === 'noSamples')
+  );
+}
+
+/**
+ * Never rejects: after a failure the session keeps its stored analysis, and Session Detail shows a
+ * fault of its file. The caller holds the session lock.
+ */
+export async function reanalyzeSession(context: ServiceContext, session: Session): Promise<void> {
+  try {
+    const recording = await readSessionRecording(context, session);
+    const result = await analyzeStoredSession(context, session, recording);
+    await context.database.runTransaction((transaction) =>
+      writeAnalysisResult(transaction, session, result),
+    );
+  } catch (error) {
+    if (!isUnreadableRecordingError(error)) context.reportError(error);
+  }
+}
+
+/** Times the sessions without a track that match `newTrack`. The caller holds the session lock. */
+export async function timeTracklessSessions(
+  context: ServiceContext,
+  newTrack: Track,
+): Promise<void> {
+  for (const session of await listTrackSessions(context.database, null)) {
+    if (session.source === 'own' && isRouteNearTrack(session.routeOutline, newTrack.layout)) {
+      await reanalyzeSession(context, session);
+    }
+  }
+}
