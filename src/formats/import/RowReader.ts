@@ -1,0 +1,170 @@
+import { parseNumber } from './cellValues';
+import { ImportError } from './importError';
+import type { Table } from './table';
+
+/** A file with a larger share of invalid rows is refused; below it, those rows are left out. */
+const MAX_INVALID_ROW_SHARE = 0.05;
+const MAX_UNORDERED_ROW_SHARE = 0.5;
+const MAX_ELAPSED_MS = 0xffffffff;
+const MAX_QUOTED_VALUE_LENGTH = 40;
+/** In the file's unit. Below it, an unchanged position is a standstill and not a repeated fix. */
+const MIN_MOVING_SPEED = 3;
+
+/** One entry per GPS fix, in the file's units and signs, except for time and position. */
+export interface RawSamples {
+  elapsedMs: number[];
+  lat: number[];
+  lon: number[];
+  speed: number[];
+  /** Empty without the column. */
+  lean: number[];
+  hdop: number[];
+  accelerations: number[][];
+}
+
+export interface RowReaderResult {
+  samples: RawSamples;
+  startedAtMs: number | null;
+  invalidRowCount: number;
+}
+
+/** Collects the GPS fixes among a table's rows. */
+export class RowReader {
+  private readonly samples: RawSamples;
+  private startedAtMs: number | null = null;
+  private firstTimeMs = NaN;
+  private previousTimeMs = NaN;
+  private previousHeading = NaN;
+  private validRowCount = 0;
+  private unorderedRowCount = 0;
+  private invalidRowCount = 0;
+  private firstInvalidValue: { lineNumber: number; value: string } | null = null;
+
+  constructor(private readonly table: Table) {
+    const accelerations = table.columns.accelerations.map((): number[] => []);
+    this.samples = {
+      elapsedMs: [],
+      lat: [],
+      lon: [],
+      speed: [],
+      lean: [],
+      hdop: [],
+      accelerations,
+    };
+  }
+
+  readRow(cells: string[], lineNumber: number): void {
+    const { table } = this;
+    const { columns } = table;
+    if (columns.isNewFix >= 0 && parseNumber(cells[columns.isNewFix]) === 0) return;
+
+    const lat = parseNumber(cells[columns.lat]) * table.latFactor;
+    const lon = parseNumber(cells[columns.lon]) * table.lonFactor;
+    if (lat === 0 && lon === 0) return;
+    const speed = parseNumber(cells[columns.speed]);
+    const timeMs = table.parseTimeMs(cells[columns.time] ?? '');
+
+    const invalidIndex = this.findInvalidCell(cells, timeMs, lat, lon, speed);
+    if (invalidIndex >= 0) {
+      // Headings, comments and rows of other sensors have no position, and are not faults.
+      const hasPosition = /^\W*\d/.test(cells[columns.lat] ?? '') || !Number.isNaN(lon);
+      if (hasPosition) this.countInvalidRow(lineNumber, cells[invalidIndex] ?? '');
+      return;
+    }
+
+    if (this.validRowCount++ === 0) this.setStartTime(cells, timeMs);
+    if (timeMs <= this.previousTimeMs && !this.isRepeatedPosition(lat, lon)) {
+      this.unorderedRowCount++;
+    }
+    this.previousTimeMs = timeMs;
+
+    const elapsedMs = timeMs - this.firstTimeMs;
+    const isRepeatedFix = speed >= MIN_MOVING_SPEED && this.isRepeatedPosition(lat, lon);
+    if (elapsedMs < 0 || (isRepeatedFix && table.format !== 'kerbline')) return;
+    if (columns.fixRate >= 0 && this.isInterpolatedRow(cells, elapsedMs)) return;
+    this.appendSample(cells, elapsedMs, lat, lon, speed);
+  }
+
+  /** Throws when the rows do not make a recording. */
+  getResult(): RowReaderResult {
+    const { samples, startedAtMs, invalidRowCount, validRowCount, firstInvalidValue } = this;
+    if (firstInvalidValue && invalidRowCount > validRowCount * MAX_INVALID_ROW_SHARE) {
+      throw new ImportError({ code: 'invalidValue', ...firstInvalidValue });
+    }
+    if (this.unorderedRowCount > validRowCount * MAX_UNORDERED_ROW_SHARE) {
+      throw new ImportError({ code: 'unorderedTimes' });
+    }
+    if (samples.elapsedMs.length < 2) throw new ImportError({ code: 'noSamples' });
+    return { samples, startedAtMs, invalidRowCount };
+  }
+
+  /** Returns the index of the first invalid cell, or -1. */
+  private findInvalidCell(
+    cells: string[],
+    timeMs: number,
+    lat: number,
+    lon: number,
+    speed: number,
+  ): number {
+    const { columns, maxCellCount } = this.table;
+    if (Number.isNaN(timeMs) || timeMs - this.firstTimeMs > MAX_ELAPSED_MS) return columns.time;
+    if (!(lat >= -90 && lat <= 90)) return columns.lat;
+    if (!(lon >= -180 && lon <= 180)) return columns.lon;
+    if (Number.isNaN(speed)) return columns.speed;
+    return cells.length > maxCellCount && cells[maxCellCount]!.trim() !== '' ? maxCellCount : -1;
+  }
+
+  private countInvalidRow(lineNumber: number, cell: string): void {
+    this.invalidRowCount++;
+    this.firstInvalidValue ??= { lineNumber, value: cell.trim().slice(0, MAX_QUOTED_VALUE_LENGTH) };
+  }
+
+  private setStartTime(cells: string[], timeMs: number): void {
+    const { table } = this;
+    const utcCell = cells[table.columns.utcTime];
+    this.firstTimeMs = timeMs;
+    this.startedAtMs = table.getUnixTimeMs(utcCell ? table.parseTimeMs(utcCell) : timeMs);
+  }
+
+  private isRepeatedPosition(lat: number, lon: number): boolean {
+    const lastIndex = this.samples.lat.length - 1;
+    return lat === this.samples.lat[lastIndex] && lon === this.samples.lon[lastIndex];
+  }
+
+  /**
+   * RaceChrono writes a row for each update of any sensor, with an interpolated position. The
+   * heading changes only on a fix; where it stays the same, the receiver's rate decides.
+   */
+  private isInterpolatedRow(cells: string[], elapsedMs: number): boolean {
+    const { columns } = this.table;
+    const heading = parseNumber(cells[columns.heading]);
+    const hasNewHeading = Math.abs(heading - this.previousHeading) > 0;
+    this.previousHeading = heading;
+
+    const fixIntervalMs = 1000 / parseNumber(cells[columns.fixRate]);
+    if (!Number.isFinite(fixIntervalMs)) return false;
+    const sinceLastFixMs = elapsedMs - this.samples.elapsedMs[this.samples.elapsedMs.length - 1]!;
+    const minIntervalMs = hasNewHeading ? fixIntervalMs / 2 : fixIntervalMs;
+    return sinceLastFixMs >= 0 && sinceLastFixMs < minIntervalMs;
+  }
+
+  private appendSample(
+    cells: string[],
+    elapsedMs: number,
+    lat: number,
+    lon: number,
+    speed: number,
+  ): void {
+    const { samples } = this;
+    const { lean, hdop, accelerations } = this.table.columns;
+    samples.elapsedMs.push(elapsedMs);
+    samples.lat.push(lat);
+    samples.lon.push(lon);
+    samples.speed.push(speed);
+    if (lean >= 0) samples.lean.push(parseNumber(cells[lean]) || 0);
+    if (hdop >= 0) samples.hdop.push(parseNumber(cells[hdop]) || 0);
+    for (let axis = 0; axis < accelerations.length; axis++) {
+      samples.accelerations[axis]!.push(parseNumber(cells[accelerations[axis]!]) || 0);
+    }
+  }
+}

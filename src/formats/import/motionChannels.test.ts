@@ -1,0 +1,57 @@
+import { mean } from 'd3-array';
+
+import type { Recording, Sample } from '@/types/recording';
+import { simulateRecording } from '@dev/simulator/simulateRecording';
+import { getMaxDifference, parseText } from '@dev/testing/parseText';
+import { formatPosition, formatRecordingLines } from '@dev/testing/recordingFiles';
+
+const source = simulateRecording({ laps: [{}], isLeaning: true });
+
+function importWithColumns(names: string, getValues: (sample: Sample) => number[]): Recording {
+  const header = `Record,Time,Latitude,Longitude,KPH,${names}`;
+  const text = formatRecordingLines(source, [header], (sample) =>
+    [1, sample.t / 1000, formatPosition(sample), sample.speedKmh, ...getValues(sample)].join(','),
+  );
+  return parseText(text).recording;
+}
+
+function getMeanDifference(actual: Float32Array, expected: Float32Array): number {
+  return mean(actual, (value, index) => Math.abs(value - expected[index]!))!;
+}
+
+describe('G-forces of an import', () => {
+  it.each<[string, (sample: Sample) => number[]]>([
+    ['as Kerbline defines them', ({ gLong, gLat }) => [gLong, gLat]],
+    ['with both signs reversed', ({ gLong, gLat }) => [-gLong, -gLat]],
+    ['from a device mounted sideways', ({ gLong, gLat }) => [gLat, -gLong]],
+  ])('uses measured axes %s', (_mounting, getValues) => {
+    const recording = importWithColumns('GForceX,GForceY', getValues);
+
+    expect(getMaxDifference(recording.gLong, source.gLong)).toBe(0);
+    expect(getMaxDifference(recording.gLat, source.gLat)).toBe(0);
+  });
+
+  it.each<[string, string, (sample: Sample) => number[]]>([
+    ['no G columns', 'Lap', () => [0]],
+    ['G columns of zeros', 'GForceX,GForceY', () => [0, 0]],
+    ['axes that measure gravity', 'GForceX,GForceY', ({ gLat }) => [-0.9, 0.7 + gLat / 10]],
+  ])('derives them from GPS in a file with %s', (_content, names, getValues) => {
+    const recording = importWithColumns(names, getValues);
+
+    expect(getMeanDifference(recording.gLong, source.gLong)).toBeLessThan(0.05);
+    expect(getMeanDifference(recording.gLat, source.gLat)).toBeLessThan(0.05);
+  });
+});
+
+describe('lean of an import', () => {
+  it.each([1, -1])('is positive in right turns when the file has the sign %d', (sign) => {
+    const recording = importWithColumns('LeanAngle', ({ leanDeg }) => [sign * leanDeg]);
+
+    expect(recording.channels.hasLean).toBe(true);
+    expect(getMaxDifference(recording.leanDeg, source.leanDeg)).toBe(0);
+  });
+
+  it('is absent when its column holds only zeros', () => {
+    expect(importWithColumns('LeanAngle', () => [0]).channels.hasLean).toBe(false);
+  });
+});

@@ -1,0 +1,97 @@
+import { KMH_PER_METRE_PER_SECOND, STANDARD_GRAVITY } from '@/constants/units';
+import type { Recording } from '@/types/recording';
+import type { Steps } from '@/utils/steps';
+
+/** Differences span this long before and after a sample, which smooths position noise. */
+const HALF_WINDOW_MS = 300;
+/** A longer window spans a gap in the recording. */
+const MAX_WINDOW_MS = 5000;
+/** Below this speed, the direction of travel is mostly position noise. */
+const MIN_TURNING_SPEED_KMH = 10;
+/** No vehicle of the app exceeds this; a larger value comes from a bad position. */
+const MAX_DERIVED_G = 4;
+/** The largest squared error of a usable column, as a share of the squared GPS-derived values. */
+const MAX_RELATIVE_ERROR = 0.5;
+const MAX_COMPARED_SAMPLE_COUNT = 5000;
+const SAMPLES_PER_STEP = 4096;
+
+/** Fills `gLong` and `gLat` of `recording` from its speeds and positions. */
+export function* deriveGForces(recording: Recording): Steps<void> {
+  const { sampleCount, t, lat, lon, speedKmh, gLong, gLat } = recording;
+  const lonScale = Math.cos((lat[0]! * Math.PI) / 180);
+  let before = 0;
+  let after = 0;
+  for (let index = 1; index < sampleCount - 1; index++) {
+    if (index % SAMPLES_PER_STEP === 0) yield index / sampleCount;
+    const timeMs = t[index]!;
+    while (before < index - 1 && Math.abs(timeMs - t[before + 1]!) >= HALF_WINDOW_MS) before++;
+    after = Math.max(after, index + 1);
+    while (after < sampleCount - 1 && Math.abs(t[after]! - timeMs) < HALF_WINDOW_MS) after++;
+
+    const windowMs = t[after]! - t[before]!;
+    if (windowMs < HALF_WINDOW_MS || windowMs > MAX_WINDOW_MS) continue;
+    const gPerKmh = 1000 / windowMs / KMH_PER_METRE_PER_SECOND / STANDARD_GRAVITY;
+    gLong[index] = discardOutlier((speedKmh[after]! - speedKmh[before]!) * gPerKmh);
+    if (speedKmh[index]! < MIN_TURNING_SPEED_KMH) continue;
+
+    const entryX = (lon[index]! - lon[before]!) * lonScale;
+    const entryY = lat[index]! - lat[before]!;
+    const exitX = (lon[after]! - lon[index]!) * lonScale;
+    const exitY = lat[after]! - lat[index]!;
+    const turnRad = Math.atan2(entryY * exitX - entryX * exitY, entryX * exitX + entryY * exitY);
+    // The two chords' directions are half a window apart.
+    gLat[index] = discardOutlier(2 * turnRad * speedKmh[index]! * gPerKmh);
+  }
+}
+
+function discardOutlier(valueG: number): number {
+  return valueG > MAX_DERIVED_G || valueG < -MAX_DERIVED_G ? 0 : valueG;
+}
+
+/**
+ * Returns the column, with its sign corrected, that agrees best with `derivedG`. Returns null when
+ * none does: the device was tilted, or the columns hold only zeros.
+ */
+export function selectAccelerationColumn(
+  columns: number[][],
+  derivedG: Float32Array,
+): Float32Array | null {
+  let bestColumn: number[] | null = null;
+  let minRelativeError = MAX_RELATIVE_ERROR;
+  for (const column of columns) {
+    const { relativeError } = compareWithReference(column, derivedG);
+    if (relativeError < minRelativeError) {
+      bestColumn = column;
+      minRelativeError = relativeError;
+    }
+  }
+  return bestColumn && alignSign(bestColumn, derivedG);
+}
+
+/** Returns `values`, negated if they run opposite to `reference`. */
+export function alignSign(values: number[], reference: Float32Array): Float32Array {
+  const result = new Float32Array(values);
+  if (compareWithReference(values, reference).isOpposite) {
+    for (let index = 0; index < result.length; index++) result[index] = -result[index]!;
+  }
+  return result;
+}
+
+function compareWithReference(
+  values: number[],
+  reference: Float32Array,
+): { isOpposite: boolean; relativeError: number } {
+  const stride = Math.ceil(values.length / MAX_COMPARED_SAMPLE_COUNT);
+  let productSum = 0;
+  let valueSquareSum = 0;
+  let referenceSquareSum = 0;
+  for (let index = 0; index < values.length; index += stride) {
+    const value = values[index]!;
+    const referenceValue = reference[index]!;
+    productSum += value * referenceValue;
+    valueSquareSum += value * value;
+    referenceSquareSum += referenceValue * referenceValue;
+  }
+  const squaredError = valueSquareSum - 2 * Math.abs(productSum) + referenceSquareSum;
+  return { isOpposite: productSum < 0, relativeError: squaredError / referenceSquareSum };
+}
