@@ -51,12 +51,27 @@ export interface Circuit extends Required<CircuitDefinition> {
 
 const START_LINE_HALF_WIDTH_M = 10;
 
-function locateCorner(curve: CurveRange, speedsMps: readonly number[]): CircuitCorner {
-  const curveSpeedsMps = speedsMps.slice(curve.startIndex, curve.endIndex + 1);
-  const apexIndex = curve.startIndex + curveSpeedsMps.indexOf(Math.min(...curveSpeedsMps));
-  let brakeIndex = apexIndex;
-  while (brakeIndex > 0 && speedsMps[brakeIndex - 1]! > speedsMps[brakeIndex]!) brakeIndex--;
-  return { ...curve, brakeIndex, apexIndex };
+function locateCorners(path: Path, speedsMps: readonly number[]): CircuitCorner[] {
+  let previousApexIndex = 0;
+  return findCurves(computeCurvatures(path.points, true)).map((curve) => {
+    const curveSpeedsMps = speedsMps.slice(curve.startIndex, curve.endIndex + 1);
+    const apexIndex = curve.startIndex + curveSpeedsMps.indexOf(Math.min(...curveSpeedsMps));
+    const approachSpeedsMps = speedsMps.slice(previousApexIndex, apexIndex + 1);
+    const brakeIndex =
+      previousApexIndex + approachSpeedsMps.indexOf(Math.max(...approachSpeedsMps));
+    previousApexIndex = apexIndex;
+    return { ...curve, brakeIndex, apexIndex };
+  });
+}
+
+/** Scales the vertices, since resampling a path by a large ratio adds noise to its curvature. */
+function scaleVertices({ vertices, lengthM }: CircuitDefinition): PathVertex[] {
+  const scale = lengthM === undefined ? 1 : lengthM / buildPath(vertices, true).lengthM;
+  return vertices.map(([eastM, northM, radiusM]) => [
+    eastM * scale,
+    northM * scale,
+    radiusM * scale,
+  ]);
 }
 
 function createStartLine(origin: GeoPoint, { points }: Path): TimingLine {
@@ -67,7 +82,8 @@ function createStartLine(origin: GeoPoint, { points }: Path): TimingLine {
 }
 
 export function createCircuit(definition: CircuitDefinition): Circuit {
-  const shape = buildPath(definition.vertices, true);
+  const vertices = scaleVertices(definition);
+  const shape = buildPath(vertices, true);
   const lengthM = definition.lengthM ?? shape.lengthM;
   const scale = lengthM / shape.lengthM;
   const start = shape.points[0]!;
@@ -82,8 +98,7 @@ export function createCircuit(definition: CircuitDefinition): Circuit {
   const naturalLapTimeMs = measureTravelTime([...nodes, nodes[0]!], 0, nodes.length);
   const lapTimeMs = definition.lapTimeMs ?? Math.round(naturalLapTimeMs);
   const speedsMps = naturalSpeedsMps.map((speedMps) => (speedMps * naturalLapTimeMs) / lapTimeMs);
-  const curves = findCurves(computeCurvatures(path.points, true));
-  const firstCornerStart = buildArcs(definition.vertices, true)[0]![0]!;
+  const firstCornerStart = buildArcs(vertices, true)[0]![0]!;
 
   return {
     ...definition,
@@ -91,7 +106,7 @@ export function createCircuit(definition: CircuitDefinition): Circuit {
     lapTimeMs,
     path,
     speedsMps,
-    corners: curves.map((curve) => locateCorner(curve, speedsMps)),
+    corners: locateCorners(path, speedsMps),
     startStraightReachM: Math.ceil(measureDistance(start, firstCornerStart) * scale),
     startLine: createStartLine(definition.origin, path),
   };
