@@ -51,7 +51,6 @@ const chunkSchema = z.object({
 
 const replySchema = z.looseObject({ requestId: z.int(), errorCode: z.string().optional() });
 
-export type SampleMessage = z.input<typeof sampleSchema>;
 export type StatusMessage = z.input<typeof statusSchema>;
 export type ChunkMessage = z.output<typeof chunkSchema>;
 export type ReplyMessage = z.output<typeof replySchema>;

@@ -36,3 +36,12 @@ export interface StoredSession {
   crc32: number;
   vehicleId: string | null;
 }
+
+/** This phone's record of a stored session. */
+export interface Download extends Omit<StoredSession, 'startedAtMs'> {
+  id: number;
+  serial: string;
+  startedAtMs: number;
+  /** 'downloaded' is verified and not yet imported; 'rejected' can never be imported. */
+  state: 'pending' | 'downloaded' | 'imported' | 'rejected';
+}

@@ -38,7 +38,6 @@ export interface LoggerConnection {
   unpairLogger(): Promise<void>;
   /** Tries at once and resets the backoff; does nothing unless the state is 'disconnected'. */
   reconnectNow(): void;
-  dispose(): void;
 }
 
 export function isLinkUp(state: DeviceState): boolean {
