@@ -68,12 +68,13 @@ export const sendSessionResponseSchema: z.ZodType<ApiSchemas['SendSessionRespons
   itemId: z.uuid(),
 });
 
-/** The sender writes the summary, so this is no stricter than the server: one item must not fail a page. */
+/** The sender writes the summary, and one odd item must not fail a whole page. */
 const sessionSummarySchema: z.ZodType<SessionSummary> = z.object({
   trackName: z.string().nullable(),
   vehicleName: z.string(),
   vehicleType: z.enum(VEHICLE_TYPES),
-  startedAt: z.string(),
+  // The server accepts a leap second, which `Date` cannot parse.
+  startedAt: timestampSchema.catch(new Date(0).toISOString()),
   lapCount: z.int().nonnegative(),
   bestLapMs: z.int().nonnegative().nullable(),
   trackOutline: z.array(z.object({ lat: z.number(), lon: z.number() })),

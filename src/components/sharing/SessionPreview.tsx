@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/i18n/formatters';
+import type { GeoPoint } from '@/types/geo';
+
+import { Text } from '../common/Text';
+import { TrackThumbnail } from '../map/TrackThumbnail';
+
+interface SessionPreviewProps {
+  trackName: string;
+  outline: GeoPoint[];
+  vehicleName: string;
+  startedAtMs: number;
+  lapCount: number;
+  bestLapMs: number | null;
+}
+
+/** A session as its sender and its recipient see it before the transfer. */
+export function SessionPreview({
+  trackName,
+  outline,
+  vehicleName,
+  startedAtMs,
+  lapCount,
+  bestLapMs,
+}: SessionPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime, formatLapTime } = useFormatters();
+  return (
+    <View accessible style={styles.row}>
+      <TrackThumbnail outline={outline} size={72} />
+      <View style={styles.columns}>
+        <View style={styles.description}>
+          <Text variant="headline" numberOfLines={2}>
+            {trackName}
+          </Text>
+          <Text variant="footnote" color="secondaryText" numberOfLines={2}>
+            {joinDetails([vehicleName, lapCount > 0 && t('common.lapCount', { count: lapCount })])}
+          </Text>
+          <Text variant="footnote" color="secondaryText">
+            {formatDateTime(startedAtMs)}
+          </Text>
+        </View>
+        {bestLapMs !== null && (
+          <View>
+            <Text variant="measurement">{formatLapTime(bestLapMs)}</Text>
+            <Text variant="footnote" color="secondaryText">
+              {t('send.bestLap')}
+            </Text>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  // On a narrow screen the best lap moves under the description.
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  description: { flexGrow: 1, flexBasis: 130 },
+});

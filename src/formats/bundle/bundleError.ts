@@ -1,0 +1,22 @@
+/** The server's limit for one upload. */
+export const MAX_BUNDLE_BYTES = 32 * 1024 * 1024;
+
+export class BundleError extends Error {
+  constructor(
+    readonly code: 'bundleDamaged' | 'bundleTooLarge' | 'bundleNewerVersion',
+    message: string,
+  ) {
+    super(message);
+    this.name = 'BundleError';
+  }
+}
+
+export function assertIntact(condition: boolean, message: string): asserts condition {
+  if (!condition) throw new BundleError('bundleDamaged', message);
+}
+
+export function assertSizeLimit(name: string, sizeBytes: number, maxBytes: number): void {
+  if (sizeBytes > maxBytes) {
+    throw new BundleError('bundleTooLarge', `${name} has ${sizeBytes} bytes; limit ${maxBytes}`);
+  }
+}

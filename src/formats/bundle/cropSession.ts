@@ -1,0 +1,50 @@
+import { buildSessionTrace } from '@/analysis/trace/buildSessionTrace';
+import { measurePeaks } from '@/analysis/trace/measurePeaks';
+import type { TrackLayout } from '@/types/analysis';
+import { sliceRecording } from '@/utils/recording';
+import type { Steps } from '@/utils/steps';
+
+import type { BundledSession } from './sessionBundle';
+import { findTrackVisit, type SampleSpan } from './trackVisit';
+
+/** Removes the drive to and from the track, and never a part of a lap. */
+export function cropToTrack(session: BundledSession, layout: TrackLayout): Steps<BundledSession> {
+  const visit = findTrackVisit(session.recording, layout);
+  const spans = visit ? [visit, ...session.laps] : session.laps;
+  if (spans.length === 0) throw new Error('The session has no sample at its track');
+  return cropSession(session, {
+    startIndex: Math.min(...spans.map((span) => span.startIndex)),
+    endIndex: Math.max(...spans.map((span) => span.endIndex)),
+  });
+}
+
+/** `span` must contain every lap of `session`. Its times and peaks then describe that span only. */
+export function* cropSession(
+  session: BundledSession,
+  { startIndex, endIndex }: SampleSpan,
+): Steps<BundledSession> {
+  const { sampleCount } = session.recording;
+  if (startIndex === 0 && endIndex === sampleCount - 1) return session;
+
+  // Raw `t` can restart, so the removed time is measured on the clock of the cleaned samples.
+  const remainder = sliceRecording(session.recording, startIndex, sampleCount);
+  const remainingMs = buildSessionTrace(remainder, session.gpsOffset).timeMs;
+  const removedMs = Math.round(session.durationS * 1000 - remainingMs);
+  yield 0.5;
+  const recording = sliceRecording(session.recording, startIndex, endIndex + 1);
+  const trace = buildSessionTrace(recording, session.gpsOffset);
+  yield 1;
+  return {
+    ...session,
+    recording,
+    startedAtMs: session.startedAtMs + removedMs,
+    durationS: trace.timeMs / 1000,
+    peaks: measurePeaks(trace),
+    laps: session.laps.map((lap) => ({
+      ...lap,
+      startTimeMs: Math.max(0, lap.startTimeMs - removedMs),
+      startIndex: lap.startIndex - startIndex,
+      endIndex: lap.endIndex - startIndex,
+    })),
+  };
+}

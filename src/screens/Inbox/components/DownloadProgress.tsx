@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Text } from '@/components/common/Text';
+import { MIN_TOUCH_TARGET, SPACING } from '@/constants/layout';
+import { useFormatters } from '@/hooks/useFormatters';
+
+interface DownloadProgressProps {
+  sizeBytes: number;
+  /** From 0 to 1. */
+  progress: number;
+}
+
+export function DownloadProgress({ sizeBytes, progress }: DownloadProgressProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatBytes, formatPercent } = useFormatters();
+  const label = t('inbox.downloading', { size: formatBytes(sizeBytes) });
+  return (
+    <View style={styles.container}>
+      <View style={styles.texts}>
+        <Text variant="footnote" color="secondaryText" style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="measurementSmall">{formatPercent(progress * 100)}</Text>
+      </View>
+      <ProgressBar progress={progress} label={label} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As tall as the buttons that it replaces, so that the list does not move.
+  container: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', gap: SPACING.xs },
+  texts: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  label: { flex: 1 },
+});

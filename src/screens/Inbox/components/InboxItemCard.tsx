@@ -1,0 +1,104 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { InboxItem } from '@/api/schemas';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { Notice } from '@/components/common/Notice';
+import { Text } from '@/components/common/Text';
+import { Avatar } from '@/components/sharing/Avatar';
+import { SessionPreview } from '@/components/sharing/SessionPreview';
+import { SPACING } from '@/constants/layout';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSessionLabels } from '@/hooks/useSessionLabels';
+import { formatHandle } from '@/utils/handle';
+
+import { useItemAnswers } from '../hooks/useItemAnswers';
+import { DownloadProgress } from './DownloadProgress';
+
+export function InboxItemCard({ item }: { item: InboxItem }): ReactElement {
+  const { t } = useTranslation();
+  const { formatAge } = useFormatters();
+  const { getTrackName } = useSessionLabels();
+  const { acceptance, acceptanceProgress, refusal } = useItemAnswers(item);
+  const [isConfirmingRefusal, setIsConfirmingRefusal] = useState(false);
+
+  const { senderHandle, summary } = item;
+  const hasTrack = summary.trackName !== null || summary.lapCount > 0;
+  const errorMessage = acceptance.errorMessage ?? refusal.errorMessage;
+
+  function acceptItem(): void {
+    refusal.clearError();
+    acceptance.start();
+  }
+
+  function declineItem(): void {
+    setIsConfirmingRefusal(false);
+    acceptance.clearError();
+    refusal.start();
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View accessible style={styles.sender}>
+        <Avatar handle={senderHandle} size={28} />
+        <Text variant="bodyStrong" style={styles.handle}>
+          {formatHandle(senderHandle)}
+        </Text>
+        <Text variant="footnote" color="secondaryText">
+          {formatAge(Date.parse(item.sentAt))}
+        </Text>
+      </View>
+      <SessionPreview
+        trackName={getTrackName(hasTrack ? { name: summary.trackName ?? '', number: 0 } : null)}
+        outline={summary.trackOutline}
+        vehicleName={summary.vehicleName}
+        startedAtMs={Date.parse(summary.startedAt)}
+        lapCount={summary.lapCount}
+        bestLapMs={summary.bestLapMs}
+      />
+      {errorMessage ? <Notice icon={CircleAlert} tone="danger" message={errorMessage} /> : null}
+      {acceptance.isPending ? (
+        <DownloadProgress sizeBytes={item.sizeBytes} progress={acceptanceProgress} />
+      ) : (
+        <View style={styles.buttons}>
+          <Button
+            variant="secondary"
+            size="small"
+            label={t('inbox.decline')}
+            isLoading={refusal.isPending}
+            onPress={() => setIsConfirmingRefusal(true)}
+            style={styles.button}
+          />
+          <Button
+            size="small"
+            label={acceptance.errorMessage ? t('common.tryAgain') : t('inbox.accept')}
+            isDisabled={refusal.isPending}
+            onPress={acceptItem}
+            style={styles.button}
+          />
+        </View>
+      )}
+      <ConfirmDialog
+        isVisible={isConfirmingRefusal}
+        isDestructive
+        title={t('inbox.declineTitle')}
+        message={t('inbox.declineMessage', { handle: senderHandle })}
+        confirmLabel={t('inbox.decline')}
+        onConfirm={declineItem}
+        onCancel={() => setIsConfirmingRefusal(false)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  sender: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  handle: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, minWidth: '45%' },
+});

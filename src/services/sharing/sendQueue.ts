@@ -1,0 +1,172 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+
+import { findUser } from '@/api/accountApi';
+import { ApiError, hasApiErrorCode } from '@/api/apiError';
+import {
+  deletePendingSend,
+  findPendingSend,
+  listPendingSends,
+  type PendingSend,
+  updateSendFailure,
+  upsertPendingSend,
+} from '@/database/sendRepository';
+import type { SharingFailure } from '@/types/sharing';
+
+import type { ServiceContext } from '../serviceContext';
+import { requireOwnSession } from '../sessions/requiredRows';
+import type { AccountService } from './accountService';
+import { deleteUnusedBundles } from './outbox';
+import type { SharingEvents } from './sharingEvents';
+import { classifyFailure, isTransientFailure } from './sharingFailure';
+import { transmitSend } from './transmitSend';
+
+const INITIAL_RETRY_DELAY_MS = 5000;
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
+
+export interface ActiveSend {
+  sendId: string;
+  /** From 0 to 1. */
+  progress: number;
+}
+
+/** Works through the signed-in account's pending sends, one at a time. */
+export class SendQueue {
+  readonly store = createStore<{ activeSend: ActiveSend | null }>(() => ({ activeSend: null }));
+
+  private readonly mutex = new Mutex();
+  /** The sends whose attempt waits for the mutex. */
+  private readonly scheduledSendIds = new Set<string>();
+  private abortController: AbortController | null = null;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private retryDelayMs = INITIAL_RETRY_DELAY_MS;
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly accounts: AccountService,
+    private readonly events: SharingEvents,
+  ) {}
+
+  /**
+   * Resolves when the send is stored. It rejects for an unknown handle, but keeps the send pending
+   * when the server cannot be asked.
+   */
+  async sendSession(sessionId: string, handle: string): Promise<void> {
+    const { database } = this.context;
+    const { userId } = this.accounts.requireAuthorization();
+    await requireOwnSession(database, sessionId);
+    const { recipientHandle, failure } = await this.lookUpRecipient(handle);
+    const send = { id: this.context.createId(), userId, sessionId, recipientHandle, failure };
+    const sendId = await database.runTransaction((transaction) =>
+      upsertPendingSend(transaction, send),
+    );
+    if (failure) {
+      this.events.emit('sendFailed', { sendId, failure });
+      this.scheduleRetry();
+    } else {
+      this.scheduleAttempt(sendId);
+    }
+  }
+
+  async retrySend(sendId: string): Promise<void> {
+    await updateSendFailure(this.context.database, sendId, null);
+    this.scheduleAttempt(sendId);
+  }
+
+  async cancelSend(sendId: string): Promise<void> {
+    if (this.store.getState().activeSend?.sendId === sendId) this.abortController?.abort();
+    await deletePendingSend(this.context.database, sendId);
+    this.runInQueue(() => deleteUnusedBundles(this.context));
+  }
+
+  /** Attempts every send that does not wait for the user. */
+  resumeSends(): void {
+    this.clearRetryTimer();
+    this.runInQueue(async () => {
+      await deleteUnusedBundles(this.context);
+      const { account } = this.accounts.store.getState();
+      const sends = account ? await listPendingSends(this.context.database, account.userId) : [];
+      for (const { id, failure } of sends) {
+        if (failure === null || isTransientFailure(failure)) this.scheduleAttempt(id);
+      }
+    });
+  }
+
+  /** Interrupts the work and keeps every send pending. */
+  suspendSends(): void {
+    this.clearRetryTimer();
+    this.scheduledSendIds.clear();
+    this.abortController?.abort();
+  }
+
+  private async lookUpRecipient(
+    handle: string,
+  ): Promise<Pick<PendingSend, 'recipientHandle' | 'failure'>> {
+    try {
+      const user = await findUser(this.accounts.requireAuthorization().client, handle);
+      if (!user) throw new ApiError('userNotFound', 'No user has the handle');
+      return { recipientHandle: user.handle, failure: null };
+    } catch (error) {
+      const failure = classifyFailure(error);
+      if (!isTransientFailure(failure)) throw error;
+      return { recipientHandle: handle, failure };
+    }
+  }
+
+  private scheduleAttempt(sendId: string): void {
+    this.scheduledSendIds.add(sendId);
+    this.runInQueue(async () => {
+      if (!this.scheduledSendIds.delete(sendId)) return;
+      this.abortController = new AbortController();
+      await this.attemptSend(sendId, this.abortController.signal);
+      await deleteUnusedBundles(this.context);
+    });
+  }
+
+  private async attemptSend(sendId: string, signal: AbortSignal): Promise<void> {
+    const send = await findPendingSend(this.context.database, sendId);
+    const { authorization } = this.accounts.store.getState();
+    if (!send || send.userId !== authorization?.userId) return;
+
+    const onProgress = (progress: number) =>
+      this.store.setState({ activeSend: { sendId, progress } });
+    onProgress(0);
+    try {
+      await transmitSend(this.context, { client: authorization.client, send, signal, onProgress });
+      this.retryDelayMs = INITIAL_RETRY_DELAY_MS;
+      this.events.emit('sendDelivered', { recipientHandle: send.recipientHandle });
+    } catch (error) {
+      if (signal.aborted || hasApiErrorCode(error, 'cancelled', 'unauthorized')) return;
+      const failure = classifyFailure(error);
+      if (failure === 'unexpected') this.context.reportError(error);
+      await this.recordFailure(send, failure);
+    } finally {
+      this.store.setState({ activeSend: null });
+    }
+  }
+
+  private async recordFailure(send: PendingSend, failure: SharingFailure): Promise<void> {
+    await updateSendFailure(this.context.database, send.id, failure);
+    const isTransient = isTransientFailure(failure);
+    if (isTransient) this.scheduleRetry();
+    // An automatic retry that fails again is no news to the user.
+    if (!isTransient || send.failure === null) {
+      this.events.emit('sendFailed', { sendId: send.id, failure });
+    }
+  }
+
+  private scheduleRetry(): void {
+    if (this.retryTimer !== undefined) return;
+    this.retryTimer = setTimeout(() => this.resumeSends(), this.retryDelayMs);
+    this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
+  private clearRetryTimer(): void {
+    clearTimeout(this.retryTimer);
+    this.retryTimer = undefined;
+  }
+
+  private runInQueue(work: () => Promise<void>): void {
+    this.mutex.runExclusive(work).catch(this.context.reportError);
+  }
+}

@@ -1,0 +1,3 @@
+export function formatHandle(handle: string): string {
+  return `@${handle}`;
+}
