@@ -1,0 +1,32 @@
+import { createContext, useContext } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { type Colors, DARK_COLORS, LIGHT_COLORS } from '@/constants/colors';
+
+export interface Theme {
+  isDark: boolean;
+  colors: Colors;
+}
+
+const LIGHT_THEME: Theme = { isDark: false, colors: LIGHT_COLORS };
+const DARK_THEME: Theme = { isDark: true, colors: DARK_COLORS };
+
+/** True inside `DarkTheme`. */
+export const ForcedDarkContext = createContext(false);
+
+export function useTheme(): Theme {
+  const isForcedDark = useContext(ForcedDarkContext);
+  const systemScheme = useColorScheme();
+  return isForcedDark || systemScheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
+
+/** Returns a hook that gives the style sheet of `createStyles` for the current theme. */
+export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  createStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(createStyles(LIGHT_COLORS));
+  const darkStyles = StyleSheet.create(createStyles(DARK_COLORS));
+  return function useStyles() {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}
