@@ -1,0 +1,103 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SettingsRowProps {
+  label: string;
+  icon?: LucideIcon;
+  /** Replaces the icon tile. */
+  leading?: ReactNode;
+  description?: string;
+  value?: string;
+  /** Stands after the value, such as a badge. */
+  accessory?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a pressable row. */
+  hasChevron?: boolean;
+  /** Makes the row a radio button. */
+  isChecked?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+/** A row of a `ListCard`. */
+export function SettingsRow({
+  label,
+  icon,
+  leading,
+  description,
+  value,
+  accessory,
+  onPress,
+  hasChevron = onPress !== undefined,
+  isChecked,
+  isDestructive = false,
+  isDisabled,
+}: SettingsRowProps): ReactElement {
+  const { colors } = useTheme();
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} />)}
+      <View style={styles.texts}>
+        <View style={styles.labelAndValue}>
+          <Text variant="bodyMedium" color={isDestructive ? 'danger' : 'text'} style={styles.text}>
+            {label}
+          </Text>
+          {value ? (
+            <Text color="secondaryText" style={styles.text}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
+        {description ? (
+          <Text variant="footnote" color="secondaryText">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      {accessory}
+      {hasChevron && <ChevronRight size={18} color={colors.secondaryText} style={styles.chevron} />}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'radio'}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  texts: { flex: 1 },
+  // The value moves under the label when both do not fit on one line.
+  labelAndValue: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  text: { flexShrink: 1 },
+  chevron: { marginHorizontal: -SPACING.xs },
+});

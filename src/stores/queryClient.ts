@@ -1,0 +1,41 @@
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+
+import { ApiError } from '@/api/apiError';
+import type { ServiceContext } from '@/services/serviceContext';
+
+/** The first element of the key of every query that reads the database. */
+export const DATABASE_QUERY_KEY = 'database';
+
+const UNUSED_QUERY_LIFETIME_MS = 60_000;
+
+export function createQueryClient({ database, reportError }: ServiceContext): QueryClient {
+  const queryClient = new QueryClient({
+    queryCache: new QueryCache({
+      onError(error) {
+        // A failed request is routine at a race track.
+        if (!(error instanceof ApiError)) reportError(error);
+      },
+    }),
+    defaultOptions: {
+      // The data is local: it needs no network, and is stale only after a write.
+      queries: {
+        networkMode: 'always',
+        staleTime: Infinity,
+        gcTime: UNUSED_QUERY_LIFETIME_MS,
+        retry: false,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  database.subscribeToChanges(() => void refreshDatabaseQueries(queryClient));
+  return queryClient;
+}
+
+async function refreshDatabaseQueries(queryClient: QueryClient): Promise<void> {
+  const queryKey = [DATABASE_QUERY_KEY];
+  // A screen that opens later must not start from rows that predate the write.
+  queryClient.removeQueries({ queryKey, type: 'inactive' });
+  // Invalidation alone keeps a first read that is in flight, whose rows may predate the write.
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
