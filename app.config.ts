@@ -1,0 +1,54 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND_BACKGROUND = '#020617';
+const APPLICATION_ID = 'com.kerbline.app';
+const LANGUAGES = ['en', 'pl', 'de', 'it', 'es'];
+
+const {
+  KERBLINE_API_URL: apiUrl = 'http://localhost:8787',
+  KERBLINE_ANDROID_MAP_KEY: androidMapKey,
+  KERBLINE_SENTRY_DSN: sentryDsn,
+} = process.env;
+
+const config: ExpoConfig = {
+  name: 'Kerbline',
+  slug: 'kerbline',
+  scheme: 'kerbline',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  // The navigator locks every screen but Live and Compare to portrait.
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_BACKGROUND,
+    },
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.ACCESS_COARSE_LOCATION',
+      'android.permission.ACCESS_FINE_LOCATION',
+    ],
+  },
+  plugins: [
+    // Android 11 and older cannot scan for Bluetooth devices without the location permission.
+    ['expo-build-properties', { android: { minSdkVersion: 31 } }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_BACKGROUND },
+    ],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
+    ['react-native-ble-plx', { neverForLocation: true, modes: ['central'] }],
+    ['react-native-maps', { androidGoogleMapsApiKey: androidMapKey }],
+  ],
+  extra: { apiUrl, sentryDsn, hasAndroidMapKey: Boolean(androidMapKey) },
+};
+
+export default config;

@@ -1,0 +1,54 @@
+import type { Seed, SeedSession } from '@dev/seed/applySeed';
+import { createSampleVehicle } from '@dev/seed/createSampleVehicle';
+import { simulateRecording } from '@dev/simulator/simulateRecording';
+import { createTrackDaySessions } from '@dev/simulator/trackDay';
+import { fromByteArray } from 'base64-js';
+
+import { encodeSampleFile } from '@/formats/sampleFile';
+import type { Recording } from '@/types/recording';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+export const BIKE = createSampleVehicle({
+  id: '0b0e7c52-6f0c-4a53-9a55-0d8f3c1b0001',
+  tyres: 'Pirelli Supercorsa SC1',
+});
+
+export const CAR = createSampleVehicle({
+  id: '0b0e7c52-6f0c-4a53-9a55-0d8f3c1b0002',
+  type: 'car',
+  name: 'Miata',
+  make: 'Mazda',
+  model: 'MX-5',
+  year: 2016,
+  engineCc: 1998,
+  powerHp: 160,
+  weightKg: 1058,
+});
+
+/** By default the session is on `BIKE` and began an hour ago. */
+export function createSeedSession(
+  recording: Recording,
+  overrides: Partial<SeedSession> = {},
+): SeedSession {
+  return {
+    sampleFileBase64: fromByteArray(encodeSampleFile(recording)),
+    vehicleId: BIKE.id,
+    startedAtMs: Date.now() - 60 * MINUTE_MS,
+    ...overrides,
+  };
+}
+
+/** Two vehicles, and the bike's sessions on two named tracks over two past days. */
+export function createTrackDaySeed(): Pick<Seed, 'vehicles' | 'sessions'> {
+  const firstDayMs = new Date().setUTCHours(0, 0, 0, 0) - 2 * DAY_MS;
+  const sessions = createTrackDaySessions().map((session) =>
+    createSeedSession(simulateRecording(session.script), {
+      trackName: session.trackName,
+      startedAtMs:
+        firstDayMs + session.dayIndex * DAY_MS + session.minutesAfterMidnight * MINUTE_MS,
+    }),
+  );
+  return { vehicles: [BIKE, CAR], sessions };
+}
