@@ -5,6 +5,7 @@ export const MAP_COLORS = {
   band: '#1e293b',
   line: '#38bdf8',
   neutralLine: '#64748b',
+  contextLine: '#3b4a61',
   timingLine: '#f8fafc',
   sectorLine: '#cbd5e1',
   marker: '#ffffff',

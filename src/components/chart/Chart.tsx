@@ -21,7 +21,7 @@ const ACCESSIBILITY_STEP_COUNT = 20;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The plot is redrawn when any array or object here changes identity. */
-interface ChartProps extends ChartDecorations {
+export interface ChartProps extends ChartDecorations {
   /** A series without gaps of its own takes the chart's. */
   series: ChartSeries[];
   xAxis: ChartAxis;
@@ -32,6 +32,8 @@ interface ChartProps extends ChartDecorations {
   height: number;
   accessibilityLabel: string;
   title?: string;
+  /** Follows the title, and keeps its case. */
+  titleUnit?: string;
   cursor?: Cursor;
   /** Shown above the plot, and rendered alone when the cursor moves. */
   renderReadout?: (x: number) => ReactNode;
@@ -54,6 +56,7 @@ export function Chart({
   height,
   accessibilityLabel,
   title,
+  titleUnit,
   cursor,
   renderReadout,
   onScrub,
@@ -115,6 +118,11 @@ export function Chart({
         {title !== undefined && (
           <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.title}>
             {title}
+            {titleUnit ? (
+              <Text variant="footnote" color="secondaryText" style={styles.unit}>
+                {`  ${titleUnit}`}
+              </Text>
+            ) : null}
           </Text>
         )}
         {cursor && renderReadout && <CursorReadout cursor={cursor} renderReadout={renderReadout} />}
@@ -146,4 +154,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   title: { flexShrink: 1 },
+  unit: { fontSize: 12, lineHeight: 15, letterSpacing: 0, textTransform: 'none' },
 });

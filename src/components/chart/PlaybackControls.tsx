@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
-import { PLAYBACK_RATES, type Playback } from '@/hooks/usePlayback';
+import { PLAYBACK_RATES, type Playback, type PlaybackRate } from '@/hooks/usePlayback';
 import { createStyleHook, useTheme } from '@/hooks/useTheme';
+import { joinDetails } from '@/i18n/formatters';
 
 interface PlaybackControlsProps {
   playback: Playback;
@@ -34,29 +36,42 @@ export function PlayButton({
   );
 }
 
-export function PlaybackRateSelector({ playback }: PlaybackControlsProps): ReactElement {
+function useRateFormat(): (rate: PlaybackRate) => string {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const styles = useStyles();
+  return (rate) => t('chart.rate', { rate: formatNumber(rate, Number.isInteger(rate) ? 0 : 1) });
+}
+
+/** Steps through the rates, where the selector has no room. */
+export function PlaybackRateButton({ playback }: PlaybackControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const formatRate = useRateFormat();
+  const nextIndex = (PLAYBACK_RATES.indexOf(playback.rate) + 1) % PLAYBACK_RATES.length;
   return (
-    <SegmentedControl
-      label={t('chart.playbackRate')}
-      options={PLAYBACK_RATES.map((rate) => ({
-        value: rate,
-        label: t('chart.rate', { rate: formatNumber(rate, Number.isInteger(rate) ? 0 : 1) }),
-      }))}
-      value={playback.rate}
-      onChange={playback.setRate}
-      style={styles.rateSelector}
-    />
+    <Touchable
+      aria-label={joinDetails([t('chart.playbackRate'), formatRate(playback.rate)])}
+      onPress={() => playback.setRate(PLAYBACK_RATES[nextIndex]!)}
+      style={useStyles().rateButton}
+    >
+      <Text variant="bodyStrong">{formatRate(playback.rate)}</Text>
+    </Touchable>
   );
 }
 
 export function PlaybackControls({ playback }: PlaybackControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const formatRate = useRateFormat();
+  const styles = useStyles();
   return (
-    <View style={useStyles().controls}>
+    <View style={styles.controls}>
       <PlayButton playback={playback} size={52} />
-      <PlaybackRateSelector playback={playback} />
+      <SegmentedControl
+        label={t('chart.playbackRate')}
+        options={PLAYBACK_RATES.map((rate) => ({ value: rate, label: formatRate(rate) }))}
+        value={playback.rate}
+        onChange={playback.setRate}
+        style={styles.rateSelector}
+      />
     </View>
   );
 }
@@ -68,6 +83,14 @@ const useStyles = createStyleHook((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.full,
     backgroundColor: colors.accentFill,
+  },
+  rateButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 56,
+    height: MIN_TOUCH_TARGET,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.fill,
   },
   rateSelector: { flex: 1 },
 }));

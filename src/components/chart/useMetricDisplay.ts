@@ -1,14 +1,13 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NO_VALUE } from '@/components/common/Stat';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Formatters } from '@/i18n/formatters';
 import { appendUnit } from '@/i18n/numberFormatters';
 import type { MetricChannel } from '@/types/recording';
 
 import type { ChartAxis } from './chartTypes';
-
-export const MISSING_VALUE = '–';
 
 /** Every parameter is in the channel's stored unit. NaN gives a dash. */
 export interface MetricDisplay {
@@ -23,7 +22,18 @@ export interface MetricDisplay {
   formatWithUnit(value: number): string;
 }
 
-function describeChannel(channel: MetricChannel, { speedUnit, convertSpeed }: Formatters) {
+interface ChannelFormat {
+  unit: string;
+  suffix: string;
+  factor: number;
+  digitCount: number;
+  minSpan: number;
+}
+
+function describeChannel(
+  channel: MetricChannel,
+  { speedUnit, convertSpeed }: Formatters,
+): ChannelFormat {
   switch (channel) {
     case 'speedKmh':
       return { unit: speedUnit, suffix: '', factor: convertSpeed(1), digitCount: 0, minSpan: 10 };
@@ -44,7 +54,7 @@ export function useMetricDisplay(channel: MetricChannel): MetricDisplay {
 
     function createFormat(format: Formatters['formatNumber']): (value: number) => string {
       return (value) =>
-        Number.isNaN(value) ? MISSING_VALUE : format(value * factor, digitCount) + suffix;
+        Number.isNaN(value) ? NO_VALUE : format(value * factor, digitCount) + suffix;
     }
 
     const formatValue = createFormat(formatters.formatNumber);

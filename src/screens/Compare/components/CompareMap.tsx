@@ -1,0 +1,136 @@
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
+import Play from 'lucide-react-native/icons/play';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { isInRange } from '@/analysis/comparison/compareSegments';
+import { computeDistanceM } from '@/analysis/geo/localFrame';
+import {
+  findNearestTrackDistance,
+  getPointAtDistance,
+  getRangePath,
+} from '@/analysis/track/trackGeometry';
+import { MapChip } from '@/components/map/MapChip';
+import { TrackMap } from '@/components/map/TrackMap';
+import type { LapTrace, TracePoint, TrackRange } from '@/types/analysis';
+import type { Comparison } from '@/types/comparison';
+import type { GeoPoint } from '@/types/geo';
+import type { MapMarker } from '@/types/map';
+
+import type { LinkedCursor } from '../hooks/useLinkedCursor';
+import { DRAWING_ORDER, LAP_MAP_COLORS } from '../lapColors';
+import { createCompareScene, type MapMode } from '../scene/compareScene';
+import type { DrivingEvent } from '../scene/drivingEvents';
+import { MapModeLegend } from './MapModeLegend';
+
+/** At any zoom, a tap on the track's surface counts as a tap on the track. */
+const MIN_TAP_TOLERANCE_M = 8;
+const DEFAULT_MODES: Record<'lap' | 'focus', MapMode> = { lap: 'faster', focus: 'lines' };
+
+interface CompareMapProps {
+  comparison: Comparison;
+  range: TrackRange;
+  isFocused: boolean;
+  events: DrivingEvent[];
+  linkedCursor: LinkedCursor;
+  isInScrollView: boolean;
+  style: StyleProp<ViewStyle>;
+  onPressOutsideRange: (distanceM: number) => void;
+  onClearFocus: () => void;
+}
+
+export function CompareMap({
+  comparison,
+  range,
+  isFocused,
+  events,
+  linkedCursor,
+  isInScrollView,
+  style,
+  onPressOutsideRange,
+  onClearFocus,
+}: CompareMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { layout, traces } = comparison;
+  const { positions, playback, seekToDistance, openPlayback } = linkedCursor;
+  const [modes, setModes] = useState(DEFAULT_MODES);
+  const view = isFocused ? 'focus' : 'lap';
+  const mode = modes[view];
+  const scene = useMemo(
+    () => createCompareScene(comparison, { range, mode, events }, t),
+    [comparison, range, mode, events, t],
+  );
+  const focusPoints = useMemo(
+    () => (isFocused ? getRangePath(layout, range) : layout.referencePath),
+    [isFocused, layout, range],
+  );
+
+  function getMarkers(cursorValue: number): MapMarker[] {
+    const points = positions.getPoints(cursorValue);
+    return DRAWING_ORDER.filter((side) => !isInGpsGap(traces[side], points[side])).map((side) => {
+      const text = t(`compare.side.${side}`);
+      return {
+        id: `vehicle:${side}`,
+        kind: 'vehicle',
+        position: points[side],
+        color: LAP_MAP_COLORS[side],
+        text,
+        accessibilityLabel: t('compare.map.position', { side: text }),
+      };
+    });
+  }
+
+  function handlePress(position: GeoPoint, toleranceM: number): void {
+    const distanceM = findNearestTrackDistance(layout, position);
+    const offsetM = computeDistanceM(position, getPointAtDistance(layout, distanceM));
+    if (offsetM > Math.max(toleranceM, MIN_TAP_TOLERANCE_M)) return;
+    if (isInRange(range, distanceM)) seekToDistance(distanceM);
+    else onPressOutsideRange(distanceM);
+  }
+
+  const controls = (isFocused || !playback) && (
+    <View style={styles.controls}>
+      {isFocused && (
+        <MapChip icon={Minimize2} label={t('compare.map.wholeLap')} onPress={onClearFocus} />
+      )}
+      {!playback && (
+        <MapChip
+          icon={Play}
+          label={t('chart.play')}
+          isIconOnly={isFocused}
+          onPress={openPlayback}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <TrackMap
+      scene={scene}
+      accessibilityLabel={t('compare.map.label')}
+      style={style}
+      focusPoints={focusPoints}
+      movingMarkers={{ cursor: positions.cursor, getItems: getMarkers }}
+      isInScrollView={isInScrollView}
+      topLeft={controls}
+      legend={
+        <MapModeLegend
+          mode={mode}
+          onChange={(nextMode) => setModes({ ...modes, [view]: nextMode })}
+        />
+      }
+      onPress={handlePress}
+    />
+  );
+}
+
+function isInGpsGap({ unusableRanges }: LapTrace, { elapsedMs }: TracePoint): boolean {
+  return unusableRanges.some(
+    ({ reason, startMs, endMs }) => reason === 'gpsGap' && elapsedMs > startMs && elapsedMs < endMs,
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', gap: 10 },
+});

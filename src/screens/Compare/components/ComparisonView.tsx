@@ -1,0 +1,101 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { isInRange } from '@/analysis/comparison/compareSegments';
+import { SPACING } from '@/constants/layout';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+import type { Comparison, SegmentId } from '@/types/comparison';
+import { clampValue } from '@/utils/math';
+
+import { useLinkedCursor } from '../hooks/useLinkedCursor';
+import { listDrivingEvents } from '../scene/drivingEvents';
+import { CompareCharts } from './CompareCharts';
+import { CompareLayout } from './CompareLayout';
+import { CompareMap } from './CompareMap';
+import { ComparisonDetails } from './ComparisonDetails';
+import { DataNotices } from './DataNotices';
+import { FocusStepper } from './FocusStepper';
+import { GapSummary } from './GapSummary';
+import { PlaybackBar } from './PlaybackBar';
+import { SegmentChips } from './SegmentChips';
+
+/** Fractions of the screen's height, chosen so that the map and both charts fit on it together. */
+const MAP_HEIGHT_FRACTION = 0.27;
+const CHART_HEIGHT_FRACTIONS = { portrait: 0.118, landscape: 0.22 };
+
+interface ComparisonViewProps {
+  comparison: Comparison;
+  selectors: ReactNode;
+  focusId: SegmentId | null;
+  onFocus: (segment: SegmentId | null) => void;
+}
+
+export function ComparisonView({
+  comparison,
+  selectors,
+  focusId,
+  onFocus,
+}: ComparisonViewProps): ReactElement {
+  const isLandscape = useIsLandscape();
+  const { height } = useSafeAreaFrame();
+  const siblings = focusId?.kind === 'corner' ? comparison.corners : comparison.sectors;
+  const focus = (focusId && siblings[focusId.index]) ?? null;
+  const { startM = 0, endM = comparison.layout.lengthM } = focus?.range ?? {};
+  const range = useMemo(() => ({ startM, endM }), [startM, endM]);
+  const events = useMemo(() => listDrivingEvents(comparison, focus), [comparison, focus]);
+  const linkedCursor = useLinkedCursor(comparison.traces, range);
+  const { playback, positions, closePlayback } = linkedCursor;
+  const sharedProps = { comparison, range, events, linkedCursor };
+  const chartHeight = height * CHART_HEIGHT_FRACTIONS[isLandscape ? 'landscape' : 'portrait'];
+
+  return (
+    <CompareLayout
+      isLandscape={isLandscape}
+      scrollKey={`${startM}:${endM}`}
+      selectors={selectors}
+      summary={!focus && <GapSummary comparison={comparison} onFocus={onFocus} />}
+      map={
+        <CompareMap
+          {...sharedProps}
+          isFocused={focus !== null}
+          isInScrollView={!isLandscape && !focus}
+          style={
+            isLandscape
+              ? { flex: 1 }
+              : {
+                  height: Math.round(height * MAP_HEIGHT_FRACTION),
+                  marginTop: focus ? SPACING.sm : 0,
+                }
+          }
+          onPressOutsideRange={(distanceM) =>
+            onFocus(siblings.find((segment) => isInRange(segment.range, distanceM)) ?? focus)
+          }
+          onClearFocus={() => onFocus(null)}
+        />
+      }
+      navigator={
+        focus ? (
+          <FocusStepper comparison={comparison} focus={focus} onFocus={onFocus} />
+        ) : (
+          <SegmentChips segments={comparison.sectors} focus={null} onPress={onFocus} />
+        )
+      }
+      charts={
+        <>
+          <CompareCharts
+            {...sharedProps}
+            focusKind={focus?.kind ?? null}
+            chartHeight={Math.round(clampValue(chartHeight, 76, 160))}
+          />
+          <DataNotices comparison={comparison} range={range} />
+        </>
+      }
+      details={<ComparisonDetails comparison={comparison} focus={focus} onFocus={onFocus} />}
+      playbackBar={
+        playback && (
+          <PlaybackBar playback={playback} positions={positions} onClose={closePlayback} />
+        )
+      }
+    />
+  );
+}

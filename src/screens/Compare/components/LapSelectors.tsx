@@ -1,0 +1,77 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { Text } from '@/components/common/Text';
+import { SPACING } from '@/constants/layout';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSessionLabels } from '@/hooks/useSessionLabels';
+import { useTheme } from '@/hooks/useTheme';
+import { joinDetails } from '@/i18n/formatters';
+import { LAP_SIDES, type LapOption, type LapPair, type LapSide } from '@/types/comparison';
+
+import { SideBadge } from './SideBadge';
+
+interface LapSelectorsProps {
+  pair: LapPair<LapOption>;
+  onPress: (side: LapSide) => void;
+}
+
+export function LapSelectors({ pair, onPress }: LapSelectorsProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatLapTime, formatDateTime } = useFormatters();
+  const { getInvalidReasonLabel } = useSessionLabels();
+  const isSameSource = pair.a.session.senderHandle === pair.b.session.senderHandle;
+
+  // In order of importance, because a narrow screen cuts the end off.
+  function describeLap({ number, isPersonalBest, invalidReason, session }: LapOption): string {
+    return joinDetails([
+      t('sessions.lap', { number }),
+      isPersonalBest && t('sessions.personalBestShort'),
+      invalidReason && getInvalidReasonLabel(invalidReason),
+      session.senderHandle && !isSameSource
+        ? t('sessions.fromSender', { handle: session.senderHandle })
+        : formatDateTime(session.startedAtMs),
+    ]);
+  }
+
+  return (
+    <View style={styles.row}>
+      {LAP_SIDES.map((side) => {
+        const time = formatLapTime(pair[side].timeMs);
+        const details = describeLap(pair[side]);
+        const sideName = t(`compare.side.${side}`);
+        return (
+          <Card
+            key={side}
+            accessibilityLabel={t('compare.selectorLabel', { side: sideName, time, details })}
+            onPress={() => onPress(side)}
+            style={styles.card}
+          >
+            <View style={styles.timeRow}>
+              <SideBadge side={side} />
+              <Text variant="measurement" maxFontSizeMultiplier={1.1} style={styles.time}>
+                {time}
+              </Text>
+              <ChevronDown size={16} color={colors.secondaryText} />
+            </View>
+            <Text variant="footnote" color="secondaryText" numberOfLines={1} style={styles.details}>
+              {details}
+            </Text>
+          </Card>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  card: { flex: 1, padding: 0, paddingHorizontal: 10, paddingVertical: SPACING.sm },
+  timeRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  time: { flex: 1 },
+  details: { fontSize: 12 },
+});

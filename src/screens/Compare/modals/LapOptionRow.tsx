@@ -1,0 +1,106 @@
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/common/Badge';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSessionLabels } from '@/hooks/useSessionLabels';
+import { createStyleHook } from '@/hooks/useTheme';
+import { LAP_SIDES, type LapOption, type LapPair, type LapSide } from '@/types/comparison';
+import { getOtherSide } from '@/utils/lapPair';
+
+import { SideBadge } from '../components/SideBadge';
+import { getLossColorName } from '../lapColors';
+
+interface LapOptionRowProps {
+  option: LapOption;
+  pair: LapPair<LapOption>;
+  /** The side being chosen. */
+  side: LapSide;
+  isFirst: boolean;
+  isLast: boolean;
+  onPress: () => void;
+}
+
+export function LapOptionRow({
+  option,
+  pair,
+  side,
+  isFirst,
+  isLast,
+  onPress,
+}: LapOptionRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatLapTime, formatDelta } = useFormatters();
+  const { getInvalidReasonLabel } = useSessionLabels();
+  const styles = useStyles();
+  const { id, number, timeMs, invalidReason, isPersonalBest } = option;
+  const currentSide = LAP_SIDES.find((candidate) => pair[candidate].id === id);
+  const otherLap = pair[getOtherSide(side)];
+  const gapMs = timeMs - otherLap.timeMs;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={currentSide === side}
+      onPress={() => onPress()}
+      style={[
+        styles.row,
+        isFirst && styles.firstRow,
+        isLast && styles.lastRow,
+        currentSide === side && styles.selectedRow,
+      ]}
+    >
+      <Text variant="footnote" color="secondaryText" style={styles.number}>
+        {t('sessions.lap', { number })}
+      </Text>
+      <Text variant="measurementSmall" color={invalidReason ? 'secondaryText' : 'text'}>
+        {formatLapTime(timeMs)}
+      </Text>
+      <View style={styles.badges}>
+        {currentSide && <SideBadge side={currentSide} />}
+        {isPersonalBest && (
+          <Badge icon={Trophy} tone="personalBest" label={t('sessions.personalBestShort')} />
+        )}
+        {invalidReason && <Badge label={getInvalidReasonLabel(invalidReason)} />}
+      </View>
+      {id !== otherLap.id && (
+        <Text
+          variant="measurementSmall"
+          color={invalidReason ? 'secondaryText' : getLossColorName(gapMs)}
+        >
+          {formatDelta(gapMs)}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 48,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  firstRow: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.md, borderTopRightRadius: RADIUS.md },
+  lastRow: { borderBottomLeftRadius: RADIUS.md, borderBottomRightRadius: RADIUS.md },
+  selectedRow: { backgroundColor: colors.accentBackground },
+  number: { minWidth: 46 },
+  badges: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+}));
