@@ -206,9 +206,9 @@ export interface LiveTiming {
   trackId: string | null;
   lapNumber: number | null;
   lapTimeMs: number | null;
-  /** Null without a reference lap, off the track, and in a lap with a gap or a stop. */
+  /** Null without a reference lap, and once the lap has stopped or left the track. */
   deltaMs: number | null;
-  /** The same object until the next lap ends. */
+  /** The same object until the next lap ends, or until this one proves to end in the pit lane. */
   lastLap: LiveLap | null;
   /** The personal best, or a faster valid lap of this session. */
   bestLapTimeMs: number | null;

@@ -1,0 +1,118 @@
+import type {
+  DetectedLap,
+  GpsOffset,
+  KnownTrack,
+  MeasuredLap,
+  SessionAnalysis,
+  TrackLayout,
+} from '@/types/analysis';
+import type { Recording } from '@/types/recording';
+import { sliceRecording } from '@/utils/recording';
+import { scaleProgress } from '@/utils/scaleProgress';
+import type { Steps } from '@/utils/steps';
+
+import { detectLaps, timeLaps, type LapDetection } from './laps/detectLaps';
+import { cleanRecording, getDurationMs, type CleanRecording } from './samples/cleanRecording';
+import { toSampleRateHz } from './samples/sampleRate';
+import { buildLapTrace } from './trace/buildLapTrace';
+import { measurePeaks } from './trace/measurePeaks';
+import { measureRange } from './trace/measureRange';
+import { detectCleanTrackLayout } from './track/detectTrackLayout';
+import { ZERO_GPS_OFFSET } from './track/gpsOffset';
+import {
+  isSameCircuit,
+  selectMatchByCoverage,
+  selectMatchByLaps,
+  timeOnNearbyTracks,
+  type TrackMatch,
+} from './track/matchTrack';
+import { getSectorRanges } from './track/trackGeometry';
+
+/** Raise it when a change alters stored results: older sessions are then analysed again. */
+export const ANALYSIS_VERSION = 1;
+
+type TrackTiming = LapDetection & Pick<SessionAnalysis, 'matchedTrackId' | 'layout'>;
+
+const NO_TRACK: TrackTiming = {
+  matchedTrackId: null,
+  layout: null,
+  gpsOffset: ZERO_GPS_OFFSET,
+  laps: [],
+};
+
+function toTrackTiming({ track, gpsOffset, laps }: TrackMatch): TrackTiming {
+  return { matchedTrackId: track.id, layout: track.layout, gpsOffset, laps };
+}
+
+function* findTrackTiming(
+  recording: CleanRecording,
+  knownTracks: readonly KnownTrack[],
+): Steps<TrackTiming> {
+  const candidates = yield* scaleProgress(timeOnNearbyTracks(recording, knownTracks), 0, 0.2);
+  const lapMatch = selectMatchByLaps(candidates);
+  if (lapMatch) return toTrackTiming(lapMatch);
+
+  const layout = yield* scaleProgress(detectCleanTrackLayout(recording), 0.2, 0.9);
+  const match = layout
+    ? candidates.find(({ track }) => isSameCircuit(track.layout, layout))
+    : selectMatchByCoverage(recording, candidates);
+  if (match) return toTrackTiming(match);
+  if (!layout) return NO_TRACK;
+
+  const detection = yield* scaleProgress(timeLaps(recording, layout, ZERO_GPS_OFFSET), 0.9, 1);
+  return detection.laps.length > 0 ? { ...detection, matchedTrackId: null, layout } : NO_TRACK;
+}
+
+function measureLap(
+  recording: Recording,
+  lap: DetectedLap,
+  layout: TrackLayout,
+  gpsOffset: GpsOffset,
+): MeasuredLap {
+  const lapRecording = sliceRecording(recording, lap.startIndex, lap.endIndex + 1);
+  const trace = buildLapTrace(lapRecording, lap, layout, gpsOffset);
+  const measurements = {
+    sectors: getSectorRanges(layout).map((range) => measureRange(trace, range)),
+    corners: layout.corners.map((corner) => measureRange(trace, corner)),
+    peaks: measurePeaks(trace),
+  };
+  return { ...lap, measurements };
+}
+
+function* measureSession(
+  recording: Recording,
+  clean: CleanRecording,
+  timing: TrackTiming,
+): Steps<SessionAnalysis> {
+  const laps: MeasuredLap[] = [];
+  for (const lap of timing.laps) {
+    laps.push(measureLap(recording, lap, timing.layout!, timing.gpsOffset));
+    yield laps.length / timing.laps.length;
+  }
+  return {
+    ...timing,
+    laps,
+    peaks: measurePeaks(clean),
+    durationS: getDurationMs(clean) / 1000,
+    sampleRateHz: toSampleRateHz(clean.sampleIntervalMs),
+    usableSampleCount: clean.sampleCount,
+  };
+}
+
+/** Matches the recording to a known track or detects a new one, then times and measures its laps. */
+export function* analyzeRecording(
+  recording: Recording,
+  knownTracks: readonly KnownTrack[],
+): Steps<SessionAnalysis> {
+  const clean = cleanRecording(recording);
+  const timing = yield* scaleProgress(findTrackTiming(clean, knownTracks), 0, 0.5);
+  return yield* scaleProgress(measureSession(recording, clean, timing), 0.5, 1);
+}
+
+/** Times and measures the recording's laps on `layout`, whether or not it would match. */
+export function* analyzeOnTrack(recording: Recording, layout: TrackLayout): Steps<SessionAnalysis> {
+  const clean = cleanRecording(recording);
+  const detection = yield* scaleProgress(detectLaps(clean, layout), 0, 0.2);
+  const timing = { ...detection, matchedTrackId: null, layout };
+  return yield* scaleProgress(measureSession(recording, clean, timing), 0.2, 1);
+}

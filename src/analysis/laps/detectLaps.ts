@@ -1,0 +1,102 @@
+import { KMH_PER_METRE_PER_SECOND } from '@/constants/units';
+import type { DetectedLap, GpsOffset, TrackLayout } from '@/types/analysis';
+import { scaleProgress } from '@/utils/scaleProgress';
+import type { Steps } from '@/utils/steps';
+
+import { runInChunks } from '../runInChunks';
+import { shiftFrame, type LocalFrame } from '../geo/localFrame';
+import { toSourceIndex, type CleanRecording } from '../samples/cleanRecording';
+import { STATIONARY_SPEED_KMH } from '../samples/motion';
+import { getGapThresholdMs } from '../samples/sampleRate';
+import { fitGpsOffset, selectFitPoints } from '../track/gpsOffset';
+import { getTrackPath } from '../track/trackPath';
+import { LapDetector } from './LapDetector';
+import { computeSessionMedians, findInvalidReason } from './lapValidity';
+import { toSectorTimesMs } from './SectorTimer';
+
+export interface LapDetection {
+  gpsOffset: GpsOffset;
+  laps: DetectedLap[];
+}
+
+/** Away from timing lines and track edges, one sample per stride decides as much as all of them. */
+const STRIDE_MS = 400;
+/** Track distance advances faster than the vehicle on the inside of a corner. */
+const REACH_FACTOR = 1.5;
+const REACH_MARGIN_M = 2;
+
+function addSamples(
+  detector: LapDetector,
+  recording: CleanRecording,
+  frame: LocalFrame,
+  { start, end }: { start: number; end: number },
+): void {
+  const { t, lat, lon, speedKmh, sampleIntervalMs } = recording;
+  const { origin, metresPerDegreeLat, metresPerDegreeLon } = frame;
+  const gapThresholdMs = getGapThresholdMs(sampleIntervalMs);
+  const stride = Math.floor(STRIDE_MS / (sampleIntervalMs || STRIDE_MS));
+  let previousMs = t[Math.max(0, start - 1)]!;
+  let index = start;
+  while (index < end) {
+    const point = {
+      index,
+      timeMs: t[index]!,
+      x: (lon[index]! - origin.lon) * metresPerDegreeLon,
+      y: (lat[index]! - origin.lat) * metresPerDegreeLat,
+      speedKmh: speedKmh[index]!,
+    };
+    detector.addPoint(point, point.timeMs - previousMs > gapThresholdMs);
+    previousMs = point.timeMs;
+
+    const strideEnd = index + stride;
+    index++;
+    if (strideEnd <= index || strideEnd >= end) continue;
+    const strideMs = t[strideEnd]! - previousMs;
+    const endKmh = speedKmh[strideEnd]!;
+    const isStopping = endKmh <= STATIONARY_SPEED_KMH && !detector.incidents.isStopped;
+    if (strideMs > gapThresholdMs || isStopping) continue;
+    const maxSpeed = (endKmh > point.speedKmh ? endKmh : point.speedKmh) / KMH_PER_METRE_PER_SECOND;
+    const reachM = (REACH_FACTOR * maxSpeed * strideMs) / 1000 + REACH_MARGIN_M;
+    if (detector.canSkipAhead(reachM)) index = strideEnd;
+  }
+}
+
+function listLaps(detector: LapDetector, recording: CleanRecording): DetectedLap[] {
+  const { crossings } = detector;
+  const medians = computeSessionMedians(crossings);
+  return crossings.slice(1).map((end, lapIndex) => {
+    const start = crossings[lapIndex]!;
+    const timeMs = Math.round(end.timeMs - start.timeMs);
+    return {
+      number: lapIndex + 1,
+      timeMs,
+      sectorTimesMs: toSectorTimesMs(end.boundaryTimesMs, start.timeMs, timeMs),
+      detectedInvalidReason: findInvalidReason(detector, lapIndex, medians),
+      startTimeMs: Math.round(start.timeMs - recording.t[0]!),
+      startIndex: toSourceIndex(recording, start.index),
+      endIndex: toSourceIndex(recording, end.index + 1),
+    };
+  });
+}
+
+/** Times the laps with a known GPS offset. */
+export function* timeLaps(
+  recording: CleanRecording,
+  layout: TrackLayout,
+  gpsOffset: GpsOffset,
+): Steps<LapDetection> {
+  const detector = new LapDetector(layout);
+  const frame = shiftFrame(detector.path.frame, gpsOffset);
+  yield* runInChunks(recording.sampleCount, (start, end) =>
+    addSamples(detector, recording, frame, { start, end }),
+  );
+  return { gpsOffset, laps: listLaps(detector, recording) };
+}
+
+/** Fits the recording's GPS offset on a known track, then times its laps. */
+export function* detectLaps(recording: CleanRecording, layout: TrackLayout): Steps<LapDetection> {
+  const path = getTrackPath(layout);
+  const fitSteps = fitGpsOffset(path, selectFitPoints(recording, path.frame));
+  const gpsOffset = yield* scaleProgress(fitSteps, 0, 0.4);
+  return yield* scaleProgress(timeLaps(recording, layout, gpsOffset), 0.4, 1);
+}

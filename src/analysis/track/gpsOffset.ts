@@ -1,0 +1,150 @@
+import type { GpsOffset } from '@/types/analysis';
+import { clampValue } from '@/utils/math';
+import { scaleProgress } from '@/utils/scaleProgress';
+import type { Steps } from '@/utils/steps';
+
+import { runInChunks } from '../runInChunks';
+import { toLocalPoint, type LocalFrame, type Point } from '../geo/localFrame';
+import { getDurationMs, type CleanRecording } from '../samples/cleanRecording';
+import { STATIONARY_SPEED_KMH } from '../samples/motion';
+import { PathCursor } from './PathCursor';
+import type { ClosedPath } from './trackPath';
+
+export const ZERO_GPS_OFFSET: GpsOffset = { eastM: 0, northM: 0 };
+export const MAX_FIT_ERROR_M = 10;
+
+const TARGET_POINT_COUNT = 600;
+const MIN_POINT_INTERVAL_MS = 200;
+const MAX_POINT_INTERVAL_MS = 1000;
+const MAX_PROJECTION_COUNT = 4;
+const CONVERGENCE_M = 0.3;
+const REWEIGHTING_COUNT = 3;
+const INITIAL_ERROR_SCALE_M = 1.5;
+const MIN_ERROR_SCALE_M = 0.1;
+const DEFAULT_PRIOR_WEIGHT = 0.01;
+
+/** The path's left normal at a position, and the position's uncorrected distance along it. */
+interface LateralError {
+  normalX: number;
+  normalY: number;
+  errorM: number;
+}
+
+/** `cursor` is on the track, at a position from which `offset` was subtracted. */
+function getLateralError(
+  { vertices, spacingM }: ClosedPath,
+  cursor: PathCursor,
+  offset: GpsOffset,
+): LateralError {
+  const vertex = vertices[cursor.vertexIndex]!;
+  const next = vertices[cursor.vertexIndex + 1] ?? vertices[0]!;
+  const normalX = (vertex.y - next.y) / spacingM;
+  const normalY = (next.x - vertex.x) / spacingM;
+  const errorM = cursor.lateralM + normalX * offset.eastM + normalY * offset.northM;
+  return { normalX, normalY, errorM };
+}
+
+/** Returns positions of the moving vehicle, thinned to between 1 and 5 a second. */
+export function selectFitPoints(recording: CleanRecording, frame: LocalFrame): Point[] {
+  const { lat, lon, speedKmh, sampleCount, sampleIntervalMs } = recording;
+  const intervalMs = clampValue(
+    getDurationMs(recording) / TARGET_POINT_COUNT,
+    MIN_POINT_INTERVAL_MS,
+    MAX_POINT_INTERVAL_MS,
+  );
+  const stride = Math.max(1, Math.floor(intervalMs / (sampleIntervalMs || 1)));
+  const points: Point[] = [];
+  for (let index = 0; index < sampleCount; index += stride) {
+    if (speedKmh[index]! <= STATIONARY_SPEED_KMH) continue;
+    points.push(toLocalPoint(frame, { lat: lat[index]!, lon: lon[index]! }));
+  }
+  return points;
+}
+
+/** Returns the errors of the points that lie within `MAX_FIT_ERROR_M` of the path. */
+export function* measureLateralErrors(
+  path: ClosedPath,
+  points: readonly Point[],
+  offset: GpsOffset,
+): Steps<LateralError[]> {
+  const cursor = new PathCursor(path);
+  const errors: LateralError[] = [];
+  yield* runInChunks(points.length, (start, end) => {
+    for (let index = start; index < end; index++) {
+      const { x, y } = points[index]!;
+      if (!cursor.moveTo(x - offset.eastM, y - offset.northM)) continue;
+      if (Math.abs(cursor.lateralM) > MAX_FIT_ERROR_M) continue;
+      errors.push(getLateralError(path, cursor, offset));
+    }
+  });
+  return errors;
+}
+
+/**
+ * One step of reweighted least squares. Residuals against `offset` that are large next to `scaleM`
+ * weigh less (Cauchy), so that a different line in one corner does not move the result.
+ */
+function solveWeighted(
+  errors: readonly LateralError[],
+  { eastM, northM }: GpsOffset,
+  scaleM: number,
+  priorWeight: number,
+): { offset: GpsOffset; meanResidualM: number } {
+  let sumXX = priorWeight;
+  let sumYY = priorWeight;
+  let sumXY = 0;
+  let sumXError = 0;
+  let sumYError = 0;
+  let sumResidualM = 0;
+  for (let index = 0; index < errors.length; index++) {
+    const { normalX, normalY, errorM } = errors[index]!;
+    const residualM = errorM - normalX * eastM - normalY * northM;
+    const weight = 1 / (1 + (residualM * residualM) / (scaleM * scaleM));
+    sumXX += weight * normalX * normalX;
+    sumYY += weight * normalY * normalY;
+    sumXY += weight * normalX * normalY;
+    sumXError += weight * normalX * errorM;
+    sumYError += weight * normalY * errorM;
+    sumResidualM += residualM < 0 ? -residualM : residualM;
+  }
+  const determinant = sumXX * sumYY - sumXY * sumXY;
+  const offset = {
+    eastM: (sumYY * sumXError - sumXY * sumYError) / determinant,
+    northM: (sumXX * sumYError - sumXY * sumXError) / determinant,
+  };
+  return { offset, meanResidualM: sumResidualM / (errors.length || 1) };
+}
+
+function solveRobustly(errors: readonly LateralError[], priorWeight: number): GpsOffset {
+  let solution = solveWeighted(errors, ZERO_GPS_OFFSET, Infinity, priorWeight);
+  let scaleM = INITIAL_ERROR_SCALE_M;
+  for (let iteration = 0; iteration < REWEIGHTING_COUNT; iteration++) {
+    solution = solveWeighted(errors, solution.offset, scaleM, priorWeight);
+    scaleM = Math.max(MIN_ERROR_SCALE_M, solution.meanResidualM);
+  }
+  return solution.offset;
+}
+
+/**
+ * Fits the translation that brings `points`, in driving order, closest to the path. `priorWeight`,
+ * in points, pulls it to zero along a direction that the points do not determine.
+ */
+export function* fitGpsOffset(
+  path: ClosedPath,
+  points: readonly Point[],
+  { initialOffset = ZERO_GPS_OFFSET, priorWeight = DEFAULT_PRIOR_WEIGHT } = {},
+): Steps<GpsOffset> {
+  let offset = initialOffset;
+  for (let pass = 0; pass < MAX_PROJECTION_COUNT; pass++) {
+    const errors = yield* scaleProgress(
+      measureLateralErrors(path, points, offset),
+      pass / MAX_PROJECTION_COUNT,
+      (pass + 1) / MAX_PROJECTION_COUNT,
+    );
+    const previous = offset;
+    offset = solveRobustly(errors, priorWeight);
+    const changeM = Math.hypot(offset.eastM - previous.eastM, offset.northM - previous.northM);
+    if (changeM < CONVERGENCE_M) break;
+  }
+  return offset;
+}

@@ -1,0 +1,107 @@
+import { least, sum } from 'd3-array';
+
+import { scaleProgress } from '@/utils/scaleProgress';
+import type { Steps } from '@/utils/steps';
+
+import { runInChunks } from '../runInChunks';
+import { shiftFrame } from '../geo/localFrame';
+import type { CleanRecording } from '../samples/cleanRecording';
+import { getGapThresholdMs } from '../samples/sampleRate';
+import {
+  fitGpsOffset,
+  MAX_FIT_ERROR_M,
+  measureLateralErrors,
+  selectFitPoints,
+  ZERO_GPS_OFFSET,
+} from './gpsOffset';
+import { getGapDistanceM, LoopFinder, type Loop } from './LoopFinder';
+import { buildLoopPath, type LoopPath } from './loopPath';
+
+const SAME_LENGTH_FRACTION = 0.04;
+const MAX_CANDIDATE_COUNT = 4;
+const MAX_CANDIDATE_TIME_FACTOR = 1.1;
+/** Trades a loop's duration against the sideways mismatch of its two ends. */
+const CLOSURE_PENALTY_MS_PER_M = 500;
+
+export function* findLoops(
+  recording: CleanRecording,
+): Steps<{ finder: LoopFinder; loops: Loop[] }> {
+  const { t, lat, lon, speedKmh } = recording;
+  const finder = new LoopFinder({ lat: lat[0] ?? 0, lon: lon[0] ?? 0 });
+  const gapThresholdMs = getGapThresholdMs(recording.sampleIntervalMs);
+  const loops: Loop[] = [];
+  yield* runInChunks(recording.sampleCount, (start, end) => {
+    for (let index = start; index < end; index++) {
+      const isAfterGap = index > 0 && t[index]! - t[index - 1]! > gapThresholdMs;
+      const position = { lat: lat[index]!, lon: lon[index]! };
+      const loop = finder.addSample(position, t[index]!, speedKmh[index]!, isAfterGap);
+      if (loop) loops.push(loop);
+    }
+  });
+  return { finder, loops };
+}
+
+/**
+ * Returns, in driving order, the largest group of loops of one length. A loop closes every few
+ * metres, so that group is the circuit on which most of the distance was driven.
+ */
+export function selectDominantLoops(loops: readonly Loop[]): Loop[] {
+  const lengthsM = Float64Array.from(loops, (loop) => loop.lengthM).sort();
+  let best = { start: 0, end: 0 };
+  let start = 0;
+  for (let end = 0; end < lengthsM.length; end++) {
+    while (lengthsM[start]! < lengthsM[end]! * (1 - SAME_LENGTH_FRACTION)) start++;
+    if (end - start >= best.end - best.start) best = { start, end };
+  }
+  const minLengthM = lengthsM[best.start]!;
+  const maxLengthM = lengthsM[best.end]!;
+  return loops.filter(({ lengthM }) => lengthM >= minLengthM && lengthM <= maxLengthM);
+}
+
+function computeCostMs({ start, end, closureErrorM }: Loop): number {
+  return end.timeMs - start.timeMs + CLOSURE_PENALTY_MS_PER_M * Math.abs(closureErrorM);
+}
+
+/** Returns the fastest few loops that are different laps, without GPS gaps if there are such. */
+function selectCandidates(loops: readonly Loop[]): Loop[] {
+  const gaplessLoops = loops.filter((loop) => getGapDistanceM(loop) === 0);
+  let remaining = gaplessLoops.length > 0 ? gaplessLoops : loops;
+  const candidates: Loop[] = [];
+  while (remaining.length > 0 && candidates.length < MAX_CANDIDATE_COUNT) {
+    const candidate = least(remaining, computeCostMs)!;
+    candidates.push(candidate);
+    const maxCostMs = MAX_CANDIDATE_TIME_FACTOR * computeCostMs(candidates[0]!);
+    remaining = remaining.filter(
+      (loop) =>
+        Math.abs(loop.start.odometerM - candidate.start.odometerM) > 0.9 * candidate.lengthM &&
+        computeCostMs(loop) <= maxCostMs,
+    );
+  }
+  return candidates;
+}
+
+/**
+ * Returns the fast circuit that lies closest to the rest of the recording, since the very fastest
+ * may have cut a chicane. It is moved by the recording's fit, which makes the GPS offset zero.
+ */
+export function* selectReferencePath(
+  recording: CleanRecording,
+  finder: LoopFinder,
+  loops: readonly Loop[],
+): Steps<LoopPath> {
+  const candidates = selectCandidates(loops);
+  const partCount = candidates.length + 1;
+  const scoredPaths: { path: LoopPath; closenessM: number }[] = [];
+  for (const [index, loop] of candidates.entries()) {
+    const path = buildLoopPath(finder, loop);
+    const points = selectFitPoints(recording, path.frame);
+    const errorSteps = measureLateralErrors(path, points, ZERO_GPS_OFFSET);
+    const errors = yield* scaleProgress(errorSteps, index / partCount, (index + 1) / partCount);
+    const closenessM = sum(errors, ({ errorM }) => MAX_FIT_ERROR_M - Math.abs(errorM));
+    scoredPaths.push({ path, closenessM });
+  }
+  const { path } = least(scoredPaths, ({ closenessM }) => -closenessM)!;
+  const fitSteps = fitGpsOffset(path, selectFitPoints(recording, path.frame));
+  const offset = yield* scaleProgress(fitSteps, candidates.length / partCount, 1);
+  return { ...path, frame: shiftFrame(path.frame, offset) };
+}
