@@ -56,6 +56,15 @@ export async function listTrackSessions(
   return rows.map(parseSessionRow);
 }
 
+export async function countTrackSessions(executor: SqlExecutor, trackId: string): Promise<number> {
+  const row = await getFirstRow<{ sessionCount: number }>(
+    executor,
+    'SELECT COUNT(*) AS sessionCount FROM sessions WHERE track_id = ?',
+    [trackId],
+  );
+  return row?.sessionCount ?? 0;
+}
+
 /** Returns own and received sessions, the newest first. */
 export async function listSessionSummaries(executor: SqlExecutor): Promise<SessionSummary[]> {
   const rows = await executor.getRows<SessionSummaryRow>(

@@ -11,13 +11,14 @@ export const MAX_TRACK_NAME_LENGTH = 40;
 export function createTrack(
   fields: Pick<Track, 'id' | 'name' | 'number' | 'source' | 'layout'> & Partial<Track>,
 ): Track {
+  const { lengthM, referencePath } = fields.layout;
   return {
     isConfirmed: false,
     createdAtMs: Date.now(),
     ...fields,
     name: normalizeTrackName(fields.name),
-    lengthM: fields.layout.lengthM,
-    outline: createOutline(fields.layout.referencePath),
+    lengthM,
+    outline: createOutline([...referencePath, ...referencePath.slice(0, 1)]),
   };
 }
 

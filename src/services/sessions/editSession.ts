@@ -1,12 +1,9 @@
-import { detectTrackLayout } from '@/analysis/track/detectTrackLayout';
 import { updateSessionNote, updateSessionVehicle } from '@/database/sessionRepository';
 import { deleteUnusedTracks, upsertTrack } from '@/database/trackRepository';
-import type { Recording } from '@/types/recording';
-import type { Track } from '@/types/session';
-import { runCooperatively } from '@/utils/steps';
 
 import type { ServiceContext } from '../serviceContext';
 import { createOwnTrack } from './createTrack';
+import { requireDetectedLayout } from './layoutDrafts';
 import { requireOwnSession, requireOwnTrack, requireVehicle } from './requiredRows';
 import { readSessionRecording } from './sampleFiles';
 import { analyzeSessionOnTrack, writeAnalysisResult } from './sessionAnalysis';
@@ -51,7 +48,7 @@ export function moveSessionToTrack(
     const session = await requireOwnSession(context.database, sessionId);
     const recording = await readSessionRecording(context, session);
     const track = await (trackId === null
-      ? detectNewTrack(context, recording)
+      ? createOwnTrack(context, await requireDetectedLayout(recording))
       : requireOwnTrack(context.database, trackId));
     const result = await analyzeSessionOnTrack(recording, track);
     if (result.laps.length === 0) {
@@ -63,12 +60,4 @@ export function moveSessionToTrack(
       await deleteUnusedTracks(transaction);
     });
   });
-}
-
-async function detectNewTrack(context: ServiceContext, recording: Recording): Promise<Track> {
-  const layout = await runCooperatively(detectTrackLayout(recording));
-  if (!layout) {
-    throw new SessionError('noCircuit', `No closed circuit in ${recording.sampleCount} samples`);
-  }
-  return createOwnTrack(context, layout);
 }

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/common/Badge';
+import { Card } from '@/components/common/Card';
+import { NO_VALUE } from '@/components/common/Stat';
+import { Text } from '@/components/common/Text';
+import { TrackThumbnail } from '@/components/map/TrackThumbnail';
+import { SPACING } from '@/constants/layout';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSessionLabels } from '@/hooks/useSessionLabels';
+import { joinDetails } from '@/i18n/formatters';
+import type { SessionListItem } from '@/services/sessions/sessionOverview';
+
+const THUMBNAIL_SIZE = 64;
+
+interface SessionCardProps {
+  session: SessionListItem;
+  /** Within one track's list, the day replaces the track's name and outline. */
+  isInTrackList?: boolean;
+}
+
+export function SessionCard({ session, isInTrackList = false }: SessionCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDay, formatDuration, formatLapTime, formatTime } = useFormatters();
+  const { getTrackName } = useSessionLabels();
+  const { track, lapCount, bestLapMs, senderHandle, startedAtMs } = session;
+  const details = joinDetails([
+    senderHandle === null
+      ? formatTime(startedAtMs)
+      : t('sessions.fromSender', { handle: senderHandle }),
+    session.vehicleNameSnapshot,
+    lapCount > 0 ? t('common.lapCount', { count: lapCount }) : formatDuration(session.durationS),
+  ]);
+  return (
+    <Card
+      style={[styles.card, isInTrackList && styles.cardWithoutThumbnail]}
+      onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
+    >
+      {!isInTrackList && (
+        <TrackThumbnail outline={track?.outline ?? session.routeOutline} size={THUMBNAIL_SIZE} />
+      )}
+      <View style={styles.texts}>
+        <View style={styles.line}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.mainText}>
+            {isInTrackList ? formatDay(startedAtMs) : getTrackName(track)}
+          </Text>
+          <Text variant="measurement" color={bestLapMs === null ? 'secondaryText' : 'text'}>
+            {bestLapMs === null ? NO_VALUE : formatLapTime(bestLapMs)}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text variant="footnote" color="secondaryText" numberOfLines={3} style={styles.mainText}>
+            {details}
+          </Text>
+          <SessionStatus session={session} />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+function SessionStatus({ session }: Pick<SessionCardProps, 'session'>): ReactElement {
+  const { t } = useTranslation();
+  if (session.source !== 'own') return <Badge tone="accent" label={t('sessions.received')} />;
+  if (session.isPersonalBest) {
+    return <Badge tone="personalBest" icon={Trophy} label={t('sessions.personalBestShort')} />;
+  }
+  const absenceLabel =
+    session.lapCount === 0 ? t('sessions.list.noLaps') : t('sessions.list.noValidLap');
+  return (
+    <Text variant="footnote" color="secondaryText" align="right" style={styles.status}>
+      {session.bestLapMs === null ? absenceLabel : t('sessions.list.bestLap')}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: 10,
+    paddingRight: SPACING.md,
+  },
+  cardWithoutThumbnail: { paddingLeft: SPACING.lg, paddingRight: SPACING.lg },
+  texts: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  mainText: { flex: 1 },
+  status: { maxWidth: '45%' },
+});

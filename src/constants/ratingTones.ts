@@ -1,0 +1,9 @@
+import type { SectorRating } from '@/types/analysis';
+
+import type { Tone } from './colors';
+
+export const RATING_TONES = {
+  green: 'success',
+  amber: 'warning',
+  red: 'danger',
+} as const satisfies Record<SectorRating, Tone>;

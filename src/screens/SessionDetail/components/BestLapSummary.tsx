@@ -1,0 +1,68 @@
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { computeConsistencyMs, computeIdealLapMs } from '@/analysis/scoring/lapStatistics';
+import { Badge } from '@/components/common/Badge';
+import { NO_VALUE, Stat } from '@/components/common/Stat';
+import { Text } from '@/components/common/Text';
+import { SPACING } from '@/constants/layout';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { SessionScoring } from '@/services/sessions/sessionScoring';
+
+interface BestLapSummaryProps {
+  scoring: SessionScoring;
+}
+
+export function BestLapSummary({ scoring }: BestLapSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatLapTime, formatSeconds } = useFormatters();
+  const idealLapMs = computeIdealLapMs(scoring.laps);
+  const consistencyMs = computeConsistencyMs(scoring.laps);
+  return (
+    <View style={styles.summary}>
+      <Stat
+        variant="measurementHero"
+        label={t('sessions.detail.bestLap')}
+        value={scoring.bestLap ? formatLapTime(scoring.bestLap.timeMs) : NO_VALUE}
+      />
+      <View style={styles.details}>
+        <StandingBadge scoring={scoring} />
+        {idealLapMs !== null && (
+          <Text variant="footnote" color="secondaryText" align="right">
+            {t('sessions.detail.idealLap', { time: formatLapTime(idealLapMs) })}
+          </Text>
+        )}
+        {consistencyMs !== null && (
+          <Text variant="footnote" color="secondaryText" align="right">
+            {t('sessions.detail.consistency', { spread: formatSeconds(consistencyMs) })}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function StandingBadge({ scoring }: BestLapSummaryProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDelta } = useFormatters();
+  const { bestLap, referenceLap, previousBestLap } = scoring;
+  if (!bestLap || !referenceLap) return <Badge label={t('sessions.detail.noValidLap')} />;
+  if (scoring.isPersonalBest) {
+    const label = previousBestLap
+      ? t('sessions.detail.newPersonalBest', {
+          delta: formatDelta(bestLap.timeMs - previousBestLap.timeMs),
+        })
+      : t('sessions.detail.personalBest');
+    return <Badge tone="personalBest" icon={Trophy} label={label} />;
+  }
+  if (bestLap.id === referenceLap.id) return null;
+  const delta = formatDelta(bestLap.timeMs - referenceLap.timeMs);
+  return <Badge label={t('sessions.detail.gapToBest', { delta })} />;
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
+  details: { flexShrink: 1, alignItems: 'flex-end', gap: 2, paddingBottom: SPACING.xs },
+});

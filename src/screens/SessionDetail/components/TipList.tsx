@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/common/Badge';
+import { ListCard } from '@/components/common/Card';
+import { Notice } from '@/components/common/Notice';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { SettingsRow } from '@/components/common/SettingsRow';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { useFormatters } from '@/hooks/useFormatters';
+import { createStyleHook, useTheme } from '@/hooks/useTheme';
+import type { SessionScoring } from '@/services/sessions/sessionScoring';
+import type { Tip } from '@/types/analysis';
+
+interface TipListProps {
+  scoring: SessionScoring;
+}
+
+interface TipRowProps extends TipListProps {
+  tip: Tip;
+}
+
+export function TipList({ scoring }: TipListProps): ReactElement {
+  const { t } = useTranslation();
+  const { tips, reference, noTipsReason } = scoring;
+  return (
+    <>
+      <SectionHeader
+        title={t('tips.title')}
+        detail={tips.length > 0 ? t(`tips.reference.${reference}`) : undefined}
+      />
+      {reference === 'sessionBestOffPace' && (
+        <Notice icon={CloudRain} tone="warning" message={t('tips.offPace')} />
+      )}
+      <ListCard>
+        {tips.map((tip) => (
+          <TipRow key={tip.cornerIndex} scoring={scoring} tip={tip} />
+        ))}
+        {noTipsReason && (
+          <SettingsRow
+            icon={Lightbulb}
+            label={t('tips.noneTitle')}
+            description={t(`tips.none.${noTipsReason}`)}
+          />
+        )}
+      </ListCard>
+    </>
+  );
+}
+
+function TipRow({ scoring, tip }: TipRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { formatDistance, formatSeconds, formatSpeed } = useFormatters();
+  const values = {
+    turn: tip.cornerIndex + 1,
+    difference: (tip.kind === 'earlyBraking' ? formatDistance : formatSpeed)(tip.difference),
+  };
+
+  function openCompare(): void {
+    navigation.navigate('Compare', {
+      sessionId: scoring.session.id,
+      lapAId: scoring.tipReferenceLap?.id,
+      lapBId: scoring.laps.find((lap) => lap.number === tip.exampleLapNumber)?.id,
+      cornerIndex: tip.cornerIndex,
+    });
+  }
+
+  return (
+    <Touchable onPress={openCompare} style={styles.row}>
+      <View style={styles.sectorTile}>
+        <Text variant="measurementSmall" color="accent" maxFontSizeMultiplier={1.2}>
+          {t('sessions.sectorShort', { number: tip.sectorIndex + 1 })}
+        </Text>
+      </View>
+      <View style={styles.texts}>
+        <Text variant="bodyStrong">{t(`tips.action.${tip.kind}`, values)}</Text>
+        <Text variant="footnote" color="secondaryText">
+          {t(`tips.reason.${tip.kind}`, values)}
+        </Text>
+        <View style={styles.figures}>
+          <Badge tone="success" label={t('tips.worth', { time: formatSeconds(tip.gainMs) })} />
+          <Text variant="footnote" color="secondaryText">
+            {t('tips.frequency', { affected: tip.affectedLapCount, count: tip.consideredLapCount })}
+          </Text>
+        </View>
+      </View>
+      <ChevronRight size={18} color={colors.secondaryText} style={styles.chevron} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  sectorTile: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.sm,
+    backgroundColor: colors.accentBackground,
+  },
+  texts: { flex: 1, gap: 2 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: SPACING.xs,
+  },
+  chevron: { alignSelf: 'center', marginHorizontal: -SPACING.xs },
+}));

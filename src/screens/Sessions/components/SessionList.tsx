@@ -1,0 +1,96 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/common/EmptyState';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { SwipeToDelete } from '@/components/common/SwipeToDelete';
+import { DeleteSessionDialog } from '@/components/session/DeleteSessionDialog';
+import { SessionCard } from '@/components/session/SessionCard';
+import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { SessionListItem } from '@/services/sessions/sessionOverview';
+
+import {
+  createSessionRows,
+  dropObsoleteFilters,
+  NO_FILTERS,
+  type SessionListRow,
+} from '../sessionFilters';
+import { SessionFilterBar } from './SessionFilterBar';
+
+/** One screenful: the first render costs the same for any number of sessions. */
+const INITIAL_ROW_COUNT = 9;
+
+interface SessionListProps {
+  sessions: SessionListItem[];
+}
+
+export function SessionList({ sessions }: SessionListProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatters();
+  const [chosenFilters, setChosenFilters] = useState(NO_FILTERS);
+  const [sessionToDelete, setSessionToDelete] = useState<SessionListItem | null>(null);
+  const filters = useMemo(
+    () => dropObsoleteFilters(sessions, chosenFilters),
+    [sessions, chosenFilters],
+  );
+  const rows = useMemo(() => createSessionRows(sessions, filters), [sessions, filters]);
+
+  const renderRow = useCallback<ListRenderItem<SessionListRow>>(
+    ({ item }) =>
+      item.kind === 'day' ? (
+        <View style={styles.day}>
+          <SectionHeader title={formatDay(item.dateMs)} />
+        </View>
+      ) : (
+        <View style={styles.session}>
+          <SwipeToDelete onDelete={() => setSessionToDelete(item.session)}>
+            <SessionCard session={item.session} />
+          </SwipeToDelete>
+        </View>
+      ),
+    [formatDay],
+  );
+
+  return (
+    <>
+      <SessionFilterBar sessions={sessions} filters={filters} onChange={setChosenFilters} />
+      <FlatList
+        data={rows}
+        renderItem={renderRow}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        maxToRenderPerBatch={4}
+        windowSize={7}
+        contentContainerStyle={styles.content}
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            tone="neutral"
+            title={t('sessions.list.noMatchTitle')}
+            message={t('sessions.list.noMatchMessage')}
+            action={{
+              label: t('sessions.list.clearFilters'),
+              onPress: () => setChosenFilters(NO_FILTERS),
+            }}
+          />
+        }
+      />
+      {sessionToDelete && (
+        <DeleteSessionDialog
+          session={sessionToDelete}
+          track={sessionToDelete.track}
+          onDeleted={() => setSessionToDelete(null)}
+          onCancel={() => setSessionToDelete(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.lg },
+  day: { paddingBottom: SPACING.md },
+  session: { paddingBottom: SPACING.sm },
+});

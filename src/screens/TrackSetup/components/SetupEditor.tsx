@@ -1,0 +1,105 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { ConfirmDialog } from '@/components/common/ConfirmDialog';
+import { DiscardGuard } from '@/components/common/DiscardGuard';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { StackScreen } from '@/components/common/StackScreen';
+import { Text } from '@/components/common/Text';
+import { TextField } from '@/components/common/TextField';
+import { SPACING } from '@/constants/layout';
+import { useSessionLabels } from '@/hooks/useSessionLabels';
+import { MAX_TRACK_NAME_LENGTH } from '@/services/sessions/createTrack';
+import type { TrackLayout } from '@/types/analysis';
+import type { Session, Track } from '@/types/session';
+
+import { type SetupWriter, useSaveSetup } from '../hooks/useSaveSetup';
+import { LapPreview } from './LapPreview';
+import { LayoutControls } from './LayoutControls';
+import { SetupMap } from './SetupMap';
+
+interface SetupEditorProps {
+  /** Null for a track that the save creates. */
+  track: Track | null;
+  initialLayout: TrackLayout;
+  previewSession: Session | null;
+  /** The number of sessions that a changed layout re-analyses. */
+  sessionCount: number;
+  writeSetup: SetupWriter;
+}
+
+export function SetupEditor({
+  track,
+  initialLayout,
+  previewSession,
+  sessionCount,
+  writeSetup,
+}: SetupEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const { getTrackName } = useSessionLabels();
+  const [initialSetup] = useState({ name: track?.name ?? '', layout: initialLayout });
+  const [name, setName] = useState(initialSetup.name);
+  const [layout, setLayout] = useState(initialSetup.layout);
+  const { progress, unreadableSessionCount, saveSetup, cancelSave } = useSaveSetup(writeSetup);
+  const isLayoutChanged = track === null || layout !== initialSetup.layout;
+  const isChanged = isLayoutChanged || name !== initialSetup.name;
+
+  const hint =
+    progress === null
+      ? t('tracks.setup.saveHint', { count: sessionCount })
+      : t('tracks.setup.saving');
+  const footer = (
+    <>
+      {isLayoutChanged && sessionCount > 0 && (
+        <Text variant="footnote" color="secondaryText" align="center">
+          {hint}
+        </Text>
+      )}
+      {isLayoutChanged && progress !== null && <ProgressBar progress={progress} label={hint} />}
+      <Button
+        label={isChanged || track?.isConfirmed ? t('common.save') : t('tracks.setup.confirm')}
+        isLoading={progress !== null}
+        onPress={() => saveSetup({ name, layout })}
+      />
+    </>
+  );
+
+  return (
+    <StackScreen title={t('tracks.setup.title')} footer={footer}>
+      <View style={[styles.form, progress !== null && styles.locked]}>
+        <TextField
+          label={t('tracks.name')}
+          placeholder={getTrackName({ name: '', number: track?.number ?? 0 })}
+          value={name}
+          maxLength={MAX_TRACK_NAME_LENGTH}
+          autoCapitalize="words"
+          returnKeyType="done"
+          onChangeText={setName}
+        />
+        <SetupMap layout={layout} onChange={setLayout} />
+        <Text variant="footnote" color="secondaryText" align="center">
+          {t('tracks.setup.dragHint')}
+        </Text>
+        <LayoutControls layout={layout} session={previewSession} onChange={setLayout} />
+        {previewSession && <LapPreview session={previewSession} layout={layout} />}
+      </View>
+      <DiscardGuard hasUnsavedChanges={isChanged && progress === null} />
+      <ConfirmDialog
+        isVisible={unreadableSessionCount > 0}
+        isDestructive
+        title={t('tracks.setup.unreadableTitle')}
+        message={t('tracks.setup.unreadableMessage', { count: unreadableSessionCount })}
+        confirmLabel={t('tracks.setup.saveAnyway')}
+        onConfirm={() => saveSetup({ name, layout, dropsUnreadableLaps: true })}
+        onCancel={cancelSave}
+      />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: SPACING.md },
+  locked: { pointerEvents: 'none' },
+});
