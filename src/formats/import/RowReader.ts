@@ -7,6 +7,7 @@ const MAX_INVALID_ROW_SHARE = 0.05;
 const MAX_UNORDERED_ROW_SHARE = 0.5;
 const MAX_ELAPSED_MS = 0xffffffff;
 const MAX_QUOTED_VALUE_LENGTH = 40;
+const NUMBER_LIKE_PATTERN = /^\W*\d[^a-z]*[nsew]?\s*$/i;
 /** In the file's unit. Below it, an unchanged position is a standstill and not a repeated fix. */
 const MIN_MOVING_SPEED = 3;
 
@@ -67,7 +68,7 @@ export class RowReader {
     const invalidIndex = this.findInvalidCell(cells, timeMs, lat, lon, speed);
     if (invalidIndex >= 0) {
       // Headings, comments and rows of other sensors have no position, and are not faults.
-      const hasPosition = /^\W*\d/.test(cells[columns.lat] ?? '') || !Number.isNaN(lon);
+      const hasPosition = NUMBER_LIKE_PATTERN.test(cells[columns.lat] ?? '') || !Number.isNaN(lon);
       if (hasPosition) this.countInvalidRow(lineNumber, cells[invalidIndex] ?? '');
       return;
     }

@@ -1,6 +1,8 @@
 import type { RequiredField } from './importError';
 
-export type ImportFormat = 'vbo' | 'raceBox' | 'raceChrono' | 'trackAddict' | 'kerbline';
+export const IMPORT_FORMATS = ['raceBox', 'raceChrono', 'trackAddict', 'vbo', 'kerbline'] as const;
+
+export type ImportFormat = (typeof IMPORT_FORMATS)[number];
 
 export type OptionalField = 'utcTime' | 'lean' | 'hdop' | 'isNewFix' | 'fixRate' | 'heading';
 

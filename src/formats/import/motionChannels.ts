@@ -29,7 +29,8 @@ export function* deriveGForces(recording: Recording): Steps<void> {
     while (after < sampleCount - 1 && Math.abs(t[after]! - timeMs) < HALF_WINDOW_MS) after++;
 
     const windowMs = t[after]! - t[before]!;
-    if (windowMs < HALF_WINDOW_MS || windowMs > MAX_WINDOW_MS) continue;
+    const isCentred = timeMs - t[before]! >= HALF_WINDOW_MS && t[after]! - timeMs >= HALF_WINDOW_MS;
+    if (!isCentred || windowMs > MAX_WINDOW_MS) continue;
     const gPerKmh = 1000 / windowMs / KMH_PER_METRE_PER_SECOND / STANDARD_GRAVITY;
     gLong[index] = discardOutlier((speedKmh[after]! - speedKmh[before]!) * gPerKmh);
     if (speedKmh[index]! < MIN_TURNING_SPEED_KMH) continue;

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { SHARE_CARD_COLORS } from '@/constants/shareCardColors';
+
+import { CardText } from './CardText';
+
+interface CardFooterProps {
+  brandingText: string;
+}
+
+/** The user's text, and the app's name. */
+export function CardFooter({ brandingText }: CardFooterProps): ReactElement {
+  return (
+    <View style={styles.footer}>
+      <CardText variant="signature" adjustsFontSizeToFit style={styles.text}>
+        {brandingText}
+      </CardText>
+      <Wordmark />
+    </View>
+  );
+}
+
+export function Wordmark(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.wordmark}>
+      <Svg width={28} height={10}>
+        <Path d="M4 0h7l-4 10H0zM21 0h7l-4 10h-7z" fill={SHARE_CARD_COLORS.kerb} />
+        <Path d="M12.500 0h7l-4 10h-7z" fill={SHARE_CARD_COLORS.text} />
+      </Svg>
+      <CardText variant="caption" size={12}>
+        {t('common.appName')}
+      </CardText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    paddingTop: 16,
+    borderTopWidth: 1,
+    borderColor: SHARE_CARD_COLORS.rule,
+  },
+  text: { flex: 1 },
+  wordmark: { height: 22, flexDirection: 'row', alignItems: 'center', gap: 8 },
+});

@@ -1,0 +1,110 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { Badge } from '@/components/common/Badge';
+import { Sheet } from '@/components/common/Sheet';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/layout';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSessionLabels } from '@/hooks/useSessionLabels';
+import { createStyleHook, useTheme } from '@/hooks/useTheme';
+import type { SessionScoring } from '@/services/sessions/sessionScoring';
+import type { Lap } from '@/types/session';
+
+interface LapPickerSheetProps {
+  isVisible: boolean;
+  scoring: SessionScoring;
+  /** Null stands for the whole session. */
+  selectedLapId: string | null;
+  onSelect: (lapId: string | null) => void;
+  onClose: () => void;
+}
+
+export function LapPickerSheet({
+  isVisible,
+  scoring: { session, laps, bestLap },
+  selectedLapId,
+  onSelect,
+  onClose,
+}: LapPickerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { formatLapTime, formatDuration } = useFormatters();
+  const { getInvalidReasonLabel } = useSessionLabels();
+
+  function renderRow(lap: Lap | null): ReactElement {
+    const lapId = lap?.id ?? null;
+    const isSelected = lapId === selectedLapId;
+    return (
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        style={[styles.row, isSelected && styles.selectedRow]}
+        onPress={() => {
+          onClose();
+          onSelect(lapId);
+        }}
+      >
+        <View style={styles.labels}>
+          <Text variant="bodyMedium">
+            {lap ? t('sessions.lap', { number: lap.number }) : t('replay.wholeSession')}
+          </Text>
+          {lap?.invalidReason && <Badge label={getInvalidReasonLabel(lap.invalidReason)} />}
+          {lap && lap.id === bestLap?.id && (
+            <Badge tone="personalBest" label={t('sessions.laps.best')} />
+          )}
+        </View>
+        <Text variant="measurementSmall" color={lap?.invalidReason ? 'secondaryText' : 'text'}>
+          {lap ? formatLapTime(lap.timeMs) : formatDuration(session.durationS)}
+        </Text>
+        <View style={styles.check}>{isSelected && <Check size={20} color={colors.accent} />}</View>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      isScrollable={false}
+      title={t('replay.chooseLap')}
+      onClose={onClose}
+    >
+      <FlatList
+        data={laps}
+        initialNumToRender={16}
+        ListHeaderComponent={renderRow(null)}
+        renderItem={({ item }) => renderRow(item)}
+        contentContainerStyle={styles.list}
+      />
+    </Sheet>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  list: { gap: SPACING.xs, padding: SCREEN_MARGIN, paddingTop: SPACING.xs },
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.card,
+  },
+  selectedRow: { borderColor: colors.accent, backgroundColor: colors.accentBackground },
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  check: { width: 20 },
+}));

@@ -1,0 +1,72 @@
+import { computeDistanceM } from '@/analysis/geo/localFrame';
+import { cleanRecording } from '@/analysis/samples/cleanRecording';
+import { findSession, listSessionSummaries } from '@/database/sessionRepository';
+import { SampleFileError } from '@/formats/sampleFile';
+import type { Recording } from '@/types/recording';
+import { clampValue, interpolateLinear } from '@/utils/math';
+
+import type { ServiceContext } from '../serviceContext';
+import { readSessionRecording } from '../sessions/sampleFiles';
+
+const MAX_DURATION_DIFFERENCE_S = 1;
+/** Covers the rounding of times and positions in an export. Two runs never agree this closely. */
+const MAX_POSITION_DIFFERENCE_M = 0.5;
+const MAX_COMPARED_SAMPLE_COUNT = 5000;
+
+/**
+ * Returns the id of the own session that holds the same run. It compares positions over time and
+ * not bytes, so that a re-saved file or an export in another format is recognised too.
+ */
+export async function findDuplicateSessionId(
+  context: ServiceContext,
+  recording: Recording,
+  durationS: number,
+): Promise<string | null> {
+  const candidates = (await listSessionSummaries(context.database)).filter(
+    (summary) =>
+      summary.source === 'own' &&
+      Math.abs(summary.durationS - durationS) <= MAX_DURATION_DIFFERENCE_S,
+  );
+  for (const { id } of candidates) {
+    const storedRecording = await readRecordingIfSound(context, id);
+    if (storedRecording && isSameRun(cleanRecording(recording), cleanRecording(storedRecording))) {
+      return id;
+    }
+  }
+  return null;
+}
+
+/** A session whose samples are lost must not block importing them again. */
+async function readRecordingIfSound(
+  context: ServiceContext,
+  sessionId: string,
+): Promise<Recording | null> {
+  const session = await findSession(context.database, sessionId);
+  try {
+    return session && (await readSessionRecording(context, session));
+  } catch (error) {
+    if (error instanceof SampleFileError) return null;
+    throw error;
+  }
+}
+
+function isSameRun(imported: Recording, stored: Recording): boolean {
+  if (stored.sampleCount < 2) return false;
+  const stride = Math.ceil(imported.sampleCount / MAX_COMPARED_SAMPLE_COUNT);
+  const { t, lat, lon } = stored;
+  let end = 1;
+  for (let index = 0; index < imported.sampleCount; index += stride) {
+    const timeMs = t[0]! + imported.t[index]! - imported.t[0]!;
+    while (end < stored.sampleCount - 1 && t[end]! < timeMs) end++;
+    const fraction = clampValue((timeMs - t[end - 1]!) / (t[end]! - t[end - 1]!), 0, 1);
+    const distanceM = computeDistanceM(
+      { lat: imported.lat[index]!, lon: imported.lon[index]! },
+      {
+        lat: interpolateLinear(lat[end - 1]!, lat[end]!, fraction),
+        lon: interpolateLinear(lon[end - 1]!, lon[end]!, fraction),
+      },
+    );
+    if (distanceM > MAX_POSITION_DIFFERENCE_M) return false;
+  }
+  return true;
+}
