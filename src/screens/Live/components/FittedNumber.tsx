@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/common/Text';
+import type { ColorName } from '@/constants/colors';
+import { createMeasurementStyle } from '@/constants/typography';
+import { useViewRect } from '@/hooks/useViewRect';
+
+/** Metrics of the measurement typeface, as fractions of the font size. */
+const DIGIT_HEIGHT = 0.72;
+const DIGIT_WIDTH = 0.52;
+const DIGIT_CENTRE_FROM_LINE_TOP = 0.65;
+
+interface FittedNumberProps {
+  value: string;
+  /** The size allows for this many digits, so that it does not change with the value. */
+  digitCount: number;
+  maxFontSize: number;
+  color?: ColorName;
+  accessibilityLabel?: string;
+}
+
+/** A number as large as the free space of its parent allows. */
+export function FittedNumber({
+  value,
+  digitCount,
+  maxFontSize,
+  color,
+  accessibilityLabel,
+}: FittedNumberProps): ReactElement {
+  const [rect, handleLayout] = useViewRect();
+  const { width = 0, height = 0 } = rect ?? {};
+  const fontSize = Math.floor(
+    Math.min(maxFontSize, height / DIGIT_HEIGHT, width / (digitCount * DIGIT_WIDTH)),
+  );
+  const top = height / 2 - fontSize * DIGIT_CENTRE_FROM_LINE_TOP;
+
+  return (
+    <View onLayout={handleLayout} style={[styles.box, { maxHeight: maxFontSize * DIGIT_HEIGHT }]}>
+      {fontSize > 0 && (
+        <Text
+          aria-label={accessibilityLabel}
+          color={color}
+          align="center"
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={[styles.number, createMeasurementStyle(fontSize), { top }]}
+        >
+          {value}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flex: 1, alignSelf: 'stretch', pointerEvents: 'none' },
+  number: { position: 'absolute', left: 0, right: 0 },
+});

@@ -1,0 +1,47 @@
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Square from 'lucide-react-native/icons/square';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useRecordingKind } from '@/hooks/useLive';
+import { useLoggerConnection } from '@/hooks/useLogger';
+
+import type { RecordingControl } from '../../hooks/useRecordingControl';
+
+interface RecordButtonProps {
+  control: RecordingControl;
+}
+
+/** Renders nothing while the logger records by itself. */
+export function RecordButton({ control }: RecordButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const size = useIsLandscape() ? 'small' : 'regular';
+  const recordingKind = useRecordingKind();
+  const canStart = useLoggerConnection(({ state }) => state === 'connected' || state === 'syncing');
+
+  if (recordingKind === 'manual' || control.isSaving) {
+    return (
+      <Button
+        label={control.isSaving ? t('live.analysing') : t('live.stop')}
+        variant="secondary"
+        size={size}
+        icon={Square}
+        isLoading={control.isSaving}
+        onPress={control.stopRecording}
+      />
+    );
+  }
+  if (recordingKind === 'automatic') return null;
+  return (
+    <Button
+      label={t('live.start')}
+      size={size}
+      icon={CircleDot}
+      isDisabled={!canStart}
+      isLoading={control.isStarting}
+      onPress={control.requestStart}
+    />
+  );
+}
