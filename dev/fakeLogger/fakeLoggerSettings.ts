@@ -4,19 +4,22 @@ import type { LoggerStatus } from '@/types/logger';
 
 import type { FirmwareFault } from './FakeFirmware';
 
+export const TRANSFER_FAULT_TYPES = [
+  /** The link drops after chunk `seq` is acknowledged, in the middle of the next line. */
+  'disconnect',
+  /** As 'disconnect', and the logger then stays out of range. */
+  'leaveRange',
+  'loseChunk',
+  'duplicateChunk',
+  'corruptChunk',
+  /** The chunk's own CRC matches its wrong bytes, so only the session's CRC reveals it. */
+  'corruptFlashRead',
+  'loseAcknowledgement',
+] as const;
+
 /** Each fault occurs once, at the chunk with its `seq`, in whichever session is in transfer. */
 export interface TransferFault {
-  type:
-    /** The link drops after chunk `seq` is acknowledged, in the middle of the next line. */
-    | 'disconnect'
-    /** As 'disconnect', and the logger then stays out of range. */
-    | 'leaveRange'
-    | 'loseChunk'
-    | 'duplicateChunk'
-    | 'corruptChunk'
-    /** A flash read error: the chunk's own CRC matches, so only the session's CRC reveals it. */
-    | 'corruptFlashRead'
-    | 'loseAcknowledgement';
+  type: (typeof TRANSFER_FAULT_TYPES)[number];
   seq: number;
 }
 

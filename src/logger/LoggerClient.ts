@@ -37,7 +37,7 @@ export class LoggerClient {
 
   constructor(private readonly handlers: ClientHandlers) {}
 
-  async connect(transport: LoggerTransport, deviceId: string): Promise<void> {
+  async connect(transport: Pick<LoggerTransport, 'connect'>, deviceId: string): Promise<void> {
     const link = await transport.connect(deviceId, {
       onData: createLineDecoder((line) => this.handleLine(line)),
       onDisconnect: () => {
@@ -97,7 +97,7 @@ export class LoggerClient {
     try {
       await this.link.writeBytes(encodeJsonLine(message));
     } catch (cause) {
-      throw new LoggerError('disconnected', `Writing ${message.command} failed`, { cause });
+      throw new LoggerError('writeFailed', `Writing ${message.command} failed`, { cause });
     }
   }
 

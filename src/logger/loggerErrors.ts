@@ -3,7 +3,7 @@ import type { Command, RefusalCode } from './commands';
 /** A failure of the link or of the logger, as opposed to a fault in the app. */
 export class LoggerError extends Error {
   constructor(
-    readonly code: 'disconnected' | 'timeout' | 'invalidReply' | 'refused',
+    readonly code: 'disconnected' | 'writeFailed' | 'timeout' | 'invalidReply' | 'refused',
     message: string,
     options?: ErrorOptions,
   ) {

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { GPS_FIXES, type LoggerStatus } from '@/types/logger';
 import type { Sample } from '@/types/recording';
 
+export const LOGGER_SAMPLE_RATE_HZ = 20;
+
 export const uint32Schema = z.int().min(0).max(0xffffffff);
 
 const sampleSchema = z.object({

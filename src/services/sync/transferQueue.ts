@@ -6,7 +6,8 @@ import type { ServiceContext } from '../serviceContext';
 import { TransferError } from './ChunkReceiver';
 import type { DownloadImporter } from './DownloadImporter';
 import { downloadSession } from './downloadSession';
-import { type SyncItem, type SyncStore, updateItem } from './syncQueue';
+import { type SyncStore, updateItem } from './syncQueue';
+import { isAwaitingTransfer, sumReceivedBytes } from './syncSummary';
 
 /** A shorter measurement of the link's rate gives an erratic estimate. */
 const MIN_ESTIMATE_INTERVAL_MS = 1000;
@@ -73,12 +74,8 @@ function createTimeEstimator(store: SyncStore): () => number | null {
     const transferredBytes = sumReceivedBytes(items) - initialBytes;
     if (elapsedMs < MIN_ESTIMATE_INTERVAL_MS || transferredBytes <= 0) return null;
     const remainingBytes = items
-      .filter(({ status }) => status === 'waiting' || status === 'downloading')
+      .filter(isAwaitingTransfer)
       .reduce((sum, item) => sum + item.download.sizeBytes - item.receivedBytes, 0);
     return Math.ceil((remainingBytes / transferredBytes) * (elapsedMs / 1000));
   };
-}
-
-function sumReceivedBytes(items: SyncItem[]): number {
-  return items.reduce((sum, item) => sum + item.receivedBytes, 0);
 }

@@ -1,0 +1,255 @@
+import type { LoggerHarness } from '@dev/testing/LoggerHarness';
+import { setUpLoggerHarness } from '@dev/testing/setUpLoggerHarness';
+import {
+  createRunFile,
+  createRunSamples,
+  listSyncStarts,
+  storeSession,
+  waitForAcknowledgement,
+} from '@dev/testing/storedSessions';
+
+import { findLastSyncTime } from '@/database/loggerRepository';
+import type { Vehicle } from '@/types/vehicle';
+
+import { eraseStoredSessions, fetchErasableSessions } from './loggerStorage';
+import type { SyncSnapshot } from './syncQueue';
+
+let harness: LoggerHarness;
+let vehicle: Vehicle;
+setUpLoggerHarness((fixture) => ({ harness, vehicle } = fixture));
+
+function getSnapshot(): SyncSnapshot {
+  return harness.runtime.sync.store.getState();
+}
+
+async function pairAndSync(): Promise<void> {
+  await harness.pairLogger();
+  await harness.waitForIdleSync();
+}
+
+function syncNow(): Promise<void> {
+  return harness.waitForResult(harness.runtime.sync.syncNow());
+}
+
+/** Rides for 20 s, after which the logger is at rest. */
+function startRide(): void {
+  harness.logger.assignedVehicleId = vehicle.id;
+  harness.logger.player.loadScript(createRunSamples(0, 20_000));
+  harness.logger.player.playScript();
+  harness.logger.handleStateChange();
+}
+
+describe('the queue', () => {
+  it('takes the newest session first', async () => {
+    for (let count = 0; count < 3; count++) storeSession(harness, { vehicleId: vehicle.id });
+
+    await pairAndSync();
+
+    expect(listSyncStarts(harness, 'sid')).toEqual([3, 2, 1]);
+  });
+
+  it('holds the sessions of every page of the list', async () => {
+    const session = { sampleFileBytes: createRunFile(0, 1000), vehicleId: vehicle.id };
+    for (let count = 0; count < 45; count++) storeSession(harness, session);
+
+    await pairAndSync();
+
+    expect(await harness.listSessions()).toHaveLength(45);
+  });
+
+  it('estimates the time left from the rate of the link', async () => {
+    // 528 kB are about 714 kB of lines, which take 11.9 s at 60 kB/s.
+    storeSession(harness, { sampleFileBytes: createRunFile(0, 1_200_000), chunkSizeBytes: 3072 });
+    await harness.pairLogger();
+
+    await harness.advanceTime(4000);
+
+    expect(Math.abs(getSnapshot().remainingS! - 8)).toBeLessThanOrEqual(1);
+  });
+
+  it('skips a recording without samples, and does not download it again', async () => {
+    storeSession(harness, { sampleFileBytes: createRunFile(0, 0), vehicleId: vehicle.id });
+
+    await pairAndSync();
+    await syncNow();
+
+    expect(getSnapshot().items).toMatchObject([{ rejectionReason: 'noSamples' }]);
+    expect(listSyncStarts(harness, 'sid')).toEqual([1]);
+  });
+
+  it('stores no sync time until a sync completes', async () => {
+    storeSession(harness);
+    harness.logger.settings.setState({ transferFaults: [{ type: 'leaveRange', seq: 9 }] });
+
+    await harness.pairLogger();
+    await harness.advanceTime(5000);
+
+    expect(await findLastSyncTime(harness.context.database, 'KL-20417')).toBeNull();
+  });
+});
+
+describe("a session's date", () => {
+  it('is the Saturday of its recording when it is synced on Monday', async () => {
+    const startedAtMs = new Date(2027, 5, 12, 23, 55).getTime();
+    storeSession(harness, { startedAtMs, vehicleId: vehicle.id });
+
+    await pairAndSync();
+
+    expect(await harness.listSessions()).toMatchObject([{ startedAtMs }]);
+  });
+
+  it.each([Date.UTC(1980, 0, 6), Date.UTC(2080, 0, 1), null])(
+    'is the sync date when the logger reports %s',
+    async (startedAtMs) => {
+      storeSession(harness, { startedAtMs, vehicleId: vehicle.id });
+
+      await pairAndSync();
+
+      const [session] = await harness.listSessions();
+      expect(new Date(session!.startedAtMs).toDateString()).toBe('Mon Jun 14 2027');
+    },
+  );
+});
+
+describe('a recording on the logger', () => {
+  it('syncs by itself once it ends, 60 s after the stop', async () => {
+    await pairAndSync();
+    startRide();
+
+    await harness.advanceTime(79_000);
+    expect(listSyncStarts(harness, 'sid')).toEqual([]);
+    await harness.advanceTime(4000);
+
+    expect(await harness.listSessions()).toHaveLength(1);
+  });
+
+  it('is ended at rest and synced by "Sync now"', async () => {
+    await pairAndSync();
+    startRide();
+    await harness.advanceTime(25_000);
+
+    await syncNow();
+
+    expect(await harness.listSessions()).toHaveLength(1);
+  });
+
+  it('continues when "Sync now" is pressed while the vehicle moves', async () => {
+    await pairAndSync();
+    startRide();
+    await harness.advanceTime(10_000);
+
+    await syncNow();
+
+    expect([getSnapshot().problem, harness.logger.recorder.isRecording]).toEqual(['moving', true]);
+  });
+
+  it('interrupts a transfer, which resumes after it', async () => {
+    storeSession(harness, { vehicleId: vehicle.id });
+    harness.logger.settings.setState({ roundTripMs: 400 });
+    await harness.pairLogger();
+    startRide();
+
+    await harness.advanceTime(10_000);
+    expect(getSnapshot()).toMatchObject({ problem: null, items: [{ status: 'waiting' }] });
+    await harness.advanceTime(120_000);
+
+    expect(await harness.listSessions()).toHaveLength(2);
+  });
+});
+
+describe('a running sync', () => {
+  beforeEach(async () => {
+    storeSession(harness, { vehicleId: vehicle.id });
+    await harness.pairLogger();
+    await waitForAcknowledgement(harness, 20);
+  });
+
+  it('stays paused over a reconnection', async () => {
+    harness.runtime.sync.pauseSync();
+    harness.logger.link?.drop();
+    await harness.advanceTime(30_000);
+
+    expect(listSyncStarts(harness, 'fromSeq')).toEqual([1]);
+  });
+
+  it('resumes after a pause from where it stopped', async () => {
+    harness.runtime.sync.pauseSync();
+
+    await syncNow();
+
+    expect(listSyncStarts(harness, 'fromSeq')[1]).toBeGreaterThan(20);
+    expect(await harness.listSessions()).toHaveLength(1);
+  });
+
+  it('gives the link back to the samples during a hold', async () => {
+    const handleSample = jest.fn();
+    harness.runtime.connection.subscribeToSamples(handleSample);
+    harness.logger.settings.setState({ streamsAtRest: true });
+
+    harness.runtime.sync.holdSync();
+    await harness.advanceTime(300);
+
+    expect(handleSample).toHaveBeenCalled();
+  });
+
+  it('continues only when the last hold is released', async () => {
+    const releases = [harness.runtime.sync.holdSync(), harness.runtime.sync.holdSync()];
+    const sessionCounts: number[] = [];
+
+    for (const releaseHold of releases) {
+      releaseHold();
+      await harness.advanceTime(30_000);
+      sessionCounts.push((await harness.listSessions()).length);
+    }
+
+    expect(sessionCounts).toEqual([0, 1]);
+  });
+});
+
+describe.each([null, 'a-deleted-vehicle'])('a session with the vehicle %s', (vehicleId) => {
+  beforeEach(async () => {
+    storeSession(harness, { vehicleId });
+    await pairAndSync();
+  });
+
+  it('waits for the answer', async () => {
+    expect(getSnapshot().items).toMatchObject([{ status: 'needsVehicle' }]);
+    expect(await harness.listSessions()).toEqual([]);
+  });
+
+  it('is imported on the answer, after an unpair and a launch', async () => {
+    await harness.runtime.connection.unpairLogger();
+    await harness.restartApp();
+
+    await harness.runtime.sync.chooseVehicle([getSnapshot().items[0]!.download.id], vehicle.id);
+    await harness.waitUntil(() => getSnapshot().items[0]?.status === 'imported');
+
+    expect(await harness.listSessions()).toMatchObject([{ vehicleId: vehicle.id }]);
+  });
+});
+
+describe("the logger's storage", () => {
+  it('is not erased by a sync', async () => {
+    storeSession(harness, { vehicleId: vehicle.id });
+
+    await pairAndSync();
+
+    expect(harness.logger.storage.sessions).toHaveLength(1);
+  });
+
+  it('loses only the imported sessions to "Free up storage"', async () => {
+    storeSession(harness, { vehicleId: vehicle.id });
+    const unansweredSid = storeSession(harness);
+    await pairAndSync();
+    const unsyncedSid = storeSession(harness, { vehicleId: vehicle.id });
+    const { connection } = harness.runtime;
+
+    const sessions = await harness.waitForResult(
+      fetchErasableSessions(harness.context, connection),
+    );
+    await harness.waitForResult(eraseStoredSessions(connection, sessions));
+
+    const sids = harness.logger.storage.sessions.map(({ entry }) => entry.sid);
+    expect(sids).toEqual([unansweredSid, unsyncedSid]);
+  });
+});
