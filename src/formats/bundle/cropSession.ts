@@ -1,4 +1,4 @@
-import { buildSessionTrace } from '@/analysis/trace/buildSessionTrace';
+import { cleanRecording, getDurationMs } from '@/analysis/samples/cleanRecording';
 import { measurePeaks } from '@/analysis/trace/measurePeaks';
 import type { TrackLayout } from '@/types/analysis';
 import { sliceRecording } from '@/utils/recording';
@@ -28,18 +28,18 @@ export function* cropSession(
 
   // Raw `t` can restart, so the removed time is measured on the clock of the cleaned samples.
   const remainder = sliceRecording(session.recording, startIndex, sampleCount);
-  const remainingMs = buildSessionTrace(remainder, session.gpsOffset).timeMs;
+  const remainingMs = getDurationMs(cleanRecording(remainder));
   const removedMs = Math.round(session.durationS * 1000 - remainingMs);
   yield 0.5;
   const recording = sliceRecording(session.recording, startIndex, endIndex + 1);
-  const trace = buildSessionTrace(recording, session.gpsOffset);
+  const cleanedRecording = cleanRecording(recording);
   yield 1;
   return {
     ...session,
     recording,
     startedAtMs: session.startedAtMs + removedMs,
-    durationS: trace.timeMs / 1000,
-    peaks: measurePeaks(trace),
+    durationS: getDurationMs(cleanedRecording) / 1000,
+    peaks: measurePeaks(cleanedRecording),
     laps: session.laps.map((lap) => ({
       ...lap,
       startTimeMs: Math.max(0, lap.startTimeMs - removedMs),

@@ -42,10 +42,9 @@ function validateLayout(layout: TrackLayout): void {
     isAscending([0, ...sectorBoundariesM, lengthM]),
     'sectorBoundariesM must ascend within lengthM',
   );
-  // The range of a corner at the start line may extend into the neighbouring lap.
   const cornerDistancesM = corners.flatMap(({ startM, apexM, endM }) => [startM, apexM, endM]);
   assertIntact(
-    cornerDistancesM.every((distanceM) => distanceM >= -lengthM && distanceM <= 2 * lengthM),
+    cornerDistancesM.every((distanceM) => distanceM >= 0 && distanceM <= lengthM),
     'corners must lie on the track',
   );
 }
