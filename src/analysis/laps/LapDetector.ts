@@ -6,13 +6,13 @@ import type { Point } from '../geo/localFrame';
 import { findCrossingFraction } from '../geo/localLine';
 import { measureDistance } from '../geo/vector';
 import { STATIONARY_SPEED_KMH } from '../samples/motion';
-import { MAX_ON_TRACK_OFFSET_M, PathCursor } from '../track/PathCursor';
+import { PathCursor } from '../track/PathCursor';
 import { getTrackPath, type TrackPath } from '../track/trackPath';
 import { IncidentLog, PIT_LANE_OFFSET_M } from './IncidentLog';
 import { SectorTimer } from './SectorTimer';
 
 /** A clean, offset-corrected sample in the track's frame. */
-export interface TimedPoint extends Point {
+interface TimedPoint extends Point {
   index: number;
   timeMs: number;
   speedKmh: number;
@@ -29,11 +29,18 @@ export interface Crossing {
   boundaryTimesMs: number[];
 }
 
-export const MIN_LAP_TIME_MS = 20_000;
+/** A GPS gap that began on the track, at `progressM`, until the cursor finds the track again. */
+interface OpenGap {
+  from: TimedPoint;
+  to: TimedPoint;
+  progressM: number;
+}
+
+const MIN_LAP_TIME_MS = 20_000;
 
 /** A crossing further than this from track distance 0 belongs to another section of the track. */
 const MAX_CROSSING_DISTANCE_M = 30;
-const NEAR_TRACK_EDGE_M = 0.75 * MAX_ON_TRACK_OFFSET_M;
+const NEAR_TRACK_EDGE_FRACTION = 0.75;
 
 /** Finds start line crossings, point by point. Saved sessions and live timing both use it. */
 export class LapDetector {
@@ -46,12 +53,15 @@ export class LapDetector {
   odometerM = 0;
 
   private previous: TimedPoint | null = null;
-  /** A gap that began on the track, until the cursor finds the track again. */
-  private openGap: { from: TimedPoint; to: TimedPoint; progressM: number } | null = null;
 
-  constructor(readonly layout: TrackLayout) {
+  private openGap: OpenGap | null = null;
+
+  constructor(
+    readonly layout: TrackLayout,
+    maxOffsetM?: number,
+  ) {
     this.path = getTrackPath(layout);
-    this.cursor = new PathCursor(this.path);
+    this.cursor = new PathCursor(this.path, maxOffsetM);
   }
 
   addPoint(point: TimedPoint, isAfterGap: boolean): void {
@@ -80,7 +90,7 @@ export class LapDetector {
     const { center, halfWidthM } = this.path.startLine;
     if (measureDistance(center, previous) <= halfWidthM + reachM) return false;
     if (cursor.state !== 'onTrack') return true;
-    if (Math.abs(cursor.lateralM) > NEAR_TRACK_EDGE_M) return false;
+    if (Math.abs(cursor.lateralM) > NEAR_TRACK_EDGE_FRACTION * cursor.maxOffsetM) return false;
     return sectorTimer === null || sectorTimer.getDistanceToBoundaryM() > reachM;
   }
 
@@ -117,7 +127,7 @@ export class LapDetector {
   }
 
   /** The chord across a gap can miss the line; track distance still shows that it was passed. */
-  private addCrossingInGap(gap: NonNullable<LapDetector['openGap']>, timeMs: number): void {
+  private addCrossingInGap(gap: OpenGap, timeMs: number): void {
     const { from, to, progressM } = gap;
     const lineProgressM = (Math.floor(progressM / this.path.lengthM) + 1) * this.path.lengthM;
     if (this.cursor.progressM < lineProgressM) return;

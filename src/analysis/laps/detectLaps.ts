@@ -9,6 +9,7 @@ import { toSourceIndex, type CleanRecording } from '../samples/cleanRecording';
 import { STATIONARY_SPEED_KMH } from '../samples/motion';
 import { getGapThresholdMs } from '../samples/sampleRate';
 import { fitGpsOffset, selectFitPoints } from '../track/gpsOffset';
+import { getMaxOffsetM } from '../track/PathCursor';
 import { getTrackPath } from '../track/trackPath';
 import { LapDetector } from './LapDetector';
 import { computeSessionMedians, findInvalidReason } from './lapValidity';
@@ -85,7 +86,7 @@ export function* timeLaps(
   layout: TrackLayout,
   gpsOffset: GpsOffset,
 ): Steps<LapDetection> {
-  const detector = new LapDetector(layout);
+  const detector = new LapDetector(layout, getMaxOffsetM(recording.sampleIntervalMs));
   const frame = shiftFrame(detector.path.frame, gpsOffset);
   yield* runInChunks(recording.sampleCount, (start, end) =>
     addSamples(detector, recording, frame, { start, end }),

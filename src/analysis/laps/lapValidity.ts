@@ -4,7 +4,9 @@ import { computeMedian } from '../samples/sampleRate';
 import type { Crossing, LapDetector } from './LapDetector';
 
 const OUTLIER_MEDIAN_FACTOR = 3;
-const MULTIPLE_CIRCUIT_LENGTH_FACTOR = 1.6;
+/** Bounds on the distance driven in a lap, as a multiple of the track's length. */
+const MIN_CIRCUIT_COUNT = 0.85;
+const MAX_CIRCUIT_COUNT = 1.6;
 /** A crossing beside the path, this much slower than the median one, is in the pit lane. */
 const PIT_LANE_SPEED_FACTOR = 0.6;
 
@@ -38,13 +40,13 @@ export function findInvalidReason(
   const end = crossings[lapIndex + 1]!;
   if (incidents.hasIncident('gpsGap', start.timeMs, end.timeMs)) return 'gpsGap';
   if (incidents.hasIncident('vehicleStopped', start.timeMs, end.timeMs)) return 'vehicleStopped';
-  if (end.odometerM - start.odometerM > MULTIPLE_CIRCUIT_LENGTH_FACTOR * layout.lengthM) {
-    return 'multipleCircuits';
-  }
+  const circuitCount = (end.odometerM - start.odometerM) / layout.lengthM;
+  if (circuitCount > MAX_CIRCUIT_COUNT) return 'multipleCircuits';
   if (end.timeMs - start.timeMs > OUTLIER_MEDIAN_FACTOR * medians.lapTimeMs) {
     return 'lapTimeOutlier';
   }
   const isOffTrack =
+    circuitCount < MIN_CIRCUIT_COUNT ||
     incidents.hasIncident('offTrack', start.timeMs, end.timeMs) ||
     isInPitLane(start, medians) ||
     isInPitLane(end, medians);

@@ -34,6 +34,10 @@ export function toSampleRateHz(sampleIntervalMs: number): number {
   return sampleIntervalMs > 0 ? Math.round(10_000 / sampleIntervalMs) / 10 : 0;
 }
 
+export function isLowSampleRate(sampleIntervalMs: number): boolean {
+  return !hasDetailedSampleRate(toSampleRateHz(sampleIntervalMs));
+}
+
 /** An interval above the result is a GPS gap. */
 export function getGapThresholdMs(sampleIntervalMs: number): number {
   return Math.max(MIN_GAP_THRESHOLD_MS, GAP_THRESHOLD_INTERVALS * sampleIntervalMs);

@@ -53,8 +53,8 @@ function findDeceleratingRanges(trace: Trace, decelerationG: readonly number[]):
 }
 
 /**
- * The brake point is where deceleration last rises through half of its peak before that peak. That
- * is the onset of a step seen through the centred window, and it excludes a lift or a brief touch.
+ * The brake point is where deceleration first reaches half of the zone's peak. That is the onset
+ * of a step seen through the centred window, and it excludes a lift before the braking.
  */
 function createZone(
   trace: Trace,

@@ -6,7 +6,6 @@ import { sliceRecording } from '@/utils/recording';
 import { shiftFrame, toLocalPoint } from '../geo/localFrame';
 import { findCrossingFraction } from '../geo/localLine';
 import { cleanRecording, type CleanRecording } from '../samples/cleanRecording';
-import { getGapThresholdMs } from '../samples/sampleRate';
 import { getTrackPath } from '../track/trackPath';
 import { createTrace, toUnusableRanges } from './createTrace';
 import { findFractionalIndex, getTracePointAtTime } from './interpolateTrace';
@@ -40,8 +39,8 @@ export function buildTraceFromTime(
   const samples = sliceRecording(recording, firstIndex, lastIndex + 1);
   const path = getTrackPath(layout);
   const frame = shiftFrame(path.frame, gpsOffset);
-  const gapThresholdMs = getGapThresholdMs(recording.sampleIntervalMs);
-  const { distanceM, spans } = projectSamples(samples, path, frame, gapThresholdMs);
+
+  const { distanceM, spans } = projectSamples(samples, path, frame, recording.sampleIntervalMs);
 
   const trace = createTrace(samples, distanceM, gpsOffset, startTimeMs);
   trimToLap(trace, timeMs);

@@ -4,7 +4,8 @@ import { interpolateLinear } from '@/utils/math';
 
 import { toLocalPoint, type LocalFrame } from '../geo/localFrame';
 import { MIN_STOP_DURATION_MS, STATIONARY_SPEED_KMH } from '../samples/motion';
-import { findCircuitStartM, PathCursor } from '../track/PathCursor';
+import { getGapThresholdMs } from '../samples/sampleRate';
+import { findCircuitStartM, getMaxOffsetM, PathCursor } from '../track/PathCursor';
 import type { ClosedPath } from '../track/trackPath';
 
 /** Samples `first` to `last` bound a stretch without usable data. */
@@ -55,7 +56,7 @@ export function projectSamples(
   samples: Recording,
   path: ClosedPath,
   frame: LocalFrame,
-  gapThresholdMs: number,
+  sampleIntervalMs: number,
 ): Projection {
   const { t, lat, lon, speedKmh } = samples;
   const { metresPerDegreeLat, metresPerDegreeLon } = frame;
@@ -64,7 +65,8 @@ export function projectSamples(
   const lastIndex = samples.sampleCount - 1;
   const distanceM = new Float64Array(samples.sampleCount);
   const spans: UnusableSpan[] = [];
-  const cursor = new PathCursor(path);
+  const gapThresholdMs = getGapThresholdMs(sampleIntervalMs);
+  const cursor = new PathCursor(path, getMaxOffsetM(sampleIntervalMs));
   cursor.moveToStart(toLocalPoint(frame, { lat: lat[0]!, lon: lon[0]! }));
 
   let previousMs = t[0]!;

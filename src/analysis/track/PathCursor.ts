@@ -1,18 +1,26 @@
 import { wrapValue } from '../geo/closedCurve';
 import type { Point } from '../geo/localFrame';
 import { computeDirection, measureDistance } from '../geo/vector';
+import { isLowSampleRate } from '../samples/sampleRate';
 import { findNearestVertex, type ClosedPath } from './trackPath';
 
 /** `searching`: the cursor has no position, and no heading yet to search with. */
 export type CursorState = 'searching' | 'onTrack' | 'offTrack';
 
-export const MAX_ON_TRACK_OFFSET_M = 16;
+const MAX_OFFSET_M = 16;
+/** A recording under 5 Hz comes from a phone, whose fixes miss a corner by 20 m or more. */
+const MAX_LOW_RATE_OFFSET_M = 40;
 
 const MIN_HEADING_BASELINE_M = 2;
 /** A search result this far ahead continues the line; a vehicle can turn inside a hairpin. */
 const MAX_CONTINUOUS_JUMP_M = 50;
 /** A search result up to this fraction of a circuit behind belongs to the same circuit. */
 const MAX_BACKWARD_FRACTION = 0.1;
+
+/** Further than this from the path, a vehicle is off the track. */
+export function getMaxOffsetM(sampleIntervalMs: number): number {
+  return isLowSampleRate(sampleIntervalMs) ? MAX_LOW_RATE_OFFSET_M : MAX_OFFSET_M;
+}
 
 /**
  * Projects consecutive positions onto a closed path. It only moves forward, so a nearby section
@@ -31,7 +39,10 @@ export class PathCursor {
   private lastX = 0;
   private lastY = 0;
 
-  constructor(private readonly path: ClosedPath) {}
+  constructor(
+    private readonly path: ClosedPath,
+    readonly maxOffsetM = MAX_OFFSET_M,
+  ) {}
 
   /** Puts the cursor just before the start of the path, for a lap that is known to begin there. */
   moveToStart(point: Point): void {
@@ -61,6 +72,7 @@ export class PathCursor {
 
   private followPath(x: number, y: number, startIndex: number, startCircuitM: number): boolean {
     const { vertices, spacingM, lengthM } = this.path;
+    const { maxOffsetM } = this;
     const count = vertices.length;
     let index = startIndex;
     let circuitStartM = startCircuitM;
@@ -82,8 +94,8 @@ export class PathCursor {
     const northM = y - vertex.y;
     const pastVertexM = eastM * vertex.axisX + northM * vertex.axisY;
     const lateralM = (northM * (next.x - vertex.x) - eastM * (next.y - vertex.y)) / spacingM;
-    const reachM = MAX_ON_TRACK_OFFSET_M + 2 * spacingM;
-    if (lateralM > MAX_ON_TRACK_OFFSET_M || lateralM < -MAX_ON_TRACK_OFFSET_M) return false;
+    const reachM = maxOffsetM + 2 * spacingM;
+    if (lateralM > maxOffsetM || lateralM < -maxOffsetM) return false;
     if (eastM * eastM + northM * northM > reachM * reachM) return false;
 
     const alongM =
@@ -106,7 +118,7 @@ export class PathCursor {
 
     const { vertices, lengthM } = this.path;
     const heading = computeDirection(origin, point);
-    const nearestIndex = findNearestVertex(this.path, point, MAX_ON_TRACK_OFFSET_M, heading);
+    const nearestIndex = findNearestVertex(this.path, point, this.maxOffsetM, heading);
     if (nearestIndex < 0) return false;
 
     const index = wrapValue(nearestIndex - 1, vertices.length);

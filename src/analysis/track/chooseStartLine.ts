@@ -119,17 +119,17 @@ export function createLineInRange(
 }
 
 /**
- * Returns a line on the pit straight: the one beside the first of `pitLaneCandidates` that runs
+ * Returns a line on the pit straight: the one beside the first of `pitLanes` that runs
  * beside any. Failing that, the line is on the longest straight.
  */
 export function chooseStartLine(
   finder: LoopFinder,
   path: LoopPath,
-  pitLaneCandidates: readonly Waypoint[][],
+  pitLanes: readonly Waypoint[][],
 ): TimingLine {
   const curvature = computeCurvature(path);
   const straights = findStraights(path, curvature);
-  const pitStraight = pitLaneCandidates
+  const pitStraight = pitLanes
     .map((waypoints) => findPitStraight(finder, path, straights, waypoints))
     .find((straight) => straight !== undefined);
   const vertexCount = path.vertices.length;

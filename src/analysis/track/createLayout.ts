@@ -5,15 +5,16 @@ import type { GeoPoint, TimingLine } from '@/types/geo';
 
 import { getWrapped, resampleClosedCurve } from '../geo/closedCurve';
 import { toGeoPoint, type Point } from '../geo/localFrame';
-import { findCrossingFraction, reverseLine, toLocalLine, toTimingLine } from '../geo/localLine';
-import { interpolatePoint, measureDistance } from '../geo/vector';
+import { findCrossingFraction, reverseLine, toLocalLine } from '../geo/localLine';
+import { computeDirection, interpolatePoint, measureDistance } from '../geo/vector';
 import { detectCorners } from './detectCorners';
 import type { LoopPath } from './loopPath';
 import { createClosedPath } from './trackPath';
 
-export interface PathCrossing {
+interface PathCrossing {
   distanceM: number;
   point: Point;
+  heading: Point;
 }
 
 const LONG_TRACK_LENGTH_M = 3000;
@@ -49,16 +50,15 @@ export function findPathCrossing(path: LoopPath, line: TimingLine): PathCrossing
       findCrossingFraction(localLine, from, to) ?? findCrossingFraction(reversedLine, from, to);
     if (fraction !== null) {
       const point = interpolatePoint(from, to, fraction);
-      crossings.push({ distanceM: distanceM + fraction * segmentM, point });
+      crossings.push({
+        distanceM: distanceM + fraction * segmentM,
+        point,
+        heading: computeDirection(from, to),
+      });
     }
     distanceM += segmentM;
   });
   return least(crossings, ({ point }) => measureDistance(point, localLine.center));
-}
-
-/** Slides `line` along itself until `point` is its centre; crossing times stay the same. */
-export function centerLine(path: LoopPath, line: TimingLine, point: Point): TimingLine {
-  return toTimingLine(path.frame, { ...toLocalLine(path.frame, line), center: point });
 }
 
 /** Returns the layout that starts `startM` along `path`, where `startLine` crosses it. */

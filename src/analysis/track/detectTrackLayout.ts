@@ -17,6 +17,7 @@ import {
 } from '../geo/localLine';
 import { measureDistance } from '../geo/vector';
 import { cleanRecording, type CleanRecording } from '../samples/cleanRecording';
+import { isLowSampleRate } from '../samples/sampleRate';
 import {
   chooseStartLine,
   createLineInRange,
@@ -24,7 +25,8 @@ import {
   listDeparture,
   type VertexRange,
 } from './chooseStartLine';
-import { centerLine, createLayout, findPathCrossing } from './createLayout';
+import { createLayout, findPathCrossing } from './createLayout';
+import { fitStartLine, type LineFit } from './fitStartLine';
 import type { Loop, LoopFinder, Waypoint } from './LoopFinder';
 import {
   buildLoopPath,
@@ -42,6 +44,8 @@ const ON_CIRCUIT_RADIUS_M = 4;
 const AT_SPEED_RADIUS_M = 12;
 const AT_SPEED_KMH = 40;
 const OVERLAP_MARGIN_VERTICES = 2;
+/** A phone's fixes scatter too widely for the default line, and to locate a pit lane. */
+const LOW_RATE_LINE_HALF_WIDTH_M = 30;
 
 /** Returns the stretch that a recording which starts and ends on the circuit drives once more. */
 function findOverlap(finder: LoopFinder, path: LoopPath): VertexRange | null {
@@ -68,39 +72,58 @@ function crossesRange(path: LoopPath, line: TimingLine, { start, end }: VertexRa
  * The line is chosen on the first loop, as live timing does, so that both give the same lap times.
  * It moves only where the recording's two ends show that it would lose a lap.
  */
-function chooseSessionLine(finder: LoopFinder, loops: readonly Loop[], path: LoopPath): TimingLine {
-  const firstLoop = loops[0]!;
-  const pitLaneCandidates = [
-    listApproach(finder, firstLoop.start),
-    listDeparture(finder, loops[loops.length - 1]!.end),
-  ];
-  const line = chooseStartLine(finder, buildLoopPath(finder, firstLoop), pitLaneCandidates);
+function chooseSessionLine(
+  finder: LoopFinder,
+  firstLoop: Loop,
+  path: LoopPath,
+  pitLanes: readonly Waypoint[][],
+): TimingLine {
+  const line = chooseStartLine(finder, buildLoopPath(finder, firstLoop), pitLanes);
   const overlap = findOverlap(finder, path);
   if (overlap && !crossesRange(path, line, overlap)) return createLineInRange(path, overlap);
-  return findPathCrossing(path, line) ? line : chooseStartLine(finder, path, pitLaneCandidates);
+  return findPathCrossing(path, line) ? line : chooseStartLine(finder, path, pitLanes);
 }
 
-function createCenteredLayout(path: LoopPath, line: TimingLine): TrackLayout | null {
+function createFittedLayout(
+  finder: LoopFinder,
+  path: LoopPath,
+  line: TimingLine,
+  fit: Pick<LineFit, 'halfWidthM' | 'pitLanes'>,
+): TrackLayout | null {
   const crossing = findPathCrossing(path, line);
   if (!crossing) return null;
-  return createLayout(path, crossing.distanceM, centerLine(path, line, crossing.point));
+  const { point: center, heading, distanceM } = crossing;
+  const startLine = fitStartLine(finder, path, line, { ...fit, center, heading });
+  return createLayout(path, distanceM, startLine);
 }
 
 /** Returns the layout of one loop, from what the recording has shown up to its end. */
 export function createLayoutFromLoop(finder: LoopFinder, loop: Loop): TrackLayout | null {
   const path = buildLoopPath(finder, loop);
-  const line = chooseStartLine(finder, path, [listApproach(finder, loop.start)]);
-  return createCenteredLayout(path, line);
+  const pitLanes = [listApproach(finder, loop.start)];
+  const line = chooseStartLine(finder, path, pitLanes);
+  return createFittedLayout(finder, path, line, {
+    halfWidthM: DEFAULT_LINE_HALF_WIDTH_M,
+    pitLanes,
+  });
 }
 
 export function* detectCleanTrackLayout(recording: CleanRecording): Steps<TrackLayout | null> {
   const { finder, loops } = yield* scaleProgress(findLoops(recording), 0, 0.6);
   const circuits = selectDominantLoops(loops.filter(isCircuit));
-  if (circuits.length === 0) return null;
+  const [firstLoop] = circuits;
+  if (!firstLoop) return null;
   const path = yield* scaleProgress(selectReferencePath(recording, finder, circuits), 0.6, 0.95);
-  const line = chooseSessionLine(finder, circuits, path);
+  const pitLanes = [
+    listApproach(finder, firstLoop.start),
+    listDeparture(finder, circuits[circuits.length - 1]!.end),
+  ];
+  const line = chooseSessionLine(finder, firstLoop, path, pitLanes);
   yield 1;
-  return createCenteredLayout(path, line);
+  const fit = isLowSampleRate(recording.sampleIntervalMs)
+    ? { halfWidthM: LOW_RATE_LINE_HALF_WIDTH_M, pitLanes: [] }
+    : { halfWidthM: DEFAULT_LINE_HALF_WIDTH_M, pitLanes };
+  return createFittedLayout(finder, path, line, fit);
 }
 
 /** Finds the recording's circuit and start line; null if it holds no closed circuit. */

@@ -20,7 +20,9 @@ export interface LoopPath extends ClosedPath {
 const TARGET_VERTEX_COUNT = 1000;
 const MIN_VERTEX_SPACING_M = 2;
 const MAX_VERTEX_SPACING_M = 5;
-const SMOOTHING_SIGMA_VERTICES = 2;
+const MIN_SMOOTHING_SIGMA_VERTICES = 2;
+/** Keeps the scatter of sparse fixes from turning into corners. */
+const SMOOTHING_SIGMA_SAMPLES = 0.8;
 const SEAM_BLEND_LENGTH_M = 100;
 const SEAM_SEARCH_LENGTH_M = 30;
 const MIN_SEAM_STEP_M = 2;
@@ -67,7 +69,12 @@ export function buildLoopPath(finder: LoopFinder, loop: Loop): LoopPath {
     MAX_VERTEX_SPACING_M,
   );
   const count = Math.round(loop.lengthM / spacingM);
-  const smoothed = smoothClosedCurve(resampleClosedCurve(samples, count), SMOOTHING_SIGMA_VERTICES);
+  const sampleSpacingVertices = count / samples.length;
+  const sigma = Math.max(
+    MIN_SMOOTHING_SIGMA_VERTICES,
+    SMOOTHING_SIGMA_SAMPLES * sampleSpacingVertices,
+  );
+  const smoothed = smoothClosedCurve(resampleClosedCurve(samples, count), sigma);
   const points = resampleClosedCurve(smoothed, count);
   return { ...createClosedPath(points, measurePerimeter(points)), frame };
 }
