@@ -11,7 +11,7 @@ import { StrokeLayer } from './StrokeLayer';
 const PADDING_FRACTION = 0.14;
 
 interface TrackThumbnailProps {
-  /** Drawn as given: a circuit's outline ends with its first point. */
+  /** Drawn as given, without closing it. */
   outline: GeoPoint[];
   size: number;
 }

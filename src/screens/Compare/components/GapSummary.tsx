@@ -33,7 +33,11 @@ function GapSourceLink({ comparison, onFocus }: GapSummaryProps): ReactElement |
   const minorityKey = comparison.gapMs > 0 ? 'biggestLoss' : 'biggestGain';
   const key = source.isMajority ? 'mostInTurn' : minorityKey;
   return (
-    <Touchable onPress={() => onFocus(source.corner)} style={[styles.flexible, styles.link]}>
+    <Touchable
+      testID="gapSource"
+      onPress={() => onFocus(source.corner)}
+      style={[styles.flexible, styles.link]}
+    >
       <Text variant="footnoteStrong" color="accent" align="right" style={styles.linkText}>
         {t(`compare.summary.${key}`, { number: source.corner.index + 1 })}
       </Text>

@@ -39,7 +39,7 @@ export function LapSelectors({ pair, onPress }: LapSelectorsProps): ReactElement
   }
 
   return (
-    <View style={styles.row}>
+    <View testID="lapSelectors" style={styles.row}>
       {LAP_SIDES.map((side) => {
         const time = formatLapTime(pair[side].timeMs);
         const details = describeLap(pair[side]);
