@@ -60,7 +60,7 @@ test('status', async ({ app, t }) => {
   await callLogger(app, 'playScript', 4);
   await captureWithText(app, 'recording', t('device.advice.recording'));
   await app.getButton(t('device.sync.syncNow')).click();
-  await captureWithText(app, 'sync-refused', t('device.sync.problem.moving'));
+  await captureWithText(app, 'sync-refused', t('device.sync.moving'));
   await app.getButton(t('common.moreActions')).click();
   await captureWithText(app, 'menu', t('device.storage.freeUpDescription'));
   await app.getButton(t('device.unpair.action')).click();

@@ -158,6 +158,15 @@ describe('a paired logger', () => {
     expect(getSnapshot().logger).toMatchObject({ lastSeenAtMs, status: { batteryPct: 41 } });
   });
 
+  it('learns of a change within 20 s when the logger pushes no status', async () => {
+    jest.spyOn(harness.logger, 'handleStateChange').mockImplementation();
+
+    harness.logger.settings.setState({ gpsFix: 'none' });
+    await harness.advanceTime(20_100);
+
+    expect(getSnapshot().logger?.status.gpsFix).toBe('none');
+  });
+
   it('returns to updating, without a sync, when the logger restarts in an update', async () => {
     const states = recordStates();
 

@@ -7,8 +7,15 @@ import {
   upsertRecordedRange,
 } from '@/database/recordedRangeRepository';
 import { deleteSessionRow, findSession } from '@/database/sessionRepository';
-import { decodeSampleFile, encodeSampleFile } from '@/formats/sampleFile';
-import type { Recording } from '@/types/recording';
+import {
+  decodeSampleFile,
+  decodeSampleFileHeader,
+  decodeSampleRecords,
+  encodeSampleFile,
+  getRecordOffset,
+  SAMPLE_FILE_HEADER_BYTES,
+  SAMPLE_RECORD_BYTES,
+} from '@/formats/sampleFile';
 import type { Session } from '@/types/session';
 import { runCooperatively } from '@/utils/steps';
 
@@ -35,7 +42,7 @@ export interface LoggerRecording extends SessionSamples {
   vehicleId: string | null;
 }
 
-type RunIdentity = Pick<LoggerRecording, 'serial' | 'bootId'>;
+type RecordedRun = Pick<LoggerRecording, 'serial' | 'bootId' | 'sampleFileBytes'>;
 
 const RIDING_SPEED_KMH = 20;
 
@@ -54,8 +61,7 @@ export function saveLoggerRecording(
   const mutex = mutexByDatabase.get(context.database) ?? new Mutex();
   mutexByDatabase.set(context.database, mutex);
   return mutex.runExclusive(async () => {
-    const recording = decodeSampleFile(input.sampleFileBytes);
-    const range = getTimeRange(input, recording);
+    const range = getTimeRange(input);
     const sessions = range ? await listOverlappingSessions(context.database, range) : [];
     if (sessions.length > 0) return mergeIntoSessions(context, input, sessions, writeRows);
 
@@ -65,15 +71,15 @@ export function saveLoggerRecording(
   });
 }
 
-/** True when all the riding in `recording` was in a session that the user has deleted. */
+/** True when all the riding in `run` was in a session that the user has deleted. */
 export async function isDeletedRun(
   { database }: ServiceContext,
-  identity: RunIdentity,
-  recording: Recording,
+  run: RecordedRun,
 ): Promise<boolean> {
-  const range = getTimeRange(identity, recording);
+  const range = getTimeRange(run);
   const ranges = range ? await listOverlappingRanges(database, range) : [];
   if (ranges.length === 0 || ranges.some(({ sessionId }) => sessionId !== null)) return false;
+  const recording = decodeSampleFile(run.sampleFileBytes);
   return recording.t.every(
     (t, index) =>
       recording.speedKmh[index]! < RIDING_SPEED_KMH ||
@@ -99,11 +105,12 @@ async function mergeIntoSessions(
   }
 
   const samples = {
+    ...input,
     sampleFileBytes: encodeSampleFile(merged),
     startedAtMs: bootAtMs + merged.t[0]!,
   };
-  const writeRange = createRangeWriter(getTimeRange(input, merged), writeRows);
-  await replaceSessionSamples(context, target.id, { ...input, ...samples }, async (transaction) => {
+  const writeRange = createRangeWriter(getTimeRange(samples), writeRows);
+  await replaceSessionSamples(context, target.id, samples, async (transaction) => {
     for (const { id } of absorbedSessions) await deleteSessionRow(transaction, id);
     await writeRange(transaction, target.id);
   });
@@ -133,10 +140,19 @@ function createRangeWriter(
   };
 }
 
-/** Null without a bootId, without samples, or when `t` restarts. */
-function getTimeRange({ serial, bootId }: RunIdentity, { t }: Recording): LoggerTimeRange | null {
-  const startT = t[0];
-  const endT = t[t.length - 1];
-  if (bootId === null || startT === undefined || endT === undefined || endT < startT) return null;
-  return { serial, bootId, startT, endT };
+/** Null without a bootId, without samples, or when `t` restarts. It decodes only two records. */
+function getTimeRange({ serial, bootId, sampleFileBytes }: RecordedRun): LoggerTimeRange | null {
+  const channels = decodeSampleFileHeader(sampleFileBytes);
+  const recordBytes = sampleFileBytes.subarray(SAMPLE_FILE_HEADER_BYTES);
+  const sampleCount = Math.floor(recordBytes.length / SAMPLE_RECORD_BYTES);
+  if (bootId === null || sampleCount === 0) return null;
+
+  function readTime(index: number): number {
+    const bytes = sampleFileBytes.subarray(getRecordOffset(index), getRecordOffset(index + 1));
+    return decodeSampleRecords(bytes, channels).t[0]!;
+  }
+
+  const startT = readTime(0);
+  const endT = readTime(sampleCount - 1);
+  return endT < startT ? null : { serial, bootId, startT, endT };
 }

@@ -138,9 +138,9 @@ describe('a recording on the logger', () => {
     startRide();
     await harness.advanceTime(10_000);
 
-    await syncNow();
+    await expect(syncNow()).rejects.toMatchObject({ errorCode: 'moving' });
 
-    expect([getSnapshot().problem, harness.logger.recorder.isRecording]).toEqual(['moving', true]);
+    expect(harness.logger.recorder.isRecording).toBe(true);
   });
 
   it('interrupts a transfer, which resumes after it', async () => {

@@ -1,5 +1,4 @@
 import { updateLastSyncTime } from '@/database/loggerRepository';
-import type { LoggerStatus } from '@/types/logger';
 
 import {
   type ConnectionSnapshot,
@@ -39,12 +38,19 @@ export class SyncEngine {
     await deleteUnusedPartialFiles(this.context, downloads);
   }
 
-  /** Also resumes and retries. Resolves when the sync and its imports have ended. */
+  /**
+   * Also resumes and retries, and ends a recording that is at rest. Resolves when the sync and its
+   * imports have ended; rejects with the refusal 'moving' during a ride.
+   */
   syncNow = async (): Promise<void> => {
+    const snapshot = this.connection.store.getState();
+    if (isLinkUp(snapshot.state) && isRecording(snapshot)) {
+      await this.connection.sendRequest('stopRecording', {});
+    }
     if (this.activeRun?.controller.signal.aborted) await this.activeRun.completion;
     this.store.setState({ isPaused: false, problem: null });
     const { state, logger } = this.connection.store.getState();
-    if (logger && state === 'connected' && !this.activeRun) this.startRun(logger.status);
+    if (logger && state === 'connected' && !this.activeRun) this.startRun(logger.status.serial);
     if (!this.activeRun) {
       this.isSyncDue = true;
       this.connection.reconnectNow();
@@ -97,15 +103,15 @@ export class SyncEngine {
     const snapshot = this.connection.store.getState();
     const isBlocked = this.activeRun || this.holdCount > 0 || this.store.getState().isPaused;
     if (!this.isSyncDue || isBlocked || snapshot.state !== 'connected') return;
-    if (snapshot.logger && !isRecording(snapshot)) this.startRun(snapshot.logger.status);
+    if (snapshot.logger && !isRecording(snapshot)) this.startRun(snapshot.logger.status.serial);
   }
 
-  private startRun(status: LoggerStatus): void {
+  private startRun(serial: string): void {
     this.isSyncDue = false;
     this.store.setState({ isRunning: true, problem: null });
     const controller = new AbortController();
     const endActivity = this.connection.beginActivity('syncing');
-    const completion = this.runSync(status, controller.signal).finally(() => {
+    const completion = this.runSync(serial, controller.signal).finally(() => {
       this.activeRun = null;
       this.store.setState({ isRunning: false, remainingS: null });
       endActivity();
@@ -114,13 +120,9 @@ export class SyncEngine {
     this.activeRun = { controller, completion };
   }
 
-  private async runSync(
-    { serial, recordingSid }: LoggerStatus,
-    signal: AbortSignal,
-  ): Promise<void> {
+  private async runSync(serial: string, signal: AbortSignal): Promise<void> {
     const { context, connection, store, importer } = this;
     try {
-      if (recordingSid !== null) await connection.sendRequest('stopRecording', {});
       await registerStoredSessions(context, serial, await fetchStoredSessions(connection));
       await importer.refreshQueue();
       await transferQueue({ context, connection, store, importer, signal });

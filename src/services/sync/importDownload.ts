@@ -1,5 +1,5 @@
 import { findDownload, updateDownloadState } from '@/database/downloadRepository';
-import { decodeSampleFile, SampleFileError } from '@/formats/sampleFile';
+import { SampleFileError } from '@/formats/sampleFile';
 import type { Download } from '@/types/logger';
 
 import { isDeletedRun, saveLoggerRecording } from '../logger/saveLoggerRecording';
@@ -37,7 +37,7 @@ export async function importDownload(
 
 async function saveDownload(context: ServiceContext, download: Download): Promise<ImportOutcome> {
   const sampleFileBytes = await context.fileStore.readFile(getPartialFilePath(download));
-  if (await isDeletedRun(context, download, decodeSampleFile(sampleFileBytes))) {
+  if (await isDeletedRun(context, { ...download, sampleFileBytes })) {
     await updateDownloadState(context.database, download.id, 'imported');
     return { status: 'imported', sessionId: null };
   }

@@ -14,7 +14,6 @@ export function isStorageFull(error: unknown): boolean {
 export function classifySyncError(error: unknown): SyncProblem | null {
   if (error instanceof TransferAbortedError) return null;
   if (isDisconnection(error) || isRefusal(error, 'recording')) return null;
-  if (isRefusal(error, 'moving')) return 'moving';
   if (isStorageFull(error)) return 'storageFull';
   return error instanceof LoggerError ? 'noResponse' : 'unexpected';
 }

@@ -26,7 +26,7 @@ export interface SyncItem {
 }
 
 /** Why the last sync stopped early. */
-export type SyncProblem = 'storageFull' | 'noResponse' | 'moving' | 'unexpected';
+export type SyncProblem = 'storageFull' | 'noResponse' | 'unexpected';
 
 export interface SyncSnapshot {
   isRunning: boolean;

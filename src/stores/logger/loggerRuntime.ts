@@ -3,6 +3,7 @@ import { findPairedLogger } from '@/database/loggerRepository';
 import { ConnectionManager } from '@/services/logger/ConnectionManager';
 import type { LoggerConnection } from '@/services/logger/loggerConnection';
 import { LoggerScanner } from '@/services/logger/LoggerScanner';
+import { startStatusPolling } from '@/services/logger/statusPolling';
 import {
   type AssignmentService,
   createAssignmentService,
@@ -29,6 +30,7 @@ export async function createLoggerRuntime(
   const scanner = new LoggerScanner(transport, connection);
   const assignment = await createAssignmentService(context, connection);
   const sync = new SyncEngine(context, connection);
+  startStatusPolling(connection);
   await sync.restoreQueue().catch(context.reportError);
 
   function handleForeground(): void {

@@ -2,14 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/hooks/useAction';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
+import { isRefusal, LoggerError } from '@/logger/loggerErrors';
 import { isItemFinished } from '@/services/sync/syncQueue';
 import { showToast } from '@/stores/toastStore';
 
-/** Returns the handler of "Sync now". The sync card shows every outcome but "nothing new". */
+/** Returns the handler of "Sync now". It shows the outcomes that the sync card does not. */
 export function useSyncNow(): () => void {
   const { t } = useTranslation();
   const { sync, connection } = useAppRuntime().logger;
-  const { mutate } = useAction(async () => {
+
+  async function runSync(): Promise<void> {
     const previousItems = sync.store.getState().items;
     await sync.syncNow();
     const { items, problem } = sync.store.getState();
@@ -17,6 +19,13 @@ export function useSyncNow(): () => void {
     if (isUnchanged && !problem && connection.store.getState().state === 'connected') {
       showToast({ message: t('device.sync.upToDate'), tone: 'success' });
     }
-  });
+  }
+
+  function getErrorMessage(error: Error): string | undefined {
+    if (isRefusal(error, 'moving')) return t('device.sync.moving');
+    return error instanceof LoggerError ? t('device.noResponse') : undefined;
+  }
+
+  const { mutate } = useAction(runSync, { getErrorMessage });
   return () => mutate();
 }
