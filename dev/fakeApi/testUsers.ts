@@ -12,7 +12,6 @@ import { hashBytes } from './fakeRoute';
 export interface ApiUnderTest {
   apiUrl: string;
   readSignInCode(email: string): Promise<string>;
-  stop(): Promise<void>;
 }
 
 export interface TestUser extends SignInResponse {

@@ -4,6 +4,7 @@ import type { SharingRequest } from './useSharingRequest';
 
 interface RequestFieldOptions {
   initialText?: string;
+  isClearedOnSuccess?: boolean;
   normalize(text: string): string;
   /** Returns the user's message for a value that is not worth a request. */
   validate(value: string): string | undefined;
@@ -24,7 +25,7 @@ export interface RequestField {
 /** The state of a form with one field, whose value is the parameter of `request`. */
 export function useRequestField(
   request: SharingRequest<string>,
-  { initialText = '', normalize, validate }: RequestFieldOptions,
+  { initialText = '', isClearedOnSuccess = false, normalize, validate }: RequestFieldOptions,
 ): RequestField {
   const [text, setText] = useState(initialText);
   const [validationMessage, setValidationMessage] = useState<string>();
@@ -33,7 +34,8 @@ export function useRequestField(
     const value = normalize(text);
     const message = validate(value);
     setValidationMessage(message);
-    if (message === undefined) request.start(value);
+    if (message !== undefined) return;
+    request.start(value, isClearedOnSuccess ? () => setText('') : undefined);
   }
 
   return {

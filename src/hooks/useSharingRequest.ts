@@ -13,7 +13,7 @@ import { useFormatters } from './useFormatters';
 const DEFAULT_RETRY_AFTER_S = 3600;
 
 export interface SharingRequest<Variables> {
-  start(variables: Variables): void;
+  start(variables: Variables, onDone?: () => void): void;
   isPending: boolean;
   /** The user's message for the last failure. */
   errorMessage: string | undefined;
@@ -49,9 +49,9 @@ export function useSharingRequest<Variables = void, Result = void>(
     },
   });
   return {
-    start(variables) {
+    start(variables, onDone) {
       // The keyboard's return key stays active while the button is disabled.
-      if (!isPending) mutate(variables);
+      if (!isPending) mutate(variables, { onSuccess: onDone });
     },
     isPending,
     errorMessage: error ? getErrorMessage(error) : undefined,

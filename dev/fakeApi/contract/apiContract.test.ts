@@ -11,13 +11,17 @@ import { defineInboxContract } from './inboxContract';
 
 const SERVER_BUILD_TIMEOUT_MS = 20 * 60_000;
 
-async function startFakeApi(): Promise<ApiUnderTest> {
+interface RunningApi extends ApiUnderTest {
+  stop(): Promise<void>;
+}
+
+async function startFakeApi(): Promise<RunningApi> {
   const fakeApi = await FakeApi.start();
   fakeApi.state.firmware = { version: '1.5.0', image: randomBytes(300_000) };
   return fakeApi;
 }
 
-async function startRealApi(): Promise<ApiUnderTest> {
+async function startRealApi(): Promise<RunningApi> {
   const backend = await startTestBackend();
   return { ...backend, readSignInCode: (email) => readSignInCode(backend.mailUrl, email) };
 }
@@ -26,7 +30,7 @@ describe.each([
   ['the fake', startFakeApi],
   ['the real server', startRealApi],
 ])('API contract of %s', (_name, startApi) => {
-  let api: ApiUnderTest;
+  let api: RunningApi;
 
   beforeAll(async () => {
     api = await startApi();

@@ -49,7 +49,7 @@ export function SessionPreview({
           <View>
             <Text variant="measurement">{formatLapTime(bestLapMs)}</Text>
             <Text variant="footnote" color="secondaryText">
-              {t('send.bestLap')}
+              {t('sessions.list.bestLap')}
             </Text>
           </View>
         )}

@@ -31,7 +31,7 @@ export function findTrackVisit(recording: Recording, layout: TrackLayout): Sampl
       for (const row of NEIGHBOUR_OFFSETS) trackCellKeys.add(getCellKey(point, column, row));
     }
   }
-  const isAtTrack = (index: number) =>
+  const isAtTrack = (index: number): boolean =>
     trackCellKeys.has(getCellKey({ lat: recording.lat[index]!, lon: recording.lon[index]! }));
 
   let startIndex = 0;

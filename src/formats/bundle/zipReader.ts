@@ -63,8 +63,8 @@ export function* inflateZipEntry(entry: ZipEntry): Steps<Uint8Array> {
 /** Field offsets follow PKWARE's APPNOTE, section 4.3. A read out of bounds throws RangeError. */
 function readCentralDirectory(archive: Uint8Array): ZipEntry[] {
   const view = new DataView(archive.buffer, archive.byteOffset, archive.byteLength);
-  const readUint16 = (offset: number) => view.getUint16(offset, true);
-  const readUint32 = (offset: number) => view.getUint32(offset, true);
+  const readUint16 = (offset: number): number => view.getUint16(offset, true);
+  const readUint32 = (offset: number): number => view.getUint32(offset, true);
   const endRecord = archive.length - END_RECORD_BYTES;
   assertIntact(readUint32(endRecord) === END_RECORD_SIGNATURE, 'No end of central directory');
 

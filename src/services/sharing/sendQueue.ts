@@ -128,7 +128,7 @@ export class SendQueue {
     const { authorization } = this.accounts.store.getState();
     if (!send || send.userId !== authorization?.userId) return;
 
-    const onProgress = (progress: number) =>
+    const onProgress = (progress: number): void =>
       this.store.setState({ activeSend: { sendId, progress } });
     onProgress(0);
     try {

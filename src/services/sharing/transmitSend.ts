@@ -56,7 +56,7 @@ async function uploadAndDeliver(
   bundle: OutgoingBundle,
 ): Promise<void> {
   const { mediaId, sizeBytes, sha256, summary } = bundle;
-  const readRange = (offsetBytes: number, lengthBytes: number) =>
+  const readRange = (offsetBytes: number, lengthBytes: number): Promise<Uint8Array> =>
     fileStore.readRange(getBundlePath(bundle), offsetBytes, lengthBytes);
   await uploadMedia(
     client,

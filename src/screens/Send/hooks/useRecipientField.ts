@@ -17,14 +17,11 @@ export function useRecipientField(sessionId: string, ownHandle: string): Request
 
   const request = useSharingRequest(
     ({ sendQueue }, handle: string) => sendQueue.sendSession(sessionId, handle),
-    () => {
-      Keyboard.dismiss();
-      field.fieldProps.onChangeText('');
-    },
+    () => Keyboard.dismiss(),
   );
-  const field = useRequestField(request, {
+  return useRequestField(request, {
+    isClearedOnSuccess: true,
     normalize: normalizeHandle,
     validate: validateRecipient,
   });
-  return field;
 }

@@ -1,0 +1,114 @@
+import { deleteOwnUser, findUser } from '@/api/accountApi';
+
+import {
+  createApiUser,
+  createIdentity,
+  readMailedCode,
+  SharingDriver,
+} from './support/accountSteps';
+import { expect, test } from './support/fixtures';
+import { BIKE } from './support/seeds';
+
+const FIRST_LAUNCH = { settings: { hasSeenWelcome: false } };
+
+test('continuing without an account opens the Garage, on later launches too', async ({
+  app,
+  t,
+}) => {
+  await app.open(FIRST_LAUNCH);
+
+  await app.getButton(t('account.welcome.continueWithout')).click();
+  await expect(app.getText(t('garage.emptyTitle'))).toBeVisible();
+  await app.relaunch();
+
+  await expect(app.getText(t('garage.emptyTitle'))).toBeVisible();
+});
+
+test('a sign-in on the first launch leads to the Garage and survives a restart', async ({
+  app,
+  t,
+}) => {
+  const sharing = new SharingDriver(app, t);
+  const identity = createIdentity('marta');
+  await app.open(FIRST_LAUNCH);
+
+  await app.getButton(t('account.signIn')).click();
+  await sharing.completeSignIn(identity);
+  await expect(app.getText(t('garage.emptyTitle'))).toBeVisible();
+  await app.relaunch();
+
+  await sharing.openAccount(identity);
+  await expect(app.getText(`@${identity.handle}`)).toBeVisible();
+});
+
+test('after a wrong code, a resent code signs in when pasted with its text', async ({
+  app,
+  page,
+  t,
+}) => {
+  const sharing = new SharingDriver(app, t);
+  const identity = createIdentity('marta');
+  await createApiUser(identity);
+  await page.clock.install();
+  await app.open(FIRST_LAUNCH);
+  await app.getButton(t('account.signIn')).click();
+  await sharing.submitEmail(` ${identity.email.toUpperCase()} `);
+
+  const firstCode = await readMailedCode(identity.email);
+  await sharing.enterCode(firstCode === '000000' ? '000001' : '000000');
+  await expect(app.getText(t('account.failure.incorrectCode'))).toBeVisible();
+  await page.clock.fastForward(30_000);
+  await app.getButton(t('account.code.resend')).click();
+  await sharing.dismissToast(t('account.code.resent'));
+  await sharing.enterCode(`Your code for 10 minutes: ${await readMailedCode(identity.email)}.`);
+
+  await expect(
+    sharing.getToast(t('account.signedInAs', { handle: identity.handle })),
+  ).toBeVisible();
+});
+
+test('a changed handle is found by other users, and a taken one is refused', async ({ app, t }) => {
+  const sharing = new SharingDriver(app, t);
+  const otherUser = await createApiUser(createIdentity('jonas'));
+  const { handle } = createIdentity('apex');
+  await app.open();
+  await sharing.openAccount(await sharing.signIn('marta'));
+
+  await app.getButton(t('account.handle.change')).click();
+  await sharing.submitOwnHandle(otherUser.handle);
+  await expect(app.getText(t('account.failure.handleTaken'))).toBeVisible();
+  await sharing.submitOwnHandle(handle);
+
+  await expect(app.getText(`@${handle}`)).toBeVisible();
+  expect(await findUser(otherUser.client, handle)).not.toBeNull();
+});
+
+test('deleting the account removes it from the server', async ({ app, t }) => {
+  const sharing = new SharingDriver(app, t);
+  const otherUser = await createApiUser(createIdentity('jonas'));
+  await app.open();
+  const identity = await sharing.signIn('marta');
+  await sharing.openAccount(identity);
+
+  await app.getButton(t('account.delete')).click();
+  await sharing.confirmDialog(t('account.delete'));
+
+  await expect(app.getText(t('account.signedOutTitle'))).toBeVisible();
+  expect(await findUser(otherUser.client, identity.handle)).toBeNull();
+});
+
+test('a 401 signs out of the account only', async ({ app, t }) => {
+  const sharing = new SharingDriver(app, t);
+  await app.open({ vehicles: [BIKE] });
+  const sameUserElsewhere = await createApiUser(await sharing.signIn('marta'));
+
+  await deleteOwnUser(sameUserElsewhere.client);
+  await app.openTab('sessions');
+
+  await sharing.dismissToast(t('account.signInExpired'));
+  await sharing.openInbox();
+  await expect(app.getText(t('inbox.signedOutTitle'))).toBeVisible();
+  await app.goBack();
+  await app.openTab('garage');
+  await expect(app.getText(BIKE.name)).toBeVisible();
+});

@@ -1,0 +1,144 @@
+import { ASHDOWN_PARK, FOXHOLLOW_KART_TRACK, VALLE_SERENA } from '@dev/simulator/circuits';
+import { simulateRecording, simulateRoute } from '@dev/simulator/simulateRecording';
+import { createRealisticScript } from '@dev/simulator/trackDay';
+
+import {
+  createApiUser,
+  createIdentity,
+  sendThroughApi,
+  SharingDriver,
+} from '../support/accountSteps';
+import { expect, test } from '../support/fixtures';
+import { createSeedSession, createTrackDaySeed } from '../support/seeds';
+
+function createSession(circuit: typeof ASHDOWN_PARK, lapCount: number, trackName = circuit.name) {
+  const script = createRealisticScript({ circuit, lapCount, faultScale: 1, seed: 3 });
+  return { recording: simulateRecording(script), trackName };
+}
+
+test('send', async ({ app, context, page, t }) => {
+  const sharing = new SharingDriver(app, t);
+  const coach = await createApiUser(createIdentity('coach'));
+  const friend = await createApiUser(createIdentity('jonas_weberlin'));
+  await app.open(createTrackDaySeed());
+  await sharing.openSend(ASHDOWN_PARK.name);
+  await expect(app.getText(t('send.signedOutTitle'))).toBeVisible();
+  await app.captureScreen('send-signed-out');
+
+  await app.getButton(t('account.signIn')).click();
+  await sharing.completeSignIn(createIdentity('marta'));
+  await app.captureScreen('send');
+
+  await sharing.submitRecipient('nobody_at_all');
+  await expect(app.getText(t('account.failure.userNotFound'))).toBeVisible();
+  await app.captureScreen('send-no-such-user');
+
+  await sharing.submitRecipient(coach.handle);
+  await expect(sharing.getToast(t('send.delivered', { handle: coach.handle }))).toBeVisible();
+  await app.captureScreen('send-delivered');
+
+  await context.setOffline(true);
+  await sharing.submitRecipient(friend.handle);
+  await expect(sharing.getToast(t('account.failure.unreachable'))).toBeVisible();
+  await app.captureScreen('send-offline');
+  await app.goBack();
+  await app.goBack();
+  await expect(page.getByRole('status')).toBeHidden();
+  await app.captureScreen('send-banner-waiting');
+
+  await sharing.interceptRequests('/media', (route) => {
+    if (Number(route.request().headers()['upload-offset'] ?? 0) === 0) void route.continue();
+  });
+  const secondChunk = page.waitForRequest(
+    (request) => Number(request.headers()['upload-offset']) > 0,
+  );
+  await context.setOffline(false);
+  await secondChunk;
+  await app.captureScreen('send-banner-uploading');
+  await app.getText(t('send.progressLabel', { handle: friend.handle })).click();
+  await expect(page.getByRole('progressbar', { name: friend.handle })).toBeVisible();
+  await app.captureScreen('send-uploading');
+
+  await app.getButton(t('send.cancel')).click();
+  await sharing.interceptRequests('/media', (route) =>
+    route.request().method() === 'HEAD'
+      ? route.continue()
+      : route.fulfill({ status: 413, json: { code: 'quotaExceeded', message: '' } }),
+  );
+  await page.getByRole('radio', { name: coach.handle }).click();
+  await app.getButton(t('send.submit')).click();
+  await sharing.dismissToast(t('account.failure.quotaExceeded'));
+  await app.captureScreen('send-refused');
+  await app.goBack();
+  await expect(app.getText(t('send.bannerFailed', { handle: coach.handle }))).toBeVisible();
+  await app.captureScreen('send-banner-failed');
+});
+
+test('send without a track', async ({ app, t }) => {
+  const sharing = new SharingDriver(app, t);
+  const road = simulateRoute([
+    [0, 0, 0],
+    [500, 100, 90],
+    [700, 600, 0],
+  ]);
+  await app.open({ ...createTrackDaySeed(), sessions: [createSeedSession(road)] });
+  await sharing.signIn('marta');
+  await sharing.openSend(t('sessions.noTrack'));
+  await expect(app.getText(t('send.wholeRouteTitle'))).toBeVisible();
+  await app.captureScreen('send-whole-route');
+});
+
+test('inbox', async ({ app, context, page, t }) => {
+  const sharing = new SharingDriver(app, t);
+  const coach = await createApiUser(createIdentity('coach'));
+  const friend = await createApiUser(createIdentity('jonas_weberlin'));
+  const identity = createIdentity('marta');
+  const { handle } = identity;
+  await app.open();
+  await sharing.openInbox();
+  await expect(app.getText(t('inbox.signedOutTitle'))).toBeVisible();
+  await app.captureScreen('inbox-signed-out');
+
+  await app.getButton(t('account.signIn')).click();
+  await sharing.completeSignIn(identity);
+  await expect(app.getText(t('inbox.emptyTitle'))).toBeVisible();
+  await app.captureScreen('inbox-empty');
+
+  await app.goBack();
+  const longName = 'Kartódromo Internacional do Algarve';
+  await sendThroughApi(friend, handle, createSession(FOXHOLLOW_KART_TRACK, 12, longName));
+  await sendThroughApi(coach, handle, createSession(ASHDOWN_PARK, 8));
+  const damagedSession = { ...createSession(VALLE_SERENA, 4), bytes: new Uint8Array(100) };
+  await sendThroughApi(friend, handle, damagedSession);
+  await expect(sharing.getInboxButton(3)).toBeVisible();
+  await app.captureScreen('inbox-arrival');
+  await sharing.getInboxButton(3).click();
+  await expect(page.getByRole('status')).toBeHidden();
+  await app.captureScreen('inbox');
+
+  await app.getButton(t('inbox.accept')).first().click();
+  await expect(app.getText(t('account.failure.bundleDamaged'))).toBeVisible();
+  await sharing.interceptRequests('/media', (route) => {
+    if (route.request().headers().range?.startsWith('bytes=0-')) void route.continue();
+  });
+  await app.getButton(t('inbox.accept')).first().click();
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /^[1-9]/);
+  await app.captureScreen('inbox-damaged-and-downloading');
+
+  await app.getButton(t('inbox.decline')).first().click();
+  await app.captureScreen('inbox-decline');
+  await sharing.confirmDialog(t('common.cancel'));
+
+  await app.goBack();
+  await context.setOffline(true);
+  await sharing.getInboxButton(3).click();
+  await expect(app.getText(t('inbox.offlineTitle'))).toBeVisible();
+  await app.captureScreen('inbox-offline');
+
+  await context.setOffline(false);
+  await sharing.interceptRequests('/inbox', (route) => route.fulfill({ status: 503 }));
+  await app.relaunch();
+  await sharing.openInbox();
+  await expect(app.getText(t('inbox.loadFailedTitle'))).toBeVisible();
+  await app.captureScreen('inbox-failed');
+});
