@@ -5,7 +5,6 @@ use axum::{
 };
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
-use serde_json::value::RawValue;
 use sqlx::PgPool;
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
@@ -17,6 +16,7 @@ use crate::{
     events::{ServerMessage, publish_event},
     sessions::SessionSummary,
     state::AppState,
+    stored_json::StoredJson,
 };
 
 const DEFAULT_PAGE_SIZE: u16 = 20;
@@ -73,7 +73,7 @@ struct InboxItem {
     /// The bundle's digest, in lower-case hexadecimal.
     sha256: String,
     #[schema(value_type = SessionSummary)]
-    summary: sqlx::types::Json<Box<RawValue>>,
+    summary: StoredJson,
 }
 
 /// Lists the unanswered items, newest first.

@@ -19,4 +19,5 @@ mod media;
 mod router;
 mod sessions;
 mod state;
+mod stored_json;
 mod users;
