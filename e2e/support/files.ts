@@ -68,9 +68,3 @@ export async function openImport(app: AppDriver, t: TFunction): Promise<void> {
   await app.getButton(t('sessions.list.import')).first().click();
   await expect(app.getButton(t('import.chooseFile'))).toBeVisible();
 }
-
-/** Opens the newest session whose row has `rowText`. */
-export async function openSession(app: AppDriver, rowText: string): Promise<void> {
-  await app.openTab('sessions');
-  await app.page.getByRole('button').filter({ hasText: rowText }).first().click();
-}

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { DeletedState } from '@/components/session/DeletedState';
 import { useSessionScoring } from '@/hooks/useSessionScoring';
 import type { SessionScoring } from '@/services/sessions/sessionScoring';
 
-import { ErrorState } from './ErrorState';
 import { QueryView } from './QueryView';
 import { StackScreen } from './StackScreen';
 
@@ -22,19 +21,11 @@ export function SessionScreenLoader({
   title,
   children,
 }: SessionScreenLoaderProps): ReactElement {
-  const { t } = useTranslation();
   const query = useSessionScoring(sessionId);
   if (query.data) return children(query.data);
   return (
     <StackScreen title={title}>
-      <QueryView query={query}>
-        {() => (
-          <ErrorState
-            title={t('sessions.detail.notFoundTitle')}
-            message={t('sessions.detail.notFoundMessage')}
-          />
-        )}
-      </QueryView>
+      <QueryView query={query}>{() => <DeletedState subject="sessions" />}</QueryView>
     </StackScreen>
   );
 }

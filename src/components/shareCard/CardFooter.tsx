@@ -7,6 +7,8 @@ import { SHARE_CARD_COLORS } from '@/constants/shareCardColors';
 
 import { CardText } from './CardText';
 
+const MAX_LARGE_SIGNATURE_LENGTH = 22;
+
 interface CardFooterProps {
   brandingText: string;
 }
@@ -15,11 +17,18 @@ interface CardFooterProps {
 export function CardFooter({ brandingText }: CardFooterProps): ReactElement {
   return (
     <View style={styles.footer}>
-      <CardText variant="signature" adjustsFontSizeToFit style={styles.text}>
-        {brandingText}
-      </CardText>
+      <Signature text={brandingText} />
       <Wordmark />
     </View>
+  );
+}
+
+export function Signature({ text }: { text: string }): ReactElement {
+  const size = text.length > MAX_LARGE_SIGNATURE_LENGTH ? 15 : 18;
+  return (
+    <CardText variant="signature" size={size} numberOfLines={2} style={styles.signature}>
+      {text}
+    </CardText>
   );
 }
 
@@ -42,11 +51,12 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: 16,
     paddingTop: 16,
     borderTopWidth: 1,
     borderColor: SHARE_CARD_COLORS.rule,
   },
-  text: { flex: 1 },
+  signature: { flexShrink: 1 },
   wordmark: { height: 22, flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

@@ -20,6 +20,7 @@ export interface RawSamples {
   /** Empty without the column. */
   lean: number[];
   hdop: number[];
+  heading: number[];
   accelerations: number[][];
 }
 
@@ -50,6 +51,7 @@ export class RowReader {
       speed: [],
       lean: [],
       hdop: [],
+      heading: [],
       accelerations,
     };
   }
@@ -157,13 +159,14 @@ export class RowReader {
     speed: number,
   ): void {
     const { samples } = this;
-    const { lean, hdop, accelerations } = this.table.columns;
+    const { lean, hdop, heading, accelerations } = this.table.columns;
     samples.elapsedMs.push(elapsedMs);
     samples.lat.push(lat);
     samples.lon.push(lon);
     samples.speed.push(speed);
     if (lean >= 0) samples.lean.push(parseNumber(cells[lean]) || 0);
     if (hdop >= 0) samples.hdop.push(parseNumber(cells[hdop]) || 0);
+    if (heading >= 0) samples.heading.push(parseNumber(cells[heading]) || 0);
     for (let axis = 0; axis < accelerations.length; axis++) {
       samples.accelerations[axis]!.push(parseNumber(cells[accelerations[axis]!]) || 0);
     }

@@ -10,12 +10,11 @@ export function parseNumber(cell: string | undefined): number {
   return cell.includes(',') ? +cell.replace(',', '.') : NaN;
 }
 
-const ISO_DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d/i;
-
 /** Parses an ISO 8601 date and time; one without a zone is local. Returns NaN for other text. */
 export function parseIsoTimeMs(cell: string): number {
   const text = cell.trim();
-  if (!ISO_DATE_TIME_PATTERN.test(text)) return NaN;
+  // `Date.parse` would also guess at other layouts, differently on each engine.
+  if (text[4] !== '-' || text[7] !== '-' || text[13] !== ':') return NaN;
   return Date.parse(text.replace(' ', 'T').replace(',', '.'));
 }
 

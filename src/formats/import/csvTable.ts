@@ -75,15 +75,15 @@ function createTable(
 
 /** RaceChrono's version 3 has a row of units and a row of sources below the names. */
 function readHeadings(rows: string[][]): ColumnHeading[] {
-  const [names = [], units = [], sources = []] = rows
-    .filter((cells) => cells.some((cell) => cell.trim() !== ''))
-    .slice(0, 3);
-  const hasUnitRow = !units.some(isNumeric);
-  const hasSourceRow = hasUnitRow && !sources.some(isNumeric);
+  const [names = [], ...laterRows] = rows;
+  const dataRowIndex = laterRows.findIndex((cells) => cells.some(isNumeric));
+  const textRows = laterRows.slice(0, Math.max(0, dataRowIndex));
+  const units = textRows.find((cells) => cells.some((cell) => /^\s*deg\s*$/i.test(cell))) ?? [];
+  const sources = textRows.find((cells) => cells.some((cell) => /^\s*\d+: *gps/i.test(cell))) ?? [];
   return names.map(parseColumnHeading).map((heading, index) => ({
     name: heading.name,
-    unit: heading.unit || (hasUnitRow ? normalizeName(units[index] ?? '') : ''),
-    source: heading.source || (hasSourceRow ? normalizeName(sources[index] ?? '') : ''),
+    unit: heading.unit || normalizeName(units[index] ?? ''),
+    source: heading.source || normalizeName(sources[index] ?? ''),
   }));
 }
 

@@ -32,6 +32,7 @@ export const CSV_DIALECTS: CsvDialect[] = [
       speed: ['speed'],
       utcTime: ['utctime'],
       isNewFix: ['gpsupdate'],
+      heading: ['heading'],
     },
     accelerationColumns: ['accelx', 'accely'],
   },
@@ -88,6 +89,7 @@ export const VBO_DIALECT: Dialect = {
     speed: ['velocity', 'speed'],
     lean: ['leanangle', 'lean', 'leananglecalc'],
     hdop: ['hdop', 'coordinateprecision'],
+    heading: ['heading'],
   },
   accelerationColumns: ['longacc', 'latacc', 'longacccalc', 'latacccalc'],
 };

@@ -1,5 +1,6 @@
-import { mean } from 'd3-array';
+import { mean, range } from 'd3-array';
 
+import { STANDARD_GRAVITY } from '@/constants/units';
 import type { Recording, Sample } from '@/types/recording';
 import { simulateRecording } from '@dev/simulator/simulateRecording';
 import { getMaxDifference, parseText } from '@dev/testing/parseText';
@@ -40,6 +41,32 @@ describe('G-forces of an import', () => {
 
     expect(getMeanDifference(recording.gLong, source.gLong)).toBeLessThan(0.05);
     expect(getMeanDifference(recording.gLat, source.gLat)).toBeLessThan(0.05);
+  });
+});
+
+describe('lateral G of a 1 Hz phone recording', () => {
+  it('comes from the heading, so that scattered positions add none', () => {
+    // 20 m/s on a circle of 100 m radius, clockwise, with positions 5 m off to alternate sides.
+    const rows = range(40).map((timeS) => {
+      const angleRad = timeS * 0.2;
+      const radiusDeg = (timeS % 3 === 0 ? 105 : 95) / 111_000;
+      const headingDeg = ((angleRad * 180) / Math.PI + 90) % 360;
+      return [
+        timeS,
+        1,
+        radiusDeg * Math.cos(angleRad),
+        radiusDeg * Math.sin(angleRad),
+        72,
+        headingDeg,
+      ];
+    });
+
+    const { recording } = parseText(
+      ['Time,GPS_Update,Latitude,Longitude,Speed (Km/h),Heading', ...rows].join('\n'),
+    );
+
+    const expectedG = Array(36).fill(20 ** 2 / 100 / STANDARD_GRAVITY);
+    expect(getMaxDifference(recording.gLat.slice(2, -2), expectedG)).toBeLessThan(0.001);
   });
 });
 

@@ -89,7 +89,7 @@ function* buildRecording(samples: RawSamples, table: Table): Steps<Recording> {
     return recording;
   }
 
-  yield* deriveGForces(recording);
+  yield* deriveGForces(recording, samples.heading);
   recording.leanDeg.set(alignSign(samples.lean, recording.gLat));
   for (const channel of [recording.gLong, recording.gLat]) {
     channel.set(selectAccelerationColumn(samples.accelerations, channel) ?? []);

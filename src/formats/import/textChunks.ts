@@ -11,13 +11,14 @@ export interface TextChunk {
   endOffset: number;
 }
 
-/** Decodes about `CHUNK_BYTES` of UTF-8 from `startOffset`, up to the end of a line. */
+/** Decodes about `CHUNK_BYTES` of a UTF-8 file from `startOffset`, up to the end of a line. */
 export function readTextChunk(bytes: Uint8Array, startOffset: number): TextChunk {
   const maxOffset = Math.min(bytes.length, startOffset + 2 * CHUNK_BYTES);
   let endOffset = Math.min(bytes.length, startOffset + CHUNK_BYTES);
   while (endOffset < maxOffset && !isLineStart(bytes, endOffset)) endOffset++;
 
-  const text = strFromU8(bytes.subarray(startOffset, endOffset));
+  // Only the header holds names. Later rows are ASCII, which decodes far faster as Latin-1 on Hermes.
+  const text = strFromU8(bytes.subarray(startOffset, endOffset), startOffset > 0);
   return { text: text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text, endOffset };
 }
 

@@ -73,7 +73,7 @@ export function PreviewCard({ preview }: PreviewCardProps): ReactElement {
           />
         </StatRow>
         <Divider />
-        <Text variant="footnote" color="secondaryText" numberOfLines={2}>
+        <Text variant="footnote" color="secondaryText" numberOfLines={1} ellipsizeMode="middle">
           {joinDetails([t(`import.format.${preview.format}.name`), preview.fileName])}
         </Text>
       </View>

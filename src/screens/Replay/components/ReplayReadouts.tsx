@@ -26,12 +26,13 @@ export function ReplayReadouts({
   const { t } = useTranslation();
   const { formatClockTime } = useFormatters();
   // Lean and lateral G show the same thing, and share a column.
-  const hiddenChannel =
-    selectedChannel === 'gLat' ? 'leanDeg' : channels.includes('leanDeg') && 'gLat';
+  const corneringChannel =
+    selectedChannel !== 'gLat' && channels.includes('leanDeg') ? 'leanDeg' : 'gLat';
+  const columns: MetricChannel[] = ['speedKmh', corneringChannel, 'gLong'];
   return (
     <View style={styles.row}>
-      {channels
-        .filter((channel) => channel !== hiddenChannel)
+      {columns
+        .filter((channel) => channels.includes(channel))
         .map((channel) => (
           <ChannelReadout
             key={channel}
@@ -92,6 +93,6 @@ function Readout({ label, value, unit, isSelected }: ReadoutProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.xs, marginBottom: SPACING.xs },
+  row: { flexDirection: 'row', gap: SPACING.xs, marginBottom: SPACING.sm },
   readout: { flex: 1 },
 });

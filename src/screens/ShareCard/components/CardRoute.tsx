@@ -14,7 +14,7 @@ import type { MapStroke, ViewSize } from '@/types/map';
 
 import { createFittingRotation } from '../fittingRotation';
 
-const PADDING_PT = 16;
+const PADDING_PT = 20;
 /** Widths for a drawing at least as large as a square of `REFERENCE_SIZE_PT`. */
 const WIDTHS_PT = { edge: 22, surface: 19.5, line: 7.5 };
 const REFERENCE_SIZE_PT = 340;

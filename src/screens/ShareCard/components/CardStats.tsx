@@ -10,21 +10,17 @@ import type { CardContent, CardStat } from '../cardContent';
 
 /** The length of "1:23.456". A longer value is set smaller. */
 const FULL_SIZE_VALUE_LENGTH = 8;
+const ITEM_ALIGNMENTS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
 
 interface StatBlockProps {
   stat: CardStat;
-  isCentered?: boolean;
+  align?: keyof typeof ITEM_ALIGNMENTS;
 }
 
-export function StatBlock({ stat, isCentered }: StatBlockProps): ReactElement {
+export function StatBlock({ stat, align = 'left' }: StatBlockProps): ReactElement {
   return (
-    <View style={[styles.stat, isCentered && styles.centered]}>
-      <CardText
-        variant="caption"
-        size={13}
-        numberOfLines={2}
-        style={isCentered && styles.centeredText}
-      >
+    <View style={[styles.stat, { alignItems: ITEM_ALIGNMENTS[align] }]}>
+      <CardText variant="caption" size={13} numberOfLines={2} style={{ textAlign: align }}>
         {stat.label}
       </CardText>
       <View style={styles.valueRow}>
@@ -78,7 +74,6 @@ const styles = StyleSheet.create({
   stat: { flexShrink: 1, justifyContent: 'flex-end' },
   headline: { gap: 4 },
   centered: { alignItems: 'center' },
-  centeredText: { textAlign: 'center' },
   labelRow: { height: 26, flexDirection: 'row', alignItems: 'center', gap: 12 },
   valueRow: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   badge: {

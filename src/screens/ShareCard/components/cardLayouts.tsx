@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CardFooter, Wordmark } from '@/components/shareCard/CardFooter';
+import { CardFooter, Signature, Wordmark } from '@/components/shareCard/CardFooter';
 import { CARD_MARGIN_PT, CARD_WIDTH_PT, type CardFormat } from '@/components/shareCard/cardFormats';
 import { CardHeader } from '@/components/shareCard/CardHeader';
 import { CardLogo } from '@/components/shareCard/CardLogo';
@@ -14,6 +14,8 @@ import { CardSpeedTrace } from './CardSpeedTrace';
 import { HeadlineStat, StatBlock } from './CardStats';
 
 const MAX_LARGE_STORY_TITLE_LENGTH = 18;
+/** Story viewers cover this much of the top and the bottom with their own controls. */
+const STORY_EDGE_PT = 96;
 
 interface CardLayoutProps {
   content: CardContent;
@@ -21,13 +23,12 @@ interface CardLayoutProps {
   branding: Branding;
 }
 
-/** A centred poster. Story viewers cover the top and bottom edges with their own controls. */
+/** A centred poster above the lap's speed trace. */
 function StoryLayout({ content, route, branding }: CardLayoutProps): ReactElement {
   const titleSize = content.title.length <= MAX_LARGE_STORY_TITLE_LENGTH ? 44 : 32;
   return (
     <View style={[styles.card, styles.story]}>
       <View style={styles.centeredGroup}>
-        {branding.logo && <CardLogo logo={branding.logo} maxHeightPt={60} />}
         <CardText variant="title" size={titleSize} numberOfLines={2} style={styles.centeredText}>
           {content.title}
         </CardText>
@@ -39,15 +40,18 @@ function StoryLayout({ content, route, branding }: CardLayoutProps): ReactElemen
       <HeadlineStat isCentered content={content} size={124} />
       <View style={styles.centeredStats}>
         {content.stats.map((stat) => (
-          <StatBlock key={stat.label} isCentered stat={stat} />
+          <StatBlock key={stat.label} align="center" stat={stat} />
         ))}
       </View>
-      <View style={styles.fullBleed}>
-        <CardSpeedTrace trace={route.trace} width={CARD_WIDTH_PT} height={72} />
-      </View>
-      <View style={styles.centeredGroup}>
-        {branding.text ? <CardText variant="signature">{branding.text}</CardText> : null}
+      <View style={styles.storyBranding}>
+        <View style={styles.signatureRow}>
+          {branding.logo && <CardLogo logo={branding.logo} maxHeightPt={52} />}
+          {branding.text ? <Signature text={branding.text} /> : null}
+        </View>
         <Wordmark />
+      </View>
+      <View style={styles.bottomEdge}>
+        <CardSpeedTrace trace={route.trace} width={CARD_WIDTH_PT} height={STORY_EDGE_PT} />
       </View>
     </View>
   );
@@ -82,7 +86,7 @@ function SquareLayout({ content, route, branding }: CardLayoutProps): ReactEleme
         </View>
         <View style={styles.statColumn}>
           {content.stats.map((stat) => (
-            <StatBlock key={stat.label} stat={stat} />
+            <StatBlock key={stat.label} align="right" stat={stat} />
           ))}
         </View>
       </View>
@@ -99,14 +103,16 @@ export const CARD_LAYOUTS: Record<CardFormat, ComponentType<CardLayoutProps>> = 
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: 14, padding: CARD_MARGIN_PT, paddingBottom: 24 },
-  story: { gap: 16, paddingTop: 88, paddingBottom: 72 },
+  story: { gap: 16, paddingTop: STORY_EDGE_PT, paddingBottom: STORY_EDGE_PT },
   fill: { flex: 1 },
-  fullBleed: { marginHorizontal: -CARD_MARGIN_PT },
+  bottomEdge: { position: 'absolute', left: 0, bottom: 0 },
+  storyBranding: { alignItems: 'center', gap: 8, marginTop: 4 },
+  signatureRow: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 14 },
   centeredGroup: { alignItems: 'center', gap: 6 },
   centeredText: { textAlign: 'center' },
   centeredStats: { flexDirection: 'row', justifyContent: 'center', gap: 48 },
-  statRow: { flexDirection: 'row', gap: 44 },
+  statRow: { flexDirection: 'row', gap: 52 },
   columns: { flex: 1, flexDirection: 'row', gap: 20 },
   mainColumn: { flex: 1, gap: 8 },
-  statColumn: { width: 122, justifyContent: 'flex-end', gap: 24 },
+  statColumn: { maxWidth: 150, justifyContent: 'flex-end', gap: 24 },
 });

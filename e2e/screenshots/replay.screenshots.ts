@@ -1,0 +1,79 @@
+import { ASHDOWN_PARK } from '@dev/simulator/circuits';
+import { simulateRecording, simulateRoute } from '@dev/simulator/simulateRecording';
+import { createRealisticScript } from '@dev/simulator/trackDay';
+
+import { expect, test } from '../support/fixtures';
+import { BIKE, CAR, createSeedSession } from '../support/seeds';
+import { deleteStoredFiles, openSessionCard } from '../support/sessionSteps';
+
+const SCRIPT = createRealisticScript({
+  circuit: ASHDOWN_PARK,
+  lapCount: 4,
+  faultScale: 1,
+  seed: 5,
+});
+
+test('replay of laps', async ({ app, page, t }) => {
+  const gapLap = { changes: [{ kind: 'gpsGap' as const, atM: 1500, durationMs: 6000 }] };
+  const recording = simulateRecording({ ...SCRIPT, laps: [...SCRIPT.laps, gapLap] });
+  const chart = page.getByRole('slider');
+  await app.open({
+    vehicles: [BIKE],
+    sessions: [createSeedSession(recording, { trackName: ASHDOWN_PARK.name })],
+  });
+  await openSessionCard(app, BIKE.name);
+  await app.getButton(t('sessions.detail.replay')).click();
+
+  for (const channel of ['speedKmh', 'leanDeg', 'gLong', 'gLat'] as const) {
+    await page.getByRole('radio', { name: t(`chart.metric.${channel}`) }).click();
+    await chart.click();
+    await app.captureScreen(`replay-${channel}`);
+  }
+
+  await page.getByRole('radio', { name: t('chart.metric.speedKmh') }).click();
+  await app.getButton(t('replay.chooseLap')).click();
+  await app.captureScreen('replay-picker');
+  await page.getByRole('radio', { name: t('sessions.invalidReason.gpsGap') }).click();
+  await expect(page.getByTestId('chartGap')).toBeVisible();
+  await app.captureScreen('replay-gap');
+
+  await app.getButton(t('replay.chooseLap')).click();
+  await page.getByRole('radio', { name: t('replay.wholeSession') }).click();
+  await expect(app.getButton(t('replay.wholeSession'))).toBeVisible();
+  await chart.click();
+  await app.getButton(t('chart.play')).click();
+  await app.captureScreen('replay-session');
+
+  await deleteStoredFiles(page);
+  await app.getButton(t('replay.chooseLap')).click();
+  await page
+    .getByRole('radio')
+    .filter({ hasNotText: t('sessions.laps.best') })
+    .filter({ hasText: /\d:\d\d/ })
+    .first()
+    .click();
+  await expect(app.getText(t('sessions.fileFault.missing'))).toBeVisible();
+  await app.captureScreen('replay-file-missing');
+});
+
+test('replay of a received route with speed only, in imperial units', async ({ app, page, t }) => {
+  const route = simulateRoute([
+    [0, 0, 0],
+    [400, 0, 40],
+    [500, 300, 60],
+    [200, 500, 25],
+    [700, 700, 0],
+  ]);
+  const channels = { hasLean: false, hasGForces: false, hasHdop: false };
+  await app.open({
+    settings: { unitSystem: 'imperial' },
+    vehicles: [CAR],
+    sessions: [
+      createSeedSession({ ...route, channels }, { vehicleId: CAR.id, senderHandle: 'rider_22' }),
+    ],
+  });
+  await openSessionCard(app, CAR.name);
+  await app.getButton(t('sessions.detail.replay')).click();
+  await page.getByRole('slider').click();
+  await app.captureScreen('replay-route');
+});
