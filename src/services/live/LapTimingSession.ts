@@ -4,7 +4,7 @@ import { findPersonalBestLap } from '@/database/personalBestRepository';
 import { findSession } from '@/database/sessionRepository';
 import { findTrack, listTracks } from '@/database/trackRepository';
 import { SampleFileError } from '@/formats/sampleFile';
-import type { LapTrace, LiveTiming } from '@/types/analysis';
+import type { KnownTrack, LapTrace, LiveTiming } from '@/types/analysis';
 import type { Sample } from '@/types/recording';
 
 import type { ServiceContext } from '../serviceContext';
@@ -34,43 +34,58 @@ export class LapTimingSession {
   /** Null until the timer has its first sample. */
   timing: LiveTiming | null = null;
   private timer: LiveLapTimer | null = null;
-  /** The samples that arrive while the tracks load. */
-  private readonly queuedSamples: Sample[] = [];
+  /** Set while the database is read. Samples wait, so that a burst cannot overtake the best lap. */
+  private queuedSamples: Sample[] | null = null;
   /** The track and vehicle whose personal best was last requested. */
   private requestedBest = { trackId: '', vehicleId: '' };
 
   constructor(
     private readonly context: ServiceContext,
     private readonly getVehicleId: () => string | null,
-    private readonly onTimerReady: () => void,
+    private readonly onQueueProcessed: () => void,
   ) {}
 
   addSample(sample: Sample): void {
-    if (this.timer) return this.timeSample(this.timer, sample);
-    this.queuedSamples.push(sample);
-    if (this.queuedSamples.length === 1) this.createTimer().catch(this.context.reportError);
+    if (this.queuedSamples) {
+      this.queuedSamples.push(sample);
+    } else if (this.timer) {
+      this.timing = this.timer.addSample(sample);
+      this.requestPersonalBest(this.timer, this.timing.trackId);
+    } else {
+      this.queueSamplesDuring(this.createTimer(), [sample]);
+    }
+  }
+
+  private queueSamplesDuring(loading: Promise<void>, queuedSamples: Sample[]): void {
+    const { reportError } = this.context;
+    this.queuedSamples = queuedSamples;
+    loading
+      .catch(reportError)
+      .then(() => {
+        this.queuedSamples = null;
+        queuedSamples.forEach((sample) => this.addSample(sample));
+        this.onQueueProcessed();
+      })
+      .catch(reportError);
   }
 
   private async createTimer(): Promise<void> {
-    const tracks = await listTracks(this.context.database).catch((error: unknown) => {
-      this.context.reportError(error);
-      return [];
-    });
-    const timer = new LiveLapTimer(tracks);
-    this.timer = timer;
-    this.queuedSamples.splice(0).forEach((sample) => this.timeSample(timer, sample));
-    this.onTimerReady();
+    let tracks: KnownTrack[] = [];
+    try {
+      tracks = await listTracks(this.context.database);
+    } finally {
+      // Without the stored tracks, laps are still timed as at a new track.
+      this.timer = new LiveLapTimer(tracks);
+    }
   }
 
-  private timeSample(timer: LiveLapTimer, sample: Sample): void {
-    this.timing = timer.addSample(sample);
-    const { trackId } = this.timing;
+  private requestPersonalBest(timer: LiveLapTimer, trackId: string | null): void {
     const vehicleId = this.getVehicleId();
     if (trackId === null || vehicleId === null) return;
     if (trackId === this.requestedBest.trackId && vehicleId === this.requestedBest.vehicleId)
       return;
     this.requestedBest = { trackId, vehicleId };
-    this.loadPersonalBest(timer, trackId, vehicleId).catch(this.context.reportError);
+    this.queueSamplesDuring(this.loadPersonalBest(timer, trackId, vehicleId), []);
   }
 
   private async loadPersonalBest(
