@@ -24,7 +24,7 @@ export default defineConfig<AppOptions>({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: ['--disable-background-networking', '--disable-quic'],
+      args: ['--disable-gpu', '--disable-background-networking', '--disable-quic'],
     },
   },
   projects: [

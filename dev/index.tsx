@@ -38,7 +38,7 @@ function DevApp(): ReactElement {
       <Suspense>
         <SeededApp />
       </Suspense>
-      {!options && <DevPanel controls={controls} />}
+      {!options && <DevPanel controls={controls} filePicker={adapters.filePicker} />}
     </View>
   );
 }

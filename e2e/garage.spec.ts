@@ -11,7 +11,7 @@ test('acceptance check 1: a fresh install has an empty garage and no sessions', 
 
   await expect(app.getText('Add your first vehicle')).toBeVisible();
   await app.openTab('sessions');
-  await expect(app.getText(t('sessions.empty.title'))).toBeVisible();
+  await expect(app.getText(t('sessions.list.emptyTitle'))).toBeVisible();
 });
 
 test('acceptance check 2: a kart is added, renamed and deleted', async ({ app, page, t }) => {

@@ -7,11 +7,15 @@ import { saveSession } from '@/services/sessions/saveSession';
 import { loadSettings, type Settings, updateSettings } from '@/stores/settingsStore';
 import type { Vehicle } from '@/types/vehicle';
 
+import { convertToReceivedSession } from './convertToReceivedSession';
+
 export interface SeedSession {
   sampleFileBase64: string;
   vehicleId: string;
   startedAtMs: number;
   trackName?: string;
+  /** Makes it a received session. */
+  senderHandle?: string;
 }
 
 export interface Seed {
@@ -26,7 +30,9 @@ export async function applySeed(adapters: Adapters, seed: Seed): Promise<void> {
   updateSettings(seed.settings);
   const context = await createServiceContext(adapters);
   for (const vehicle of seed.vehicles) await insertVehicle(context.database, vehicle);
-  for (const { sampleFileBase64, ...session } of seed.sessions) {
-    await saveSession(context, { ...session, sampleFileBytes: toByteArray(sampleFileBase64) });
+  for (const { sampleFileBase64, senderHandle, ...session } of seed.sessions) {
+    const sampleFileBytes = toByteArray(sampleFileBase64);
+    const sessionId = await saveSession(context, { ...session, sampleFileBytes });
+    if (senderHandle) await convertToReceivedSession(context, sessionId, senderHandle);
   }
 }

@@ -26,10 +26,12 @@ async function waitForPaint() {
 /** Imitates the phone's font size setting, which a browser lacks, on each text element once. */
 function scaleText(fontScale: number) {
   const elements = document.querySelectorAll<HTMLElement>(
-    ':is(input, textarea, [dir="auto"]):not([data-scaled], [role="tab"] *)',
+    ':is(input, textarea, [dir="auto"]):not([data-scaled], [role="tab"] *, [data-testid="shareCard"] *)',
   );
   for (const element of elements) {
     const { fontSize, lineHeight } = getComputedStyle(element);
+    // The large readouts of Live do not scale.
+    if (parseFloat(fontSize) > 48) continue;
     element.dataset.scaled = 'true';
     element.style.fontSize = `${parseFloat(fontSize) * fontScale}px`;
     element.style.lineHeight = `${parseFloat(lineHeight) * fontScale}px`;

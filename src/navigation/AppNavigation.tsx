@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useMemo } from 'react';
 
+import { SharingToasts } from '@/components/sharing/SharingToasts';
 import { useTheme } from '@/hooks/useTheme';
 
 import { RootStack } from './RootStack';
@@ -26,6 +27,7 @@ export function AppNavigation(): ReactElement {
     <NavigationContainer theme={navigationTheme}>
       <StatusBar style="auto" />
       <RootStack />
+      <SharingToasts />
     </NavigationContainer>
   );
 }

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import type { Adapters } from '@/adapters/adapters';
+import { createFirmwareApi } from '@/api/firmwareApi';
 import { createServiceContext, type ServiceContext } from '@/services/serviceContext';
 import { runSessionMaintenance } from '@/services/sessions/runSessionMaintenance';
 
@@ -27,8 +28,12 @@ export async function createAppRuntime(adapters: Adapters): Promise<AppRuntime> 
   const queryClient = createQueryClient(context);
   const sharing = await createSharingRuntime(context, adapters, queryClient);
   const logger = await createLoggerRuntime(context, adapters.loggerTransport);
-  const firmware = await createFirmwareRuntime(context, logger, adapters);
   const live = await createLiveRuntime(context, logger);
+  const firmware = await createFirmwareRuntime(context, {
+    connection: logger.connection,
+    api: createFirmwareApi(adapters.apiUrl),
+    isRecordingManually: () => live.recorder.store.getState().activeRecording !== null,
+  });
 
   AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;

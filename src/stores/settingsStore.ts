@@ -12,6 +12,8 @@ const brandingLogoSchema = z.object({
   path: z.string(),
   widthPx: z.number().positive(),
   heightPx: z.number().positive(),
+  /** For a dark transparent logo, which the dark card would hide. */
+  hasWhiteBackground: z.boolean().catch(false),
 });
 
 /** Each damaged or missing value falls back to its default without affecting the others. */

@@ -1,8 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 
 interface DiscardGuardProps {
   /** Must be false by the time that the screen leaves after a save. */
@@ -11,18 +10,12 @@ interface DiscardGuardProps {
 
 /** Asks before the screen is left with unsaved changes, by any means of going back. */
 export function DiscardGuard({ hasUnsavedChanges }: DiscardGuardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
   return (
-    <ConfirmDialog
+    <DiscardDialog
       isVisible={blockedAction !== null}
-      isDestructive
-      title={t('common.discardTitle')}
-      message={t('common.discardMessage')}
-      confirmLabel={t('common.discard')}
-      cancelLabel={t('common.keepEditing')}
       onCancel={() => setBlockedAction(null)}
       onConfirm={() => {
         setBlockedAction(null);

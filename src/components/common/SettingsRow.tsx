@@ -16,8 +16,9 @@ interface SettingsRowProps {
   /** Replaces the icon tile. */
   leading?: ReactNode;
   description?: string;
-  value?: string;
-  /** Stands after the value, such as a badge. */
+  /** Moves under the label when both do not fit on one line. */
+  value?: string | ReactElement | null;
+  /** Stands at the end of the row, at its own width. */
   accessory?: ReactNode;
   onPress?: () => void;
   /** Defaults to true for a pressable row. */
@@ -51,11 +52,13 @@ export function SettingsRow({
           <Text variant="bodyMedium" color={isDestructive ? 'danger' : 'text'} style={styles.text}>
             {label}
           </Text>
-          {value ? (
+          {value && typeof value === 'string' ? (
             <Text color="secondaryText" style={styles.text}>
               {value}
             </Text>
-          ) : null}
+          ) : (
+            value || null
+          )}
         </View>
         {description ? (
           <Text variant="footnote" color="secondaryText">
@@ -91,10 +94,10 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   texts: { flex: 1 },
-  // The value moves under the label when both do not fit on one line.
   labelAndValue: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },

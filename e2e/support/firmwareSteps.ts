@@ -1,0 +1,25 @@
+import type { DevLoggerOptions } from '@dev/devOptions';
+import { readSampleImage } from '@dev/firmware/readSampleImage';
+import type { TFunction } from 'i18next';
+
+import type { AppDriver } from './AppDriver';
+import type { TestFile } from './files';
+import { pairLogger } from './loggerSteps';
+import { BIKE } from './seeds';
+
+/** Version 1.2.3, which is older than the fake logger's. */
+export const OLDER_IMAGE_FILE: TestFile = {
+  name: 'firmware.bin',
+  mimeType: 'application/octet-stream',
+  buffer: Buffer.from(readSampleImage('imgtool-unsigned.bin')),
+};
+
+export async function pairEmptyLogger(app: AppDriver, t: TFunction, logger?: DevLoggerOptions) {
+  await app.open({ vehicles: [BIKE], logger: { storedSessions: [], ...logger } });
+  await pairLogger(app, t);
+}
+
+/** Needs the Device tab with a paired logger. */
+export async function openFirmwareUpdate(app: AppDriver, t: TFunction) {
+  await app.getButton(new RegExp(`^${t('device.firmwareVersion', { version: '' })}`)).click();
+}

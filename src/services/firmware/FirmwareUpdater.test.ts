@@ -1,0 +1,148 @@
+import { FIRMWARE_FAULTS } from '@dev/fakeLogger/FakeFirmware';
+import { readSampleImage } from '@dev/firmware/readSampleImage';
+import type { LoggerHarness } from '@dev/testing/LoggerHarness';
+import { setUpLoggerHarness } from '@dev/testing/setUpLoggerHarness';
+
+import { readFirmwareImage } from '@/formats/firmwareImage';
+import { createFirmwareRuntime } from '@/stores/firmware/firmwareRuntime';
+import { runToCompletion } from '@/utils/steps';
+
+import type { FirmwareUpdater } from './FirmwareUpdater';
+
+const IMAGE = runToCompletion(readFirmwareImage(readSampleImage('releases/1.5.0/firmware.bin')));
+const API_WITHOUT_RELEASE = { fetchLatestRelease: async () => null, downloadImage: jest.fn() };
+
+let harness: LoggerHarness;
+let updater: FirmwareUpdater;
+let isRecordingManually: boolean;
+
+async function launchUpdater() {
+  ({ updater } = await createFirmwareRuntime(harness.appProcess.context, {
+    connection: harness.runtime.connection,
+    api: API_WITHOUT_RELEASE,
+    isRecordingManually: () => isRecordingManually,
+  }));
+}
+
+const getUpdate = () => updater.store.getState().update;
+const runUpdate = () => harness.waitForResult(updater.runUpdate(IMAGE));
+
+function countChunkWrites() {
+  return harness.logger.receivedRequests.filter(({ command }) => command === 'writeFirmwareChunk')
+    .length;
+}
+
+setUpLoggerHarness((fixture) => ({ harness } = fixture));
+
+beforeEach(async () => {
+  isRecordingManually = false;
+  await launchUpdater();
+  await harness.pairLogger();
+  await harness.waitForIdleSync();
+});
+
+it('succeeds once the logger has confirmed the new version', async () => {
+  await runUpdate();
+
+  expect(getUpdate()?.outcome).toBe('succeeded');
+  expect(harness.logger.firmware).toMatchObject({ version: '1.5.0', isConfirmed: true });
+});
+
+describe('preconditions', () => {
+  it('refuses at 29% battery, read afresh', async () => {
+    harness.logger.settings.setState({ batteryPct: 29 });
+
+    await expect(runUpdate()).rejects.toMatchObject({ code: 'batteryLow', batteryPct: 29 });
+  });
+
+  it('accepts 30% battery', async () => {
+    harness.logger.settings.setState({ batteryPct: 30 });
+
+    await runUpdate();
+
+    expect(getUpdate()?.outcome).toBe('succeeded');
+  });
+
+  it('refuses during a recording', async () => {
+    isRecordingManually = true;
+
+    await expect(runUpdate()).rejects.toMatchObject({ code: 'recording' });
+  });
+
+  it('refuses during a sync', async () => {
+    harness.runtime.connection.beginActivity('syncing');
+
+    await expect(runUpdate()).rejects.toMatchObject({ code: 'syncing' });
+  });
+
+  it('refuses without a link', async () => {
+    harness.logger.settings.setState({ isInRange: false });
+    await harness.waitUntil(() => harness.state === 'disconnected');
+
+    await expect(runUpdate()).rejects.toMatchObject({ code: 'notConnected' });
+  });
+});
+
+describe.each(FIRMWARE_FAULTS)('with the fault %s', (firmwareFault) => {
+  beforeEach(async () => {
+    harness.logger.settings.setState({ firmwareFault });
+    await runUpdate();
+    await harness.waitForIdleSync();
+  });
+
+  it('fails and leaves the old version', () => {
+    expect(getUpdate()?.outcome).toBe('failed');
+    expect(harness.logger.firmware).toMatchObject({ version: '1.4.2', isConfirmed: true });
+  });
+
+  it('succeeds on retry', async () => {
+    await runUpdate();
+
+    expect(getUpdate()?.outcome).toBe('succeeded');
+  });
+});
+
+it('resumes a cancelled upload without sending a chunk twice', async () => {
+  const cancelledRun = updater.runUpdate(IMAGE);
+  await harness.waitUntil(() => countChunkWrites() === 20);
+  updater.cancelSending();
+  await harness.waitForResult(cancelledRun);
+
+  await runUpdate();
+
+  expect(countChunkWrites()).toBe(Math.ceil(IMAGE.bytes.length / 3072));
+});
+
+it('ignores a cancellation once the install step has begun', async () => {
+  const run = updater.runUpdate(IMAGE);
+  await harness.waitUntil(() => getUpdate()?.step === 'install');
+
+  updater.cancelSending();
+  await harness.waitForResult(run);
+
+  expect(getUpdate()?.outcome).toBe('succeeded');
+});
+
+it('confirms at the next launch when the app is killed during the restart', async () => {
+  void updater.runUpdate(IMAGE);
+  await harness.waitUntil(() => getUpdate()?.step === 'restart');
+
+  await harness.restartApp();
+  await launchUpdater();
+  await harness.waitUntil(() => getUpdate() !== null);
+
+  expect(getUpdate()?.outcome).toBe('succeeded');
+  expect(harness.logger.firmware.isConfirmed).toBe(true);
+});
+
+it('confirms when a logger returns after the restart has timed out', async () => {
+  const run = updater.runUpdate(IMAGE);
+  await harness.waitUntil(() => getUpdate()?.step === 'restart');
+  harness.logger.settings.setState({ isInRange: false });
+  await harness.waitForResult(run);
+
+  harness.logger.settings.setState({ isInRange: true });
+  await harness.waitUntil(() => getUpdate()?.outcome !== 'failed');
+
+  expect(harness.logger.firmware).toMatchObject({ version: '1.5.0', isConfirmed: true });
+});
