@@ -29,13 +29,14 @@ export function SessionCard({ session, isInTrackList = false }: SessionCardProps
   const { formatDay, formatDuration, formatLapTime, formatTime } = useFormatters();
   const { getTrackName } = useSessionLabels();
   const { track, lapCount, bestLapMs, senderHandle, startedAtMs } = session;
-  const details = joinDetails([
+  const origin =
     senderHandle === null
-      ? formatTime(startedAtMs)
-      : t('sessions.fromSender', { handle: senderHandle }),
-    session.vehicleNameSnapshot,
-    lapCount > 0 ? t('common.lapCount', { count: lapCount }) : formatDuration(session.durationS),
-  ]);
+      ? [formatTime(startedAtMs), session.vehicleNameSnapshot]
+      : [t('sessions.fromSender', { handle: senderHandle })];
+  const extent =
+    lapCount > 0 ? t('common.lapCount', { count: lapCount }) : formatDuration(session.durationS);
+  // A no-break space keeps the count on the line of its noun.
+  const details = joinDetails([...origin, extent.replace(' ', '\u00a0')]);
   return (
     <Card
       style={[styles.card, isInTrackList && styles.cardWithoutThumbnail]}

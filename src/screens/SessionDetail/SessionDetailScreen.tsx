@@ -3,12 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/common/IconButton';
-import { QueryView } from '@/components/common/QueryView';
+import { SessionScreenLoader } from '@/components/common/SessionScreenLoader';
 import { StackScreen } from '@/components/common/StackScreen';
-import { DeletedState } from '@/components/session/DeletedState';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSessionLabels } from '@/hooks/useSessionLabels';
-import { useSessionScoring } from '@/hooks/useSessionScoring';
 import { joinDetails } from '@/i18n/formatters';
 import type { SessionScoring } from '@/services/sessions/sessionScoring';
 import type { RootScreenProps } from '@/types/navigation';
@@ -20,12 +18,10 @@ import { type SessionModal, SessionModals } from './modals/SessionModals';
 
 export function SessionDetailScreen({ route }: RootScreenProps<'SessionDetail'>): ReactElement {
   const { t } = useTranslation();
-  const scoringQuery = useSessionScoring(route.params.sessionId);
-  if (scoringQuery.data) return <SessionDetail scoring={scoringQuery.data} />;
   return (
-    <StackScreen title={t('sessions.detail.title')}>
-      <QueryView query={scoringQuery}>{() => <DeletedState subject="sessions" />}</QueryView>
-    </StackScreen>
+    <SessionScreenLoader sessionId={route.params.sessionId} title={t('sessions.detail.title')}>
+      {(scoring) => <SessionDetail scoring={scoring} />}
+    </SessionScreenLoader>
   );
 }
 

@@ -1,5 +1,6 @@
 import { ANALYSIS_VERSION, analyzeOnTrack, analyzeRecording } from '@/analysis/analyzeRecording';
 import { createLayoutFromLine } from '@/analysis/track/detectTrackLayout';
+import { MAX_RECORDING_DURATION_S } from '@/constants/recording';
 import type { SqlExecutor } from '@/database/database';
 import { listLapChoices } from '@/database/lapChoiceRepository';
 import { deleteSessionLaps, insertLaps } from '@/database/lapRepository';
@@ -46,8 +47,6 @@ export interface AnalysisOptions {
   startLine?: TimingLine | null;
   onProgress?: ProgressListener;
 }
-
-const MAX_DURATION_S = 12 * 60 * 60;
 
 /** Analyses on a matching own track, or else on a new one. It stores nothing. */
 export async function analyzeNewRecording(
@@ -131,8 +130,11 @@ function createResult(
   if (analysis.usableSampleCount === 0) {
     throw new SessionError('noSamples', `None of ${recording.sampleCount} samples is usable`);
   }
-  if (durationS > MAX_DURATION_S) {
-    throw new SessionError('tooLong', `Duration ${durationS} s exceeds ${MAX_DURATION_S} s`);
+  if (durationS > MAX_RECORDING_DURATION_S) {
+    throw new SessionError(
+      'tooLong',
+      `Duration ${durationS} s exceeds ${MAX_RECORDING_DURATION_S} s`,
+    );
   }
   const fields: AnalysedFields = {
     trackId,

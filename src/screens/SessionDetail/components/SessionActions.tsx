@@ -6,7 +6,7 @@ import Play from 'lucide-react-native/icons/play';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
@@ -16,6 +16,9 @@ import type { SessionScoring } from '@/services/sessions/sessionScoring';
 import type { Lap } from '@/types/session';
 
 import { getCompareParams } from '../lapSelection';
+
+/** Below this window width, at the normal font size, the tiles stand two to a row. */
+const MIN_SINGLE_ROW_WIDTH = 350;
 
 interface SessionActionsProps {
   scoring: SessionScoring;
@@ -56,7 +59,7 @@ export function SessionActions({ scoring, lap, isDisabled }: SessionActionsProps
         isDisabled={isDisabled}
         onPress={() => navigation.navigate('Replay', { sessionId, lapId: lap?.id })}
       />
-      {isOwn && scoring.bestLap && (
+      {isOwn && (
         <ActionTile
           icon={ImageIcon}
           label={t('sessions.detail.shareCard')}
@@ -85,12 +88,14 @@ function ActionTile({
 }: ActionTileProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   const foreground = isPrimary ? 'onFill' : 'accent';
   return (
     <Touchable
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.tile, isPrimary && styles.primaryTile]}
+      style={[styles.tile, isNarrow && styles.halfRowTile, isPrimary && styles.primaryTile]}
     >
       <Icon size={20} color={colors[foreground]} />
       <Text variant="label" color={foreground} align="center">
@@ -102,19 +107,19 @@ function ActionTile({
 
 const useStyles = createStyleHook((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  // A tile is as wide as its label needs, and the row wraps rather than breaking a word.
   tile: {
     flexGrow: 1,
-    minWidth: '21%',
+    flexBasis: 0,
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    padding: SPACING.xs,
+    paddingVertical: SPACING.xs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADIUS.md,
     backgroundColor: colors.card,
   },
+  halfRowTile: { flexBasis: '40%' },
   primaryTile: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
 }));

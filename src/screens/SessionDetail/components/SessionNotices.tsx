@@ -6,7 +6,9 @@ import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListCard } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
+import { SettingsRow } from '@/components/common/SettingsRow';
 import type { SampleFileError } from '@/formats/sampleFile';
 import type { SessionScoring } from '@/services/sessions/sessionScoring';
 
@@ -68,14 +70,16 @@ export function TrackNotice({ scoring, fileFault }: SessionNoticeProps): ReactEl
   }
   if (!isOwn || !track || track.isConfirmed) return null;
   return (
-    <Notice
-      icon={MapPin}
-      message={
-        track.name === ''
-          ? t('sessions.detail.confirmTrackMessage')
-          : t('sessions.detail.confirmLineMessage')
-      }
-      action={setupAction}
-    />
+    <ListCard>
+      <SettingsRow
+        {...setupAction}
+        icon={MapPin}
+        description={
+          track.name === ''
+            ? t('sessions.detail.confirmTrackMessage')
+            : t('sessions.detail.confirmLineMessage')
+        }
+      />
+    </ListCard>
   );
 }

@@ -17,6 +17,7 @@ import { clampValue } from '@/utils/math';
 
 const CHART_HEIGHT = 150;
 const MIN_TIME_SPAN_MS = 1000;
+const MAX_TRACK_DAY_MS = 12 * 3_600_000;
 const MAX_MARKER_COUNT = 40;
 /** Keeps the first and last points off the plot's edges, as a fraction of their distance. */
 const X_MARGIN_RATIO = 0.08;
@@ -78,13 +79,15 @@ export function BestLapChart({ track }: BestLapChartProps): ReactElement {
 function BestLapPlot({ bests }: { bests: SessionBest[] }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDateTime, formatLapTime, formatShortDate } = useFormatters();
+  const { formatDateTime, formatLapTime, formatShortDate, formatTime } = useFormatters();
   const lastIndex = bests.length - 1;
   const cursor = useCursor(lastIndex);
   const plotProps = useMemo(() => {
+    const isOneDay = bests[lastIndex]!.startedAtMs - bests[0]!.startedAtMs < MAX_TRACK_DAY_MS;
+    const formatStart = isOneDay ? formatTime : formatShortDate;
     const xAxis: ChartAxis = {
       ticks: [...new Set([0, Math.floor(lastIndex / 2), lastIndex])],
-      formatTick: (index) => formatShortDate(bests[index]!.startedAtMs),
+      formatTick: (index) => formatStart(bests[index]!.startedAtMs),
     };
     const yAxis: ChartAxis = {
       minSpan: MIN_TIME_SPAN_MS,
@@ -99,7 +102,7 @@ function BestLapPlot({ bests }: { bests: SessionBest[] }): ReactElement {
     };
     const xDomain = { start: -lastIndex * X_MARGIN_RATIO, end: lastIndex * (1 + X_MARGIN_RATIO) };
     return { series: [series], xAxis, yAxis, xDomain };
-  }, [bests, lastIndex, colors, formatLapTime, formatShortDate]);
+  }, [bests, lastIndex, colors, formatLapTime, formatShortDate, formatTime]);
 
   function getNearestIndex(x: number): number {
     return clampValue(Math.round(x), 0, lastIndex);

@@ -30,7 +30,8 @@ export function useSaveSetup(writeSetup: SetupWriter): SetupSaving {
       setProgress(0);
       try {
         // Whole percents, so that the screen renders 100 times at most.
-        const onProgress = (fraction: number) => setProgress(Math.floor(fraction * 100) / 100);
+        const onProgress = (fraction: number): void =>
+          setProgress(Math.floor(fraction * 100) / 100);
         await writeSetup(context, { ...setup, onProgress });
       } catch (error) {
         if (error instanceof UnreadableSessionsError) return error.sessionIds.length;
