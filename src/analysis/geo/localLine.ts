@@ -55,3 +55,12 @@ export function findCrossingFraction(line: LocalLine, from: Point, to: Point): n
   const leftM = measureLeft(line.center, line.direction, interpolatePoint(from, to, fraction));
   return Math.abs(leftM) <= line.halfWidthM ? fraction : null;
 }
+
+export function measureDistanceToLine(
+  { center, direction, halfWidthM }: LocalLine,
+  point: Point,
+): number {
+  const aheadM = measureAhead(center, direction, point);
+  const beyondEndM = Math.max(0, Math.abs(measureLeft(center, direction, point)) - halfWidthM);
+  return Math.sqrt(aheadM * aheadM + beyondEndM * beyondEndM);
+}

@@ -3,16 +3,16 @@ import { clampValue, interpolateLinear } from '@/utils/math';
 
 import { wrapValue } from '../geo/closedCurve';
 import type { Point } from '../geo/localFrame';
-import { findCrossingFraction } from '../geo/localLine';
+import { findCrossingFraction, measureDistanceToLine } from '../geo/localLine';
 import { measureDistance } from '../geo/vector';
 import { STATIONARY_SPEED_KMH } from '../samples/motion';
-import { PathCursor } from '../track/PathCursor';
+import { PathCursor, type TrackTolerance } from '../track/PathCursor';
 import { getTrackPath, type TrackPath } from '../track/trackPath';
 import { IncidentLog, PIT_LANE_OFFSET_M } from './IncidentLog';
 import { SectorTimer } from './SectorTimer';
 
 /** A clean, offset-corrected sample in the track's frame. */
-interface TimedPoint extends Point {
+export interface TimedPoint extends Point {
   index: number;
   timeMs: number;
   speedKmh: number;
@@ -40,6 +40,9 @@ const MIN_LAP_TIME_MS = 20_000;
 
 /** A crossing further than this from track distance 0 belongs to another section of the track. */
 const MAX_CROSSING_DISTANCE_M = 30;
+/** Shorter steps would add position noise to the distance driven. */
+const MIN_ODOMETER_STEP_M = 4;
+const NEAR_LINE_DISTANCE_M = 30;
 const NEAR_TRACK_EDGE_FRACTION = 0.75;
 
 /** Finds start line crossings, point by point. Saved sessions and live timing both use it. */
@@ -53,15 +56,18 @@ export class LapDetector {
   odometerM = 0;
 
   private previous: TimedPoint | null = null;
+  private odometerPoint: TimedPoint | null = null;
+  /** A lower bound on the distance to the start line, which is exact near the line. */
+  private lineDistanceM = 0;
 
   private openGap: OpenGap | null = null;
 
   constructor(
     readonly layout: TrackLayout,
-    maxOffsetM?: number,
+    tolerance?: TrackTolerance,
   ) {
     this.path = getTrackPath(layout);
-    this.cursor = new PathCursor(this.path, maxOffsetM);
+    this.cursor = new PathCursor(this.path, tolerance);
   }
 
   addPoint(point: TimedPoint, isAfterGap: boolean): void {
@@ -71,27 +77,37 @@ export class LapDetector {
 
     const stepM = measureDistance(previous, point);
     if (point.speedKmh > STATIONARY_SPEED_KMH) {
-      this.odometerM += stepM;
+      this.advanceOdometer(point);
       this.moveCursor(point);
     } else {
       this.incidents.addStationaryPoint(point.timeMs);
     }
 
+    this.lineDistanceM -= stepM;
+    if (this.lineDistanceM > NEAR_LINE_DISTANCE_M) return;
+    this.lineDistanceM = measureDistanceToLine(this.path.startLine, point);
     const fraction = findCrossingFraction(this.path.startLine, previous, point);
     if (fraction !== null && !this.isOnOtherSection(stepM)) {
       this.addCrossing(previous, point, fraction);
     }
   }
 
-  /** Whether the samples of the next `reachM` can be left out without changing any result. */
-  canSkipAhead(reachM: number): boolean {
-    const { cursor, previous, sectorTimer } = this;
-    if (previous === null || this.openGap !== null) return false;
-    const { center, halfWidthM } = this.path.startLine;
-    if (measureDistance(center, previous) <= halfWidthM + reachM) return false;
-    if (cursor.state !== 'onTrack') return true;
-    if (Math.abs(cursor.lateralM) > NEAR_TRACK_EDGE_FRACTION * cursor.maxOffsetM) return false;
-    return sectorTimer === null || sectorTimer.getDistanceToBoundaryM() > reachM;
+  /** The distance ahead within which samples can be left out without changing any result. */
+  getClearanceM(): number {
+    const { cursor, lineDistanceM, sectorTimer } = this;
+    if (this.openGap !== null) return 0;
+    if (cursor.state !== 'onTrack') return lineDistanceM;
+    const nearEdgeM = NEAR_TRACK_EDGE_FRACTION * cursor.tolerance.maxOffsetM;
+    if (cursor.lateralM > nearEdgeM || cursor.lateralM < -nearEdgeM) return 0;
+    const boundaryDistanceM = sectorTimer?.getDistanceToBoundaryM() ?? lineDistanceM;
+    return boundaryDistanceM < lineDistanceM ? boundaryDistanceM : lineDistanceM;
+  }
+
+  private advanceOdometer(point: TimedPoint): void {
+    const stepM = measureDistance((this.odometerPoint ??= point), point);
+    if (stepM < MIN_ODOMETER_STEP_M) return;
+    this.odometerM += stepM;
+    this.odometerPoint = point;
   }
 
   private beginGap(from: TimedPoint, to: TimedPoint): void {

@@ -6,12 +6,12 @@ import type { Steps } from '@/utils/steps';
 import { runInChunks } from '../runInChunks';
 import { shiftFrame, type LocalFrame } from '../geo/localFrame';
 import { toSourceIndex, type CleanRecording } from '../samples/cleanRecording';
-import { STATIONARY_SPEED_KMH } from '../samples/motion';
+import { MIN_STOP_DURATION_MS, STATIONARY_SPEED_KMH } from '../samples/motion';
 import { getGapThresholdMs } from '../samples/sampleRate';
 import { fitGpsOffset, selectFitPoints } from '../track/gpsOffset';
-import { getMaxOffsetM } from '../track/PathCursor';
+import { getTrackTolerance } from '../track/PathCursor';
 import { getTrackPath } from '../track/trackPath';
-import { LapDetector } from './LapDetector';
+import { LapDetector, type TimedPoint } from './LapDetector';
 import { computeSessionMedians, findInvalidReason } from './lapValidity';
 import { toSectorTimesMs } from './SectorTimer';
 
@@ -20,11 +20,31 @@ export interface LapDetection {
   laps: DetectedLap[];
 }
 
-/** Away from timing lines and track edges, one sample per stride decides as much as all of them. */
-const STRIDE_MS = 400;
+/**
+ * Away from timing lines and track edges, one sample per stride decides as much as all of them. A
+ * stride is shorter than the shortest stop, and than a gap.
+ */
+const MAX_STRIDE_MS = MIN_STOP_DURATION_MS - 1;
 /** Track distance advances faster than the vehicle on the inside of a corner. */
 const REACH_FACTOR = 1.5;
-const REACH_MARGIN_M = 2;
+const REACH_MARGIN_M = 1;
+
+/** Returns the index of the next sample that the detector needs after `point`, up to `lastIndex`. */
+function findNextIndex(
+  detector: LapDetector,
+  { t, speedKmh, sampleIntervalMs }: CleanRecording,
+  point: TimedPoint,
+  lastIndex: number,
+): number {
+  const speed = (point.speedKmh + STATIONARY_SPEED_KMH) / KMH_PER_METRE_PER_SECOND;
+  const clearMs = (1000 * (detector.getClearanceM() - REACH_MARGIN_M)) / (REACH_FACTOR * speed);
+  const strideMs = clearMs < MAX_STRIDE_MS ? clearMs : MAX_STRIDE_MS;
+  let nextIndex = Math.min(lastIndex, point.index + Math.floor(strideMs / sampleIntervalMs));
+  while (nextIndex > point.index && t[nextIndex]! - point.timeMs > strideMs) nextIndex--;
+  if (!(nextIndex > point.index)) return point.index + 1;
+  const isStopping = speedKmh[nextIndex]! <= STATIONARY_SPEED_KMH && !detector.incidents.isStopped;
+  return isStopping ? point.index + 1 : nextIndex;
+}
 
 function addSamples(
   detector: LapDetector,
@@ -32,10 +52,9 @@ function addSamples(
   frame: LocalFrame,
   { start, end }: { start: number; end: number },
 ): void {
-  const { t, lat, lon, speedKmh, sampleIntervalMs } = recording;
+  const { t, lat, lon, speedKmh } = recording;
   const { origin, metresPerDegreeLat, metresPerDegreeLon } = frame;
-  const gapThresholdMs = getGapThresholdMs(sampleIntervalMs);
-  const stride = Math.floor(STRIDE_MS / (sampleIntervalMs || STRIDE_MS));
+  const gapThresholdMs = getGapThresholdMs(recording.sampleIntervalMs);
   let previousMs = t[Math.max(0, start - 1)]!;
   let index = start;
   while (index < end) {
@@ -48,17 +67,7 @@ function addSamples(
     };
     detector.addPoint(point, point.timeMs - previousMs > gapThresholdMs);
     previousMs = point.timeMs;
-
-    const strideEnd = index + stride;
-    index++;
-    if (strideEnd <= index || strideEnd >= end) continue;
-    const strideMs = t[strideEnd]! - previousMs;
-    const endKmh = speedKmh[strideEnd]!;
-    const isStopping = endKmh <= STATIONARY_SPEED_KMH && !detector.incidents.isStopped;
-    if (strideMs > gapThresholdMs || isStopping) continue;
-    const maxSpeed = (endKmh > point.speedKmh ? endKmh : point.speedKmh) / KMH_PER_METRE_PER_SECOND;
-    const reachM = (REACH_FACTOR * maxSpeed * strideMs) / 1000 + REACH_MARGIN_M;
-    if (detector.canSkipAhead(reachM)) index = strideEnd;
+    index = findNextIndex(detector, recording, point, end - 1);
   }
 }
 
@@ -86,7 +95,7 @@ export function* timeLaps(
   layout: TrackLayout,
   gpsOffset: GpsOffset,
 ): Steps<LapDetection> {
-  const detector = new LapDetector(layout, getMaxOffsetM(recording.sampleIntervalMs));
+  const detector = new LapDetector(layout, getTrackTolerance(recording.sampleIntervalMs));
   const frame = shiftFrame(detector.path.frame, gpsOffset);
   yield* runInChunks(recording.sampleCount, (start, end) =>
     addSamples(detector, recording, frame, { start, end }),

@@ -41,6 +41,7 @@ export class LiveLapTimer {
   private lastTimeMs: number | null = null;
   private nextProximityCheckMs = 0;
   private nextDiscoveryOdometerM = 0;
+  private latestLoopStartIndex = 0;
 
   constructor(knownTracks: readonly KnownTrack[]) {
     this.distantTracks = knownTracks;
@@ -73,7 +74,10 @@ export class LiveLapTimer {
 
     this.loopFinder ??= new LoopFinder(sample);
     const loop = this.loopFinder.addSample(sample, sample.t, sample.speedKmh, isAfterGap);
-    if (loop && this.isUnexplained(loop)) this.discoverTrack(this.loopFinder, loop);
+    // A loop that holds an earlier one is two circuits, as where the lap before took a shortcut.
+    if (!loop || loop.start.index < this.latestLoopStartIndex) return;
+    this.latestLoopStartIndex = loop.start.index;
+    if (this.isUnexplained(loop)) this.discoverTrack(this.loopFinder, loop);
   }
 
   private startNearbyTimers(sample: Sample): void {

@@ -69,7 +69,7 @@ export class TrackTimer {
       this.continuousDistanceM += detector.odometerM - odometerM;
       if (this.trackId !== null) runningOffset.addPoint(point, timeMs);
     }
-    if (runningOffset.isRefitDue() && detector.canSkipAhead(REFIT_CLEARANCE_M)) {
+    if (runningOffset.isRefitDue() && detector.getClearanceM() > REFIT_CLEARANCE_M) {
       runningOffset.refitOffset();
     }
   }

@@ -5,7 +5,7 @@ import { interpolateLinear } from '@/utils/math';
 import { toLocalPoint, type LocalFrame } from '../geo/localFrame';
 import { MIN_STOP_DURATION_MS, STATIONARY_SPEED_KMH } from '../samples/motion';
 import { getGapThresholdMs } from '../samples/sampleRate';
-import { findCircuitStartM, getMaxOffsetM, PathCursor } from '../track/PathCursor';
+import { findCircuitStartM, getTrackTolerance, PathCursor } from '../track/PathCursor';
 import type { ClosedPath } from '../track/trackPath';
 
 /** Samples `first` to `last` bound a stretch without usable data. */
@@ -66,7 +66,7 @@ export function projectSamples(
   const distanceM = new Float64Array(samples.sampleCount);
   const spans: UnusableSpan[] = [];
   const gapThresholdMs = getGapThresholdMs(sampleIntervalMs);
-  const cursor = new PathCursor(path, getMaxOffsetM(sampleIntervalMs));
+  const cursor = new PathCursor(path, getTrackTolerance(sampleIntervalMs));
   cursor.moveToStart(toLocalPoint(frame, { lat: lat[0]!, lon: lon[0]! }));
 
   let previousMs = t[0]!;
@@ -93,8 +93,10 @@ export function projectSamples(
 
     circuitStartM ??= findCircuitStartM(cursor.progressM, lengthM);
     const progressM = cursor.progressM - circuitStartM;
-    if (progressM > lengthM + MAX_OVERRUN_M) break;
-    if (progressM >= lengthM) continue;
+    if (progressM >= lengthM) {
+      if (progressM > lengthM + MAX_OVERRUN_M) break;
+      continue;
+    }
     if (progressM > furthestM) furthestM = progressM;
     distanceM[index] = furthestM;
     if (lastProjected !== index - 1) {

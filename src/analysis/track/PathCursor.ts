@@ -1,15 +1,22 @@
-import { wrapValue } from '../geo/closedCurve';
+import { clampValue } from '@/utils/math';
+
 import type { Point } from '../geo/localFrame';
-import { computeDirection, measureDistance } from '../geo/vector';
+import { computeDirection, measureAhead, measureDistance } from '../geo/vector';
 import { isLowSampleRate } from '../samples/sampleRate';
-import { findNearestVertex, type ClosedPath } from './trackPath';
+import { findNearestVertex, getVertexAxis, type ClosedPath, type PathVertex } from './trackPath';
 
 /** `searching`: the cursor has no position, and no heading yet to search with. */
-export type CursorState = 'searching' | 'onTrack' | 'offTrack';
+type CursorState = 'searching' | 'onTrack' | 'offTrack';
 
-const MAX_OFFSET_M = 16;
+/** A vehicle is off the track once over `maxMissCount` consecutive fixes exceed `maxOffsetM`. */
+export interface TrackTolerance {
+  maxOffsetM: number;
+  maxMissCount: number;
+}
+
+const LOGGER_TOLERANCE: TrackTolerance = { maxOffsetM: 16, maxMissCount: 0 };
 /** A recording under 5 Hz comes from a phone, whose fixes miss a corner by 20 m or more. */
-const MAX_LOW_RATE_OFFSET_M = 40;
+const PHONE_TOLERANCE: TrackTolerance = { maxOffsetM: 40, maxMissCount: 1 };
 
 const MIN_HEADING_BASELINE_M = 2;
 /** A search result this far ahead continues the line; a vehicle can turn inside a hairpin. */
@@ -17,9 +24,8 @@ const MAX_CONTINUOUS_JUMP_M = 50;
 /** A search result up to this fraction of a circuit behind belongs to the same circuit. */
 const MAX_BACKWARD_FRACTION = 0.1;
 
-/** Further than this from the path, a vehicle is off the track. */
-export function getMaxOffsetM(sampleIntervalMs: number): number {
-  return isLowSampleRate(sampleIntervalMs) ? MAX_LOW_RATE_OFFSET_M : MAX_OFFSET_M;
+export function getTrackTolerance(sampleIntervalMs: number): TrackTolerance {
+  return isLowSampleRate(sampleIntervalMs) ? PHONE_TOLERANCE : LOGGER_TOLERANCE;
 }
 
 /**
@@ -32,19 +38,27 @@ export class PathCursor {
   progressM = 0;
   /** Signed distance to the left of the path. */
   lateralM = 0;
-  vertexIndex = 0;
+  /** The last vertex that the position has passed. */
+  vertex: PathVertex;
 
   private circuitStartM = 0;
-  private headingOrigin: Point | null = null;
-  private lastX = 0;
-  private lastY = 0;
+  private missCount = 0;
+  /** The last position that was on the track, or that the path was searched from. */
+  private lastX = NaN;
+  private lastY = NaN;
+  private readonly maxOffsetSquared: number;
+  private readonly maxVertexDistanceSquared: number;
 
   constructor(
     private readonly path: ClosedPath,
-    readonly maxOffsetM = MAX_OFFSET_M,
-  ) {}
+    readonly tolerance = LOGGER_TOLERANCE,
+  ) {
+    this.vertex = path.vertices[0]!;
+    this.maxOffsetSquared = tolerance.maxOffsetM ** 2;
+    this.maxVertexDistanceSquared = (tolerance.maxOffsetM + 2 * path.spacingM) ** 2;
+  }
 
-  /** Puts the cursor just before the start of the path, for a lap that is known to begin there. */
+  /** Puts the cursor at the start of the path, for a lap that is known to begin at `point`. */
   moveToStart(point: Point): void {
     this.state = 'onTrack';
     this.lastX = point.x;
@@ -54,80 +68,97 @@ export class PathCursor {
   /** Forgets the position and the heading, as after a GPS gap. */
   resetPosition(): void {
     this.state = 'searching';
-    this.headingOrigin = null;
+    this.lastX = NaN;
   }
 
-  /** Returns whether the position is on the track; only then are the public fields updated. */
+  /**
+   * Returns whether the position is on the track; only then are the public fields updated. This
+   * runs for every sample, so its arithmetic is written out instead of calling helpers.
+   */
   moveTo(x: number, y: number): boolean {
-    if (this.state !== 'onTrack') return this.searchPath({ x, y });
-    if (this.followPath(x, y, this.vertexIndex, this.circuitStartM)) return true;
+    if (this.state !== 'onTrack') return this.searchAfterExcursion({ x, y });
 
-    const lastProgressM = this.progressM;
-    const lastPoint = { x: this.lastX, y: this.lastY };
-    const maxJumpM = MAX_CONTINUOUS_JUMP_M + measureDistance(lastPoint, { x, y });
-    this.state = 'offTrack';
-    this.headingOrigin = lastPoint;
-    return this.searchPath({ x, y }, lastProgressM + maxJumpM);
-  }
-
-  private followPath(x: number, y: number, startIndex: number, startCircuitM: number): boolean {
-    const { vertices, spacingM, lengthM } = this.path;
-    const { maxOffsetM } = this;
-    const count = vertices.length;
-    let index = startIndex;
-    let circuitStartM = startCircuitM;
-    let vertex = vertices[index]!;
-    let next = vertices[index + 1 < count ? index + 1 : 0]!;
+    const startVertex = this.vertex;
+    let vertex = startVertex;
+    let next = vertex.next;
     let pastNextM = (x - next.x) * next.axisX + (y - next.y) * next.axisY;
-    while (pastNextM >= 0) {
-      if (++index === count) {
-        index = 0;
-        circuitStartM += lengthM;
-      }
-      if (index === startIndex) return false;
+    while (pastNextM >= 0 && next !== startVertex) {
       vertex = next;
-      next = vertices[index + 1 < count ? index + 1 : 0]!;
+      next = next.next;
       pastNextM = (x - next.x) * next.axisX + (y - next.y) * next.axisY;
     }
 
     const eastM = x - vertex.x;
     const northM = y - vertex.y;
-    const pastVertexM = eastM * vertex.axisX + northM * vertex.axisY;
-    const lateralM = (northM * (next.x - vertex.x) - eastM * (next.y - vertex.y)) / spacingM;
-    const reachM = maxOffsetM + 2 * spacingM;
-    if (lateralM > maxOffsetM || lateralM < -maxOffsetM) return false;
-    if (eastM * eastM + northM * northM > reachM * reachM) return false;
+    const lateralM = eastM * vertex.normalX + northM * vertex.normalY;
+    if (
+      lateralM * lateralM > this.maxOffsetSquared ||
+      eastM * eastM + northM * northM > this.maxVertexDistanceSquared
+    ) {
+      return this.searchJustAhead({ x, y });
+    }
 
+    const pastVertexM = eastM * vertex.axisX + northM * vertex.axisY;
     const alongM =
-      pastVertexM > 0 ? (spacingM * pastVertexM) / (pastVertexM - pastNextM) : pastVertexM;
-    this.progressM = circuitStartM + vertex.distanceM + alongM;
+      pastVertexM > 0 && pastNextM < 0
+        ? (this.path.spacingM * pastVertexM) / (pastVertexM - pastNextM)
+        : pastVertexM;
+    if (vertex !== startVertex) {
+      if (vertex.distanceM < startVertex.distanceM) this.circuitStartM += this.path.lengthM;
+      this.vertex = vertex;
+      this.missCount = 0;
+    }
+    this.progressM = this.circuitStartM + vertex.distanceM + alongM;
     this.lateralM = lateralM;
-    this.vertexIndex = index;
-    this.circuitStartM = circuitStartM;
     this.lastX = x;
     this.lastY = y;
     return true;
   }
 
-  private searchPath(point: Point, maxProgressM = Infinity): boolean {
-    const origin = (this.headingOrigin ??= point);
-    const isContinuing = maxProgressM !== Infinity;
-    if (!isContinuing && measureDistance(origin, point) < MIN_HEADING_BASELINE_M) return false;
-    this.headingOrigin = point;
+  private searchJustAhead(point: Point): boolean {
+    const lastPoint = { x: this.lastX, y: this.lastY };
+    const maxJumpM = MAX_CONTINUOUS_JUMP_M + measureDistance(lastPoint, point);
+    if (this.searchPath(lastPoint, point, maxJumpM)) return true;
+    if (++this.missCount > this.tolerance.maxMissCount) this.state = 'offTrack';
+    return false;
+  }
+
+  private searchAfterExcursion(point: Point): boolean {
+    const lastPoint = { x: this.lastX, y: this.lastY };
+    if (measureDistance(lastPoint, point) < MIN_HEADING_BASELINE_M) return false;
+    this.lastX = point.x;
+    this.lastY = point.y;
+    if (Number.isNaN(lastPoint.x)) return false;
     this.state = 'offTrack';
+    return this.searchPath(lastPoint, point, Infinity);
+  }
 
-    const { vertices, lengthM } = this.path;
-    const heading = computeDirection(origin, point);
-    const nearestIndex = findNearestVertex(this.path, point, this.maxOffsetM, heading);
-    if (nearestIndex < 0) return false;
+  /** Moves to the nearest vertex that runs in the direction from `from` to `point`, if any. */
+  private searchPath(from: Point, point: Point, maxJumpM: number): boolean {
+    const { vertices, spacingM, lengthM } = this.path;
+    const heading = computeDirection(from, point);
+    const vertex =
+      vertices[findNearestVertex(this.path, point, this.tolerance.maxOffsetM, heading)];
+    if (!vertex) return false;
 
-    const index = wrapValue(nearestIndex - 1, vertices.length);
-    const { distanceM } = vertices[index]!;
     const minProgressM = this.progressM - MAX_BACKWARD_FRACTION * lengthM;
-    const circuitStartM = Math.ceil((minProgressM - distanceM) / lengthM) * lengthM;
-    if (circuitStartM + distanceM > maxProgressM) return false;
-    if (!this.followPath(point.x, point.y, index, circuitStartM)) return false;
+    const circuitStartM = Math.ceil((minProgressM - vertex.distanceM) / lengthM) * lengthM;
+    const alongM = clampValue(
+      measureAhead(vertex, getVertexAxis(vertex), point),
+      -spacingM,
+      spacingM,
+    );
+    const progressM = circuitStartM + vertex.distanceM + alongM;
+    if (progressM > this.progressM + maxJumpM) return false;
+
     this.state = 'onTrack';
+    this.progressM = progressM;
+    this.lateralM = measureAhead(vertex, { x: vertex.normalX, y: vertex.normalY }, point);
+    this.vertex = vertex;
+    this.circuitStartM = circuitStartM;
+    this.missCount = 0;
+    this.lastX = point.x;
+    this.lastY = point.y;
     return true;
   }
 }

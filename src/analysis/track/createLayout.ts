@@ -3,7 +3,7 @@ import { least, mean } from 'd3-array';
 import type { TrackLayout } from '@/types/analysis';
 import type { GeoPoint, TimingLine } from '@/types/geo';
 
-import { getWrapped, resampleClosedCurve } from '../geo/closedCurve';
+import { resampleClosedCurve } from '../geo/closedCurve';
 import { toGeoPoint, type Point } from '../geo/localFrame';
 import { findCrossingFraction, reverseLine, toLocalLine } from '../geo/localLine';
 import { computeDirection, interpolatePoint, measureDistance } from '../geo/vector';
@@ -43,8 +43,8 @@ export function findPathCrossing(path: LoopPath, line: TimingLine): PathCrossing
   const reversedLine = reverseLine(localLine);
   const crossings: PathCrossing[] = [];
   let distanceM = 0;
-  path.vertices.forEach((from, index) => {
-    const to = getWrapped(path.vertices, index + 1);
+  path.vertices.forEach((from) => {
+    const to = from.next;
     const segmentM = measureDistance(from, to);
     const fraction =
       findCrossingFraction(localLine, from, to) ?? findCrossingFraction(reversedLine, from, to);

@@ -5,8 +5,8 @@ import type { ClosedPath } from './trackPath';
 
 /** Returns the smoothed curvature at each vertex in radians per metre, positive to the left. */
 export function computeCurvature({ vertices, spacingM, lengthM }: ClosedPath): number[] {
-  const curvature = vertices.map((vertex, index) => {
-    const next = vertices[index + 1] ?? vertices[0]!;
+  const curvature = vertices.map((vertex) => {
+    const { next } = vertex;
     const sine = vertex.axisX * next.axisY - vertex.axisY * next.axisX;
     const cosine = vertex.axisX * next.axisX + vertex.axisY * next.axisY;
     return Math.atan2(sine, cosine) / spacingM;

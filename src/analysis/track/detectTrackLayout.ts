@@ -44,7 +44,7 @@ const ON_CIRCUIT_RADIUS_M = 4;
 const AT_SPEED_RADIUS_M = 12;
 const AT_SPEED_KMH = 40;
 const OVERLAP_MARGIN_VERTICES = 2;
-/** A phone's fixes scatter too widely for the default line, and to locate a pit lane. */
+/** A phone's fixes scatter too widely for the default line. */
 const LOW_RATE_LINE_HALF_WIDTH_M = 30;
 
 /** Returns the stretch that a recording which starts and ends on the circuit drives once more. */
@@ -120,10 +120,10 @@ export function* detectCleanTrackLayout(recording: CleanRecording): Steps<TrackL
   ];
   const line = chooseSessionLine(finder, firstLoop, path, pitLanes);
   yield 1;
-  const fit = isLowSampleRate(recording.sampleIntervalMs)
-    ? { halfWidthM: LOW_RATE_LINE_HALF_WIDTH_M, pitLanes: [] }
-    : { halfWidthM: DEFAULT_LINE_HALF_WIDTH_M, pitLanes };
-  return createFittedLayout(finder, path, line, fit);
+  const halfWidthM = isLowSampleRate(recording.sampleIntervalMs)
+    ? LOW_RATE_LINE_HALF_WIDTH_M
+    : DEFAULT_LINE_HALF_WIDTH_M;
+  return createFittedLayout(finder, path, line, { halfWidthM, pitLanes });
 }
 
 /** Finds the recording's circuit and start line; null if it holds no closed circuit. */

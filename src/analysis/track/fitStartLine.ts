@@ -16,13 +16,17 @@ export interface LineFit {
 
 /** Nearer to the path than this, a pit lane cannot be told from a wide line on the track. */
 const MIN_PIT_LANE_OFFSET_M = 10;
-const PIT_LANE_MARGIN_M = 4;
+const PIT_LANE_MARGIN_M = 3;
+const MAX_PIT_LANE_SPEED_KMH = 65;
 
-/** Returns how far to the left of the line's centre each pass of `points` crosses it. */
-function listCrossingOffsetsM(line: LocalLine, points: readonly Point[]): number[] {
+/** Returns how far to the left of the line's centre each slow pass of `points` crosses it. */
+function listCrossingOffsetsM(
+  line: LocalLine,
+  points: readonly (Point & { speedKmh: number })[],
+): number[] {
   return points.slice(1).flatMap((to, index) => {
     const fraction = findCrossingFraction(line, points[index]!, to);
-    if (fraction === null) return [];
+    if (fraction === null || to.speedKmh > MAX_PIT_LANE_SPEED_KMH) return [];
     return measureLeft(line.center, line.direction, interpolatePoint(points[index]!, to, fraction));
   });
 }
@@ -42,7 +46,7 @@ export function fitStartLine(
   const offsetsM = pitLanes.flatMap((waypoints) =>
     listCrossingOffsetsM(
       searchLine,
-      waypoints.map((waypoint) => reframePoint(finder, waypoint, path.frame)),
+      waypoints.map((waypoint) => ({ ...waypoint, ...reframePoint(finder, waypoint, path.frame) })),
     ),
   );
   const measureSideM = (sign: 1 | -1): number =>

@@ -30,20 +30,6 @@ interface LateralError {
   errorM: number;
 }
 
-/** `cursor` is on the track, at a position from which `offset` was subtracted. */
-function getLateralError(
-  { vertices, spacingM }: ClosedPath,
-  cursor: PathCursor,
-  offset: GpsOffset,
-): LateralError {
-  const vertex = vertices[cursor.vertexIndex]!;
-  const next = vertices[cursor.vertexIndex + 1] ?? vertices[0]!;
-  const normalX = (vertex.y - next.y) / spacingM;
-  const normalY = (next.x - vertex.x) / spacingM;
-  const errorM = cursor.lateralM + normalX * offset.eastM + normalY * offset.northM;
-  return { normalX, normalY, errorM };
-}
-
 /** Returns positions of the moving vehicle, thinned to between 1 and 5 a second. */
 export function selectFitPoints(recording: CleanRecording, frame: LocalFrame): Point[] {
   const { lat, lon, speedKmh, sampleCount, sampleIntervalMs } = recording;
@@ -74,7 +60,9 @@ export function* measureLateralErrors(
       const { x, y } = points[index]!;
       if (!cursor.moveTo(x - offset.eastM, y - offset.northM)) continue;
       if (Math.abs(cursor.lateralM) > MAX_FIT_ERROR_M) continue;
-      errors.push(getLateralError(path, cursor, offset));
+      const { normalX, normalY } = cursor.vertex;
+      const errorM = cursor.lateralM + normalX * offset.eastM + normalY * offset.northM;
+      errors.push({ normalX, normalY, errorM });
     }
   });
   return errors;

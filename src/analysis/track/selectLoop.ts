@@ -17,8 +17,10 @@ import {
 import { getGapDistanceM, LoopFinder, type Loop } from './LoopFinder';
 import { buildLoopPath, type LoopPath } from './loopPath';
 
-const SAME_LENGTH_FRACTION = 0.04;
+const LENGTH_TOLERANCE_FRACTION = 0.025;
 const MAX_CANDIDATE_COUNT = 4;
+/** In circuits: candidates that start closer together are the same lap. */
+const MIN_CANDIDATE_SEPARATION = 0.9;
 const MAX_CANDIDATE_TIME_FACTOR = 1.1;
 /** Trades a loop's duration against the sideways mismatch of its two ends. */
 const CLOSURE_PENALTY_MS_PER_M = 500;
@@ -50,12 +52,19 @@ export function selectDominantLoops(loops: readonly Loop[]): Loop[] {
   let best = { start: 0, end: 0 };
   let start = 0;
   for (let end = 0; end < lengthsM.length; end++) {
-    while (lengthsM[start]! < lengthsM[end]! * (1 - SAME_LENGTH_FRACTION)) start++;
+    while (lengthsM[start]! * (1 + 2 * LENGTH_TOLERANCE_FRACTION) < lengthsM[end]!) start++;
     if (end - start >= best.end - best.start) best = { start, end };
   }
-  const minLengthM = lengthsM[best.start]!;
-  const maxLengthM = lengthsM[best.end]!;
-  return loops.filter(({ lengthM }) => lengthM >= minLengthM && lengthM <= maxLengthM);
+  const middleM = (lengthsM[best.start]! + lengthsM[best.end]!) / 2;
+  const selectLoops = (circuitCount: number): Loop[] =>
+    loops.filter(
+      ({ lengthM }) =>
+        Math.abs((lengthM * circuitCount) / middleM - 1) <=
+        circuitCount * LENGTH_TOLERANCE_FRACTION,
+    );
+  // Where consecutive laps take lines far apart, most loops close only after two circuits.
+  const halfLoops = selectLoops(2);
+  return halfLoops.length > 0 ? halfLoops : selectLoops(1);
 }
 
 function computeCostMs({ start, end, closureErrorM }: Loop): number {
@@ -73,8 +82,8 @@ function selectCandidates(loops: readonly Loop[]): Loop[] {
     const maxCostMs = MAX_CANDIDATE_TIME_FACTOR * computeCostMs(candidates[0]!);
     remaining = remaining.filter(
       (loop) =>
-        Math.abs(loop.start.odometerM - candidate.start.odometerM) > 0.9 * candidate.lengthM &&
-        computeCostMs(loop) <= maxCostMs,
+        Math.abs(loop.start.odometerM - candidate.start.odometerM) >
+          MIN_CANDIDATE_SEPARATION * candidate.lengthM && computeCostMs(loop) <= maxCostMs,
     );
   }
   return candidates;

@@ -3,7 +3,6 @@ import type { TrackLayout } from '@/types/analysis';
 import { computeTangent, getWrapped } from '../geo/closedCurve';
 import { createLocalFrame, toLocalPoint, type LocalFrame, type Point } from '../geo/localFrame';
 import { toLocalLine, type LocalLine } from '../geo/localLine';
-import { computeDirection, computeDotProduct, interpolatePoint } from '../geo/vector';
 
 /**
  * A point of the path with its cross-section: the line through it, normal to (`axisX`, `axisY`).
@@ -12,7 +11,11 @@ import { computeDirection, computeDotProduct, interpolatePoint } from '../geo/ve
 export interface PathVertex extends Point {
   axisX: number;
   axisY: number;
+  /** The left unit normal of the segment to `next`. */
+  normalX: number;
+  normalY: number;
   distanceM: number;
+  next: PathVertex;
 }
 
 /** An evenly spaced closed path in a local frame. */
@@ -28,20 +31,37 @@ export interface TrackPath extends ClosedPath {
 }
 
 const SKEW_BLEND_LENGTH_M = 40;
-/** Cosine of the largest angle between the start line's normal and the path that is blended. */
-const MIN_SKEW_COSINE = 0.6;
-const ORIGIN: Point = { x: 0, y: 0 };
+/** Cross-sections turned further than this would intersect on the track. */
+const MAX_SKEW_RAD = Math.PI / 4;
+/** Minimum cosine of the angle between a heading and the path for both to count as one direction. */
+const MIN_HEADING_COSINE = 0.5;
 
 const pathsByLayout = new WeakMap<TrackLayout, TrackPath>();
 
 export function createClosedPath(points: readonly Point[], lengthM: number): ClosedPath {
-  const spacingM = lengthM / points.length;
-  const lastIndex = points.length - 1;
-  const vertices = points.map(({ x, y }, index) => {
-    const previous = points[index === 0 ? lastIndex : index - 1]!;
-    const axis = computeDirection(previous, points[index === lastIndex ? 0 : index + 1]!);
-    return { x, y, axisX: axis.x, axisY: axis.y, distanceM: index * spacingM };
-  });
+  const count = points.length;
+  const spacingM = lengthM / count;
+  const vertices: PathVertex[] = [];
+  let previous = points[count - 1]!;
+  for (let index = 0; index < count; index++) {
+    const point = points[index]!;
+    const next = points[index + 1] ?? points[0]!;
+    const chordX = next.x - previous.x;
+    const chordY = next.y - previous.y;
+    const chordM = Math.sqrt(chordX * chordX + chordY * chordY) || 1;
+    vertices.push({
+      x: point.x,
+      y: point.y,
+      axisX: chordX / chordM,
+      axisY: chordY / chordM,
+      normalX: (point.y - next.y) / spacingM,
+      normalY: (next.x - point.x) / spacingM,
+      distanceM: index * spacingM,
+      next: vertices[0]!,
+    });
+    if (index > 0) vertices[index - 1]!.next = vertices[index]!;
+    previous = point;
+  }
   return { vertices, spacingM, lengthM };
 }
 
@@ -50,21 +70,20 @@ export function getVertexAxis(vertex: PathVertex): Point {
 }
 
 /** Turns the cross-sections near a skewed start line, so that the line is track distance 0. */
-function alignCrossSections({ vertices, spacingM }: ClosedPath, startLine: LocalLine): void {
-  if (computeDotProduct(getVertexAxis(vertices[0]!), startLine.direction) < MIN_SKEW_COSINE) return;
+function alignCrossSections({ vertices, spacingM }: ClosedPath, { direction }: LocalLine): void {
   const { axisX, axisY } = vertices[0]!;
-  const skew = {
-    x: axisX * startLine.direction.x + axisY * startLine.direction.y,
-    y: axisX * startLine.direction.y - axisY * startLine.direction.x,
-  };
+  const skewRad = Math.atan2(
+    axisX * direction.y - axisY * direction.x,
+    axisX * direction.x + axisY * direction.y,
+  );
+  if (Math.abs(skewRad) > MAX_SKEW_RAD) return;
   const blendCount = Math.ceil(SKEW_BLEND_LENGTH_M / spacingM);
   for (let index = 1 - blendCount; index < blendCount; index++) {
     const vertex = getWrapped(vertices, index);
-    const fade = Math.abs(index) / blendCount;
-    const rotation = computeDirection(ORIGIN, interpolatePoint(skew, { x: 1, y: 0 }, fade));
-    const axis = getVertexAxis(vertex);
-    vertex.axisX = axis.x * rotation.x - axis.y * rotation.y;
-    vertex.axisY = axis.x * rotation.y + axis.y * rotation.x;
+    const angleRad =
+      Math.atan2(vertex.axisY, vertex.axisX) + skewRad * (1 - Math.abs(index) / blendCount);
+    vertex.axisX = Math.cos(angleRad);
+    vertex.axisY = Math.sin(angleRad);
   }
 }
 
@@ -81,9 +100,6 @@ export function getTrackPath(layout: TrackLayout): TrackPath {
   pathsByLayout.set(layout, path);
   return path;
 }
-
-/** Minimum cosine of the angle between a heading and the path for both to count as one direction. */
-const MIN_HEADING_COSINE = 0.5;
 
 /** Returns the index of the nearest vertex within `radiusM` that runs along `heading`, or -1. */
 export function findNearestVertex(

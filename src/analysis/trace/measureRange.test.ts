@@ -1,0 +1,116 @@
+import type { Sample } from '@/types/recording';
+import { BASE_CIRCUIT } from '@dev/simulator/circuits';
+import { simulateRecording, simulateSession } from '@dev/simulator/simulateRecording';
+import { analyzeSamples, analyzeScript, createKnownTrack } from '@dev/testing/analysisFixtures';
+import { editSamples } from '@dev/testing/sampleEdits';
+
+import { ZERO_GPS_OFFSET } from '../track/gpsOffset';
+import { buildSessionTrace } from './buildSessionTrace';
+import { getElapsedMsAtDistance } from './interpolateTrace';
+import { measureRange } from './measureRange';
+
+const track = createKnownTrack(BASE_CIRCUIT);
+const { recording, crossingTimesMs } = simulateSession({ laps: [{}] });
+const trace = analyzeSamples(recording, track).getTrace(1);
+const CORNER_INDEX = 1;
+const corner = track.layout.corners[CORNER_INDEX]!;
+const { brakeIndex, apexIndex } = BASE_CIRCUIT.corners[CORNER_INDEX]!;
+
+function getScriptSpeedKmh(distanceM: number): number {
+  return BASE_CIRCUIT.speedsMps[distanceM]! * 3.6;
+}
+
+describe('measureRange', () => {
+  it('gives the entry, minimum and exit speeds of the script', () => {
+    expect(measureRange(trace, { startM: 150, endM: 280 })).toMatchObject({
+      entryKmh: expect.closeTo(getScriptSpeedKmh(150), 0),
+      minKmh: expect.closeTo(getScriptSpeedKmh(apexIndex), 0),
+      exitKmh: expect.closeTo(getScriptSpeedKmh(280), 0),
+      pathLengthM: expect.closeTo(130, 0),
+    });
+  });
+
+  it.each([0, 0.3])(
+    'finds the brake point within 3 m under %d km/h of speed noise',
+    (speedNoiseKmh) => {
+      const noisy = analyzeScript({ laps: [{}], speedNoiseKmh, accelerationNoiseG: 0.5 }, track);
+
+      expect(
+        Math.abs(measureRange(noisy.getTrace(1), corner)!.brakePointM! - brakeIndex),
+      ).toBeLessThan(3);
+    },
+  );
+
+  it('has no brake point on a straight', () => {
+    expect(measureRange(trace, { startM: 940, endM: 1000 })!.brakePointM).toBeNull();
+  });
+
+  it('ignores a 0.2 s touch of the brake 100 m before the brake point', () => {
+    const touchMs = crossingTimesMs[0]! + getElapsedMsAtDistance(trace, brakeIndex - 100);
+    const computeLossKmh = ({ t }: Sample): number =>
+      6 * Math.max(0, Math.min((t - touchMs) / 200, (touchMs + 1700 - t) / 1500));
+    const touched = editSamples(recording, (sample) => ({
+      ...sample,
+      speedKmh: sample.speedKmh - computeLossKmh(sample),
+    }));
+    const range = { startM: brakeIndex - 110, endM: corner.endM };
+
+    const { brakePointM } = measureRange(analyzeSamples(touched, track).getTrace(1), range)!;
+
+    expect(brakePointM).toBeCloseTo(measureRange(trace, range)!.brakePointM!, 1);
+  });
+
+  it('has no lean or G without those channels', () => {
+    const channels = { hasLean: false, hasGForces: false, hasHdop: false };
+
+    expect(measureRange({ ...trace, channels }, corner)).toMatchObject({
+      maxLeanDeg: null,
+      peakG: null,
+    });
+  });
+});
+
+describe('session peaks', () => {
+  it('take the lean from corners, not from one bad sample or a parked bike', () => {
+    const leaning = editSamples(recording, (sample, index) => {
+      if (sample.speedKmh < 1) return { ...sample, leanDeg: 88 };
+      return {
+        ...sample,
+        leanDeg: index === 1500 ? 78 : Math.max(-45, Math.min(45, 2 * sample.leanDeg)),
+      };
+    });
+
+    expect(analyzeSamples(leaning, track).peaks.maxLeanDeg).toBe(45);
+  });
+
+  it('take the top speed from the script, not from a 1,180 km/h sample', () => {
+    const spiked = editSamples(recording, (sample, index) =>
+      index === 1500 ? { ...sample, speedKmh: 1180 } : sample,
+    );
+
+    const { topSpeedKmh } = analyzeSamples(spiked, track).peaks;
+
+    expect(Math.abs(topSpeedKmh - Math.max(...BASE_CIRCUIT.speedsMps) * 3.6)).toBeLessThan(1);
+  });
+});
+
+describe('a session trace', () => {
+  it('leaves a (0, 0) position out of the map bounds', () => {
+    const withoutFix = editSamples(recording, (sample, index) =>
+      index === 900 ? { ...sample, lat: 0, lon: 0 } : sample,
+    );
+
+    expect(Math.min(...buildSessionTrace(withoutFix, ZERO_GPS_OFFSET).lat)).toBe(
+      Math.min(...recording.lat),
+    );
+  });
+
+  it('marks gaps on a clock that starts at the first sample', () => {
+    const gaps = [{ startMs: 30_000, durationMs: 4000 }];
+    const interrupted = simulateRecording({ laps: [], gaps, firstSampleTimeMs: 500_000 });
+
+    expect(buildSessionTrace(interrupted, ZERO_GPS_OFFSET).unusableRanges).toMatchObject([
+      { reason: 'gpsGap', startMs: 30_000, endMs: 34_000 },
+    ]);
+  });
+});
