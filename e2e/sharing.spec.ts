@@ -91,7 +91,8 @@ test("a received lap is offered in the user's own Compare and sets no best", asy
   const compare = new CompareDriver(app, t);
   await compare.chooseLap('a', 3);
 
-  await expect(compare.getSelector('a')).toContainText(formatters.formatLapTime(60_680, 2));
+  // The 60.684 s lap is timed again on the user's own line, which can change its last digit.
+  await expect(compare.getSelector('a')).toContainText(formatters.formatLapTime(60_684, 2));
 });
 
 test('an unknown handle gives "No such user"', async ({ app, t }) => {

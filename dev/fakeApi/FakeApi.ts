@@ -76,10 +76,14 @@ export class FakeApi {
     for (const socket of this.socketServer.clients) socket.terminate();
   }
 
+  disconnectRequests(): void {
+    this.server.closeAllConnections();
+  }
+
   async stop(): Promise<void> {
     this.disconnectSockets();
     const closing = once(this.server.close(), 'close');
-    this.server.closeAllConnections();
+    this.disconnectRequests();
     await closing;
   }
 

@@ -30,7 +30,7 @@ export async function uploadMedia(
   let offsetBytes = await fetchUploadOffset(client, upload.mediaId, signal);
   while (offsetBytes < upload.sizeBytes) {
     onProgress?.(offsetBytes / upload.sizeBytes);
-    const nextOffsetBytes = await uploadChunk(client, upload, offsetBytes, signal);
+    const nextOffsetBytes = await uploadChunk(client, upload, offsetBytes, { signal, onProgress });
     if (nextOffsetBytes === offsetBytes) {
       throw new ApiError('invalidResponse', `Upload-Offset stayed at ${offsetBytes}`);
     }
@@ -61,6 +61,8 @@ export async function downloadFile(
       headers: { Range: `bytes=${startByte}-${startByte + lengthBytes - 1}` },
       responseType: 'arraybuffer',
       signal,
+      onDownloadProgress: ({ loaded }) =>
+        onProgress?.(Math.min(1, (startByte + loaded) / sizeBytes)),
     });
     if (data.byteLength !== lengthBytes) {
       const message = `Expected ${lengthBytes} bytes at ${startByte}, received ${data.byteLength}`;
@@ -89,7 +91,7 @@ async function uploadChunk(
   client: HttpClient,
   { mediaId, sizeBytes, readRange }: MediaUpload,
   offsetBytes: number,
-  signal?: AbortSignal,
+  { signal, onProgress }: TransferOptions,
 ): Promise<number> {
   // axios sends a typed array's whole backing buffer, so the chunk gets a buffer of its own.
   const chunk = new Uint8Array(await readRange(offsetBytes, TRANSFER_CHUNK_BYTES));
@@ -99,7 +101,12 @@ async function uploadChunk(
     'Upload-Length': sizeBytes,
   };
   try {
-    return readUploadOffset(await client.put(`/media/${mediaId}`, chunk, { headers, signal }));
+    const response = await client.put(`/media/${mediaId}`, chunk, {
+      headers,
+      signal,
+      onUploadProgress: ({ loaded }) => onProgress?.((offsetBytes + loaded) / sizeBytes),
+    });
+    return readUploadOffset(response);
   } catch (error) {
     if (!hasApiErrorCode(error, 'uploadOffsetMismatch')) throw error;
     return fetchUploadOffset(client, mediaId, signal);

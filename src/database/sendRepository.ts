@@ -59,16 +59,26 @@ export async function listPendingSends(
 /** Returns the send's id, which is that of the same send if it is already pending. */
 export async function upsertPendingSend(
   transaction: SqlExecutor,
-  send: Omit<PendingSend, 'bundle'>,
+  send: Omit<PendingSend, 'bundle' | 'failure'>,
 ): Promise<string> {
   const [row] = await transaction.getRows<{ id: string }>(
-    `INSERT INTO pending_sends (id, user_id, session_id, recipient_handle, failure)
-    VALUES (?, ?, ?, ?, ?)
-    ON CONFLICT (session_id, user_id, recipient_handle) DO UPDATE SET failure = excluded.failure
+    `INSERT INTO pending_sends (id, user_id, session_id, recipient_handle) VALUES (?, ?, ?, ?)
+    ON CONFLICT (session_id, user_id, recipient_handle) DO UPDATE SET failure = NULL
     RETURNING id`,
-    [send.id, send.userId, send.sessionId, send.recipientHandle, send.failure],
+    [send.id, send.userId, send.sessionId, send.recipientHandle],
   );
   return row!.id;
+}
+
+export function updateSendRecipient(
+  executor: SqlExecutor,
+  sendId: string,
+  handle: string,
+): Promise<void> {
+  return executor.runStatement('UPDATE pending_sends SET recipient_handle = ? WHERE id = ?', [
+    handle,
+    sendId,
+  ]);
 }
 
 export function updateSendFailure(

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/api/apiError';
-import { classifyFailure } from '@/services/sharing/sharingFailure';
+import { classifyFailure, isTransientFailure } from '@/services/sharing/sharingFailure';
 import type { SharingRuntime } from '@/stores/sharing/sharingRuntime';
 
 import { useAppRuntime } from './useAppRuntime';
@@ -17,6 +17,8 @@ export interface SharingRequest<Variables> {
   isPending: boolean;
   /** The user's message for the last failure. */
   errorMessage: string | undefined;
+  /** True when the last failure was the network's or the server's. */
+  hasTransientError: boolean;
   clearError(): void;
 }
 
@@ -55,6 +57,7 @@ export function useSharingRequest<Variables = void, Result = void>(
     },
     isPending,
     errorMessage: error ? getErrorMessage(error) : undefined,
+    hasTransientError: error !== null && isTransientFailure(classifyFailure(error)),
     clearError() {
       if (error) reset();
     },

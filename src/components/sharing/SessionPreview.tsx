@@ -46,7 +46,7 @@ export function SessionPreview({
           </Text>
         </View>
         {bestLapMs !== null && (
-          <View>
+          <View style={styles.bestLap}>
             <Text variant="measurement">{formatLapTime(bestLapMs)}</Text>
             <Text variant="footnote" color="secondaryText">
               {t('sessions.list.bestLap')}
@@ -69,4 +69,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   description: { flexGrow: 1, flexBasis: 130 },
+  bestLap: { alignItems: 'flex-end' },
 });

@@ -85,7 +85,7 @@ describe('a successful send', () => {
 });
 
 describe('failures', () => {
-  it('refuses an unknown handle and stores nothing', async () => {
+  it('refuses an unknown handle and keeps no send', async () => {
     await expect(startSend('nobody')).rejects.toMatchObject({ code: 'userNotFound' });
 
     expect(await fixture.sender.listPendingSends()).toEqual([]);
@@ -226,6 +226,21 @@ describe('resuming', () => {
 
     expect(await sender.listPendingSends()).toMatchObject([{ id }]);
     expect(await recipient.fetchInboxItems()).toHaveLength(1);
+  });
+
+  it('delivers a send after the app was killed during the lookup of its recipient', async () => {
+    const { fakeApi, sender } = fixture;
+    fakeApi.injectFaults('GET /users/{}', { kind: 'noReply' });
+    const lookup = startSend();
+    await waitUntil('the lookup', () => fakeApi.listRequests('GET /users/{}')[0]);
+    const killedRuntime = sender.runtime;
+
+    await sender.launch();
+
+    await sender.takeEvent('sendDelivered');
+    fakeApi.disconnectRequests();
+    await lookup;
+    killedRuntime.dispose();
   });
 
   it('stores the same send once', async () => {

@@ -3,15 +3,16 @@ import { createStore } from 'zustand/vanilla';
 
 import { findUser } from '@/api/accountApi';
 import { ApiError, hasApiErrorCode } from '@/api/apiError';
+import type { User } from '@/api/schemas';
 import {
   deletePendingSend,
   findPendingSend,
   listPendingSends,
   type PendingSend,
   updateSendFailure,
+  updateSendRecipient,
   upsertPendingSend,
 } from '@/database/sendRepository';
-import type { SharingFailure } from '@/types/sharing';
 
 import type { ServiceContext } from '../serviceContext';
 import { requireOwnSession } from '../sessions/requiredRows';
@@ -48,24 +49,30 @@ export class SendQueue {
   ) {}
 
   /**
-   * Resolves when the send is stored. It rejects for an unknown handle, but keeps the send pending
-   * when the server cannot be asked.
+   * Stores the send, then looks its recipient up. An unknown handle removes the send and rejects;
+   * any other failure leaves it pending.
    */
-  async sendSession(sessionId: string, handle: string): Promise<void> {
+  async sendSession(sessionId: string, recipientHandle: string): Promise<void> {
     const { database } = this.context;
-    const { userId } = this.accounts.requireAuthorization();
-    await requireOwnSession(database, sessionId);
-    const { recipientHandle, failure } = await this.lookUpRecipient(handle);
-    const send = { id: this.context.createId(), userId, sessionId, recipientHandle, failure };
-    const sendId = await database.runTransaction((transaction) =>
-      upsertPendingSend(transaction, send),
-    );
-    if (failure) {
-      this.events.emit('sendFailed', { sendId, failure });
-      this.scheduleRetry();
-    } else {
-      this.scheduleAttempt(sendId);
+    const { userId, client } = this.accounts.requireAuthorization();
+    const sendId = await database.runTransaction(async (transaction) => {
+      await requireOwnSession(transaction, sessionId);
+      const id = this.context.createId();
+      return upsertPendingSend(transaction, { id, userId, sessionId, recipientHandle });
+    });
+
+    let recipient: User | null;
+    try {
+      recipient = await findUser(client, recipientHandle);
+    } catch (error) {
+      return this.recordFailure({ id: sendId, failure: null }, error);
     }
+    if (!recipient) {
+      await this.cancelSend(sendId);
+      throw new ApiError('userNotFound', 'No user has recipientHandle');
+    }
+    await updateSendRecipient(database, sendId, recipient.handle);
+    this.scheduleAttempt(sendId);
   }
 
   async retrySend(sendId: string): Promise<void> {
@@ -99,20 +106,6 @@ export class SendQueue {
     this.abortController?.abort();
   }
 
-  private async lookUpRecipient(
-    handle: string,
-  ): Promise<Pick<PendingSend, 'recipientHandle' | 'failure'>> {
-    try {
-      const user = await findUser(this.accounts.requireAuthorization().client, handle);
-      if (!user) throw new ApiError('userNotFound', 'No user has the handle');
-      return { recipientHandle: user.handle, failure: null };
-    } catch (error) {
-      const failure = classifyFailure(error);
-      if (!isTransientFailure(failure)) throw error;
-      return { recipientHandle: handle, failure };
-    }
-  }
-
   private scheduleAttempt(sendId: string): void {
     this.scheduledSendIds.add(sendId);
     this.runInQueue(async () => {
@@ -128,24 +121,31 @@ export class SendQueue {
     const { authorization } = this.accounts.store.getState();
     if (!send || send.userId !== authorization?.userId) return;
 
-    const onProgress = (progress: number): void =>
+    this.store.setState({ activeSend: { sendId, progress: 0 } });
+    const onProgress = (progress: number): void => {
+      // axios throttles progress events, so one can arrive after the attempt has ended.
+      if (this.store.getState().activeSend?.sendId !== sendId) return;
       this.store.setState({ activeSend: { sendId, progress } });
-    onProgress(0);
+    };
     try {
       await transmitSend(this.context, { client: authorization.client, send, signal, onProgress });
       this.retryDelayMs = INITIAL_RETRY_DELAY_MS;
       this.events.emit('sendDelivered', { recipientHandle: send.recipientHandle });
     } catch (error) {
-      if (signal.aborted || hasApiErrorCode(error, 'cancelled', 'unauthorized')) return;
-      const failure = classifyFailure(error);
-      if (failure === 'unexpected') this.context.reportError(error);
-      await this.recordFailure(send, failure);
+      if (!signal.aborted) await this.recordFailure(send, error);
     } finally {
       this.store.setState({ activeSend: null });
     }
   }
 
-  private async recordFailure(send: PendingSend, failure: SharingFailure): Promise<void> {
+  private async recordFailure(
+    send: Pick<PendingSend, 'id' | 'failure'>,
+    error: unknown,
+  ): Promise<void> {
+    // Neither is a fault of the send, which is gone or resumes at the next sign-in.
+    if (hasApiErrorCode(error, 'cancelled', 'unauthorized')) return;
+    const failure = classifyFailure(error);
+    if (failure === 'unexpected') this.context.reportError(error);
     await updateSendFailure(this.context.database, send.id, failure);
     const isTransient = isTransientFailure(failure);
     if (isTransient) this.scheduleRetry();

@@ -75,7 +75,7 @@ export function InboxItemCard({ item }: { item: InboxItem }): ReactElement {
           />
           <Button
             size="small"
-            label={acceptance.errorMessage ? t('common.tryAgain') : t('inbox.accept')}
+            label={acceptance.hasTransientError ? t('common.tryAgain') : t('inbox.accept')}
             isDisabled={refusal.isPending}
             onPress={acceptItem}
             style={styles.button}

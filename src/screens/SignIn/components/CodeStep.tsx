@@ -1,11 +1,13 @@
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { hasApiErrorCode } from '@/api/apiError';
 import { Button } from '@/components/common/Button';
 import { StackScreen } from '@/components/common/StackScreen';
+import { Text } from '@/components/common/Text';
+import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSharingRequest } from '@/hooks/useSharingRequest';
 import { SIGN_IN_CODE_LENGTH } from '@/services/sharing/accountFields';
@@ -78,21 +80,22 @@ export function CodeStep({ email, onSignedIn, onChangeEmail }: CodeStepProps): R
         onChange={changeCode}
       />
       <View>
-        <Button
-          variant="plain"
-          size="small"
-          label={
-            remainingS > 0
-              ? t('account.code.resendIn', { duration: formatDuration(remainingS) })
-              : t('account.code.resend')
-          }
-          isDisabled={remainingS > 0}
-          isLoading={resend.isPending}
-          onPress={() => {
-            verification.clearError();
-            resend.start(email);
-          }}
-        />
+        {remainingS > 0 ? (
+          <Text color="secondaryText" align="center" style={styles.countdown}>
+            {t('account.code.resendIn', { duration: formatDuration(remainingS) })}
+          </Text>
+        ) : (
+          <Button
+            variant="plain"
+            size="small"
+            label={t('account.code.resend')}
+            isLoading={resend.isPending}
+            onPress={() => {
+              verification.clearError();
+              resend.start(email);
+            }}
+          />
+        )}
         <Button
           variant="plain"
           size="small"
@@ -103,3 +106,7 @@ export function CodeStep({ email, onSignedIn, onChangeEmail }: CodeStepProps): R
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: SPACING.md, fontVariant: ['tabular-nums'] },
+});

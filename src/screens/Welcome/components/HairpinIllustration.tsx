@@ -17,7 +17,7 @@ import { MAP_COLORS } from '@/constants/mapColors';
 // The origin is the centre of the hairpin, whose straights run to the left.
 const CENTRE_LINE = 'M-700 84H0A84 84 0 0 0 0 -84H-700';
 const TRACK_WIDTH = 76;
-const KERBS = 'M-34 40H0A40 40 0 0 0 0 -40H-52M-60 -128H-250M-110 128H-230';
+const KERBS = 'M-34 40H0A40 40 0 0 0 0 -40H-35M-60 -128H-255M-110 128H-227';
 const LAPS = [
   {
     color: DARK_COLORS.lapB,
@@ -31,31 +31,25 @@ const LAPS = [
   },
 ];
 
-/** Two laps through a hairpin with their brake points. It covers its parent. */
+/** Two laps through a hairpin with their brake points. It fits its parent. */
 export function HairpinIllustration(): ReactElement {
   const { background, accentFill } = DARK_COLORS;
   return (
-    <Svg
-      width="100%"
-      height="100%"
-      viewBox="0 0 390 440"
-      preserveAspectRatio="xMidYMid slice"
-      style={StyleSheet.absoluteFill}
-    >
+    <Svg width="100%" height="100%" viewBox="0 0 390 440" style={StyleSheet.absoluteFill}>
       <Defs>
-        <RadialGradient id="glow" cx="68%" cy="42%" r="58%">
+        <RadialGradient id="glow">
           <Stop offset="0" stopColor={accentFill} stopOpacity={0.5} />
           <Stop offset="1" stopColor={accentFill} stopOpacity={0} />
         </RadialGradient>
         <LinearGradient id="fade" x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={background} stopOpacity={1} />
-          <Stop offset="0.16" stopColor={background} stopOpacity={0} />
-          <Stop offset="0.78" stopColor={background} stopOpacity={0} />
+          <Stop offset="0.1" stopColor={background} stopOpacity={0} />
+          <Stop offset="0.84" stopColor={background} stopOpacity={0} />
           <Stop offset="1" stopColor={background} stopOpacity={1} />
         </LinearGradient>
       </Defs>
-      <Rect width={390} height={440} fill="url(#glow)" />
-      <G transform="translate(238 160) rotate(-22)" fill="none">
+      <Circle cx={250} cy={200} r={220} fill="url(#glow)" />
+      <G transform="translate(236 168) rotate(-22)" fill="none">
         <Path d={KERBS} stroke={MAP_COLORS.marker} strokeWidth={10} />
         <Path d={KERBS} stroke={MAP_COLORS.red} strokeWidth={10.4} strokeDasharray="13 13" />
         <Path d={CENTRE_LINE} stroke={MAP_COLORS.neutralLine} strokeWidth={TRACK_WIDTH + 3} />
@@ -69,7 +63,7 @@ export function HairpinIllustration(): ReactElement {
           </G>
         ))}
       </G>
-      <Rect width={390} height={440} fill="url(#fade)" />
+      <Rect x={-700} y={-1} width={1400} height={442} fill="url(#fade)" />
     </Svg>
   );
 }
