@@ -1,5 +1,6 @@
 import { ASHDOWN_PARK, FOXHOLLOW_KART_TRACK } from '@dev/simulator/circuits';
 import { simulateRecording, type RecordingScript } from '@dev/simulator/simulateRecording';
+import { createRealisticScript } from '@dev/simulator/trackDay';
 
 import type { OpenOptions } from '../support/AppDriver';
 import { CompareDriver } from '../support/compareSteps';
@@ -7,6 +8,7 @@ import { expect, test } from '../support/fixtures';
 import { BIKE, CAR, createSeedSession, createTrackDaySeed } from '../support/seeds';
 
 const TRACK_NAME = FOXHOLLOW_KART_TRACK.name;
+const DAY_MS = 86_400_000;
 
 function createCarSeed(script: RecordingScript): OpenOptions {
   const recording = simulateRecording({ circuit: FOXHOLLOW_KART_TRACK, ...script });
@@ -18,6 +20,8 @@ test('whole lap, focus, picker and playback', async ({ app, page, t }) => {
   const compare = new CompareDriver(app, t);
   await app.open(createTrackDaySeed());
   await compare.openFromSession(ASHDOWN_PARK.name);
+  await compare.chooseLap('a', 6);
+  await compare.chooseLap('b', 3);
   await compare.scrubTo(0.45);
   await app.captureScreen('compare-whole-lap');
 
@@ -85,6 +89,28 @@ test('pit stop and GPS gap in imperial units', async ({ app, t }) => {
 
   await compare.getSegmentChip(t('sessions.sector.title', { number: 2 })).click();
   await app.captureScreen('compare-pit-stop-sector');
+});
+
+test('received laps', async ({ app, t }) => {
+  const compare = new CompareDriver(app, t);
+  const own = createCarSeed({ laps: [{ lapTimeMs: 53_100 }, { lapTimeMs: 52_700 }] });
+  const recording = simulateRecording(
+    createRealisticScript({ circuit: FOXHOLLOW_KART_TRACK, lapCount: 3, faultScale: 0.3, seed: 5 }),
+  );
+  const received = createSeedSession(recording, {
+    senderHandle: 'rider_22',
+    startedAtMs: Date.now() - DAY_MS,
+  });
+  await app.open({ ...own, sessions: [received, ...own.sessions!] });
+  await compare.openFromSession(TRACK_NAME);
+  await compare.getSelector('a').click();
+  await expect(app.getText(t('sessions.fromSender', { handle: 'rider_22' }))).toBeVisible();
+  await app.captureScreen('compare-picker-received');
+
+  await app.getDialog().getByRole('radio').last().click();
+  await expect(compare.getSelector('a')).toContainText('@rider_22');
+  await compare.scrubTo(0.6);
+  await app.captureScreen('compare-received');
 });
 
 test('low sample rate', async ({ app, t }) => {

@@ -13,6 +13,9 @@ import { createLapPair } from '@/utils/lapPair';
 import { getDeltaAtDistance } from '../trace/compareLaps';
 import { getSectorRanges } from '../track/trackGeometry';
 
+/** A corner that costs clearly more than the whole gap is not a part of it. */
+const MAX_MAJORITY_SHARE = 1.2;
+
 /** Where the gap between two laps arose. `isMajority` means over half of it. */
 export type GapSource =
   { kind: 'corner'; corner: ComparedSegment; isMajority: boolean } | { kind: 'unusableRange' };
@@ -71,18 +74,22 @@ export function findGapSource({
   if (unusableMs / gapMs > 0.5) return { kind: 'unusableRange' };
   const corner = findLargestContributor(corners, gapMs);
   const share = (corner?.deltaMs ?? 0) / gapMs;
-  return corner && share > 0 ? { kind: 'corner', corner, isMajority: share > 0.5 } : null;
+  return corner && share > 0
+    ? { kind: 'corner', corner, isMajority: share > 0.5 && share < MAX_MAJORITY_SHARE }
+    : null;
 }
 
 /**
  * Returns the corner that explains a segment: itself, or a sector's largest contributor. A sector's
  * own brake points cannot be compared, because each lap's may lie before a different corner.
+ * Null when a lap has no usable data in the segment.
  */
 export function findKeyCorner(
   { corners, layout }: Comparison,
   segment: ComparedSegment,
 ): ComparedSegment | null {
-  if (segment.kind === 'corner') return segment.deltaMs === null ? null : segment;
+  if (!segment.measurements.a || !segment.measurements.b) return null;
+  if (segment.kind === 'corner') return segment;
   const sectorCorners = corners.filter(({ index }) =>
     isInRange(segment.range, layout.corners[index]!.apexM),
   );

@@ -49,10 +49,29 @@ it('prefers the differences that account for the loss', () => {
   ]);
 });
 
-it('ignores differences within the noise of GPS', () => {
-  expect(describeLapB({ brakePointM: 498, pathLengthM: 301, exitKmh: 119 })).toEqual([]);
+it('finds no difference within the noise of GPS', () => {
+  expect(describeLapB({ timeMs: 8010, brakePointM: 498, pathLengthM: 301, exitKmh: 119 })).toEqual(
+    [],
+  );
 });
 
 it('says nothing about braking when one lap does not brake', () => {
-  expect(describeLapB({ brakePointM: null })).toEqual([]);
+  expect(describeLapB({ brakePointM: null, exitKmh: 110 })).toEqual(['exitSpeed loss']);
+});
+
+it('does not repeat the entry speed as the apex speed of a flat-out corner', () => {
+  const a = { ...CORNER, entryKmh: 100, minKmh: 100, brakePointM: null };
+
+  const differences = findDifferences({ a, b: { ...a, timeMs: 8200, entryKmh: 90, minKmh: 90 } });
+
+  expect(differences.map(({ kind }) => kind)).toEqual(['entrySpeed']);
+});
+
+it('names the average speed when every other difference opposes the loss', () => {
+  expect(describeLapB({ exitKmh: 123 })).toEqual(['averageSpeed loss', 'exitSpeed gain']);
+});
+
+it('names a slightly longer line when that accounts for the loss', () => {
+  // 1.2 m of 300 m is 32 ms of 8 s.
+  expect(describeLapB({ timeMs: 8040, pathLengthM: 301.2 })).toEqual(['pathLength loss']);
 });

@@ -7,15 +7,16 @@ import { useTheme } from '@/hooks/useTheme';
 import { appendUnit } from '@/i18n/numberFormatters';
 import { clampValue } from '@/utils/math';
 
-import { createAxisTicks } from './axisTicks';
+import { createAxisTicks, type AxisTick } from './axisTicks';
 import type { ChartLayout } from './chartLayout';
 import type { ChartAxis, ChartCaption } from './chartTypes';
 
-const FONT_SIZE = 10.5;
+export const AXIS_FONT_SIZE = 10.5;
 const CHARACTER_WIDTH_PT = 6;
 const X_TICK_SPACING_PT = 72;
 const Y_TICK_SPACING_PT = 32;
-const MIN_TEXT_GAP_PT = 3;
+const MAX_Y_TICK_LENGTH = 5;
+const MIN_TEXT_GAP_PT = 2;
 
 interface AxisProps {
   layout: ChartLayout;
@@ -52,21 +53,27 @@ export function TextRow({
     );
   }
   return (
-    <G fill={colors.secondaryText} fontFamily={fontFamily} fontSize={FONT_SIZE}>
+    <G fill={colors.secondaryText} fontFamily={fontFamily} fontSize={AXIS_FONT_SIZE}>
       {texts}
     </G>
   );
 }
 
+function appendUnitToLast(
+  ticks: AxisTick[],
+  { unit }: ChartAxis,
+  maxLength = Infinity,
+): AxisTick[] {
+  const last = ticks[ticks.length - 1];
+  const text = last && unit && appendUnit(last.text, unit);
+  return text && text.length <= maxLength ? [...ticks.slice(0, -1), { ...last, text }] : ticks;
+}
+
 export function XAxis({ layout, axis }: AxisProps): ReactElement {
   const { formatNumber } = useFormatters();
   const tickCount = Math.round((layout.plot.right - layout.plot.left) / X_TICK_SPACING_PT);
-  const items = createAxisTicks(axis, layout.xDomain, tickCount, formatNumber).map(
-    ({ value, text }, index, ticks) => ({
-      x: value,
-      text: axis.unit && index === ticks.length - 1 ? appendUnit(text, axis.unit) : text,
-    }),
-  );
+  const ticks = createAxisTicks(axis, layout.xDomain, tickCount, formatNumber);
+  const items = appendUnitToLast(ticks, axis).map(({ value, text }) => ({ x: value, text }));
   return <TextRow layout={layout} items={items} baselineY={layout.height - 4} />;
 }
 
@@ -75,9 +82,10 @@ export function YAxis({ layout, axis }: AxisProps): ReactElement {
   const { formatNumber } = useFormatters();
   const { plot, scaleY, yDomain } = layout;
   const tickCount = Math.max(2, Math.round((plot.bottom - plot.top) / Y_TICK_SPACING_PT));
+  const ticks = createAxisTicks(axis, yDomain, tickCount, formatNumber);
   return (
-    <G fill={colors.secondaryText} fontFamily={FONTS.regular} fontSize={FONT_SIZE}>
-      {createAxisTicks(axis, yDomain, tickCount, formatNumber).map(({ value, text }) => (
+    <G fill={colors.secondaryText} fontFamily={FONTS.regular} fontSize={AXIS_FONT_SIZE}>
+      {appendUnitToLast(ticks, axis, MAX_Y_TICK_LENGTH).map(({ value, text }) => (
         <G key={value} transform={`translate(0 ${scaleY(value)})`}>
           <Line x1={plot.left} x2={plot.right} y1={0} y2={0} stroke={colors.border} />
           <SvgText x={plot.left - 6} y={3.5} textAnchor="end">

@@ -1,17 +1,18 @@
 import { range } from 'd3-array';
 import { area, line } from 'd3-shape';
 import { memo, type ReactElement } from 'react';
-import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { FONTS } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
-import { TextRow, XAxis, YAxis } from './ChartAxes';
+import { AXIS_FONT_SIZE, TextRow, XAxis, YAxis } from './ChartAxes';
 import type { ChartLayout } from './chartLayout';
 import type { ChartAxis, ChartCaption, ChartMark, ChartRange } from './chartTypes';
 import type { SeriesPoint } from './decimateSeries';
 
 const FILL_OPACITY = 0.16;
+const CAPTION_BASELINE_PT = 11;
 const MIN_GAP_WIDTH_PT = 4;
 const HATCH_SPACING_PT = 6;
 
@@ -21,6 +22,8 @@ export interface ChartDecorations {
   /** The x values of dashed vertical lines. */
   dividers?: number[];
   captions?: ChartCaption[];
+  /** One short word before the captions. */
+  captionTitle?: string;
   marks?: ChartMark[];
 }
 
@@ -105,6 +108,7 @@ export const ChartPlot = memo(function ChartPlot({
   gaps = [],
   dividers = [],
   captions = [],
+  captionTitle,
   marks = [],
 }: ChartPlotProps): ReactElement {
   const { colors } = useTheme();
@@ -118,10 +122,21 @@ export const ChartPlot = memo(function ChartPlot({
     <Svg width={layout.width} height={layout.height}>
       {!yAxis.isHidden && <YAxis layout={layout} axis={yAxis} />}
       {!xAxis.isHidden && <XAxis layout={layout} axis={xAxis} />}
+      {captionTitle && (
+        <SvgText
+          x={0}
+          y={CAPTION_BASELINE_PT}
+          fill={colors.secondaryText}
+          fontFamily={FONTS.measurement}
+          fontSize={AXIS_FONT_SIZE}
+        >
+          {captionTitle}
+        </SvgText>
+      )}
       <TextRow
         layout={layout}
         items={captions.filter(({ x }) => isInDomain(x))}
-        baselineY={plot.top - 5}
+        baselineY={CAPTION_BASELINE_PT}
         fontFamily={FONTS.measurement}
       />
       <G stroke={colors.secondaryText} strokeOpacity={0.4} strokeDasharray="2 3">

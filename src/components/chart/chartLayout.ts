@@ -7,7 +7,7 @@ import { decimateSeries, type SeriesPoint } from './decimateSeries';
 /** The same for every chart, so that stacked charts share their x positions. */
 const Y_AXIS_WIDTH_PT = 36;
 const X_AXIS_HEIGHT_PT = 20;
-const CAPTION_HEIGHT_PT = 12;
+const CAPTION_HEIGHT_PT = 13;
 /** Room for half of the cursor's dot. */
 const EDGE_INSET_PT = 5;
 const Y_PADDING_FRACTION = 0.06;

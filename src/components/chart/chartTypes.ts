@@ -23,6 +23,7 @@ export interface ChartSeries extends SeriesData {
 export interface ChartAxis {
   /** Converts stored to shown units. Ticks are round in shown units. */
   factor?: number;
+  /** Follows the last tick, where there is room. */
   unit?: string;
   formatTick?(storedValue: number): string;
   /** Stored values, in place of round ticks. */

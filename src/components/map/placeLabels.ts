@@ -3,15 +3,23 @@ import { range } from 'd3-array';
 import type { GeoPoint } from '@/types/geo';
 import type { MapCamera, MapLabel, MapStroke, ViewSize } from '@/types/map';
 import { createMapProjection, type ViewPoint, type ViewRect } from '@/utils/mapProjection';
+import { clampValue } from '@/utils/math';
 
 import { OccupancyGrid } from './OccupancyGrid';
 
 const LINE_COST = 1;
 /** A label covers a line rather than a control or another label. */
 const OBSTACLE_COST = 50;
-const LABEL_MARGIN_PT = 3;
-/** Distances from the anchor to the label's edge, tried in this order. */
-const GAPS_PT = { pill: [12, 18, 26, 36, 48, 62, 80], caption: [9, 13, 18, 24, 30] };
+/** A zoomed-in band is wide enough to carry a label beside the driven lines. */
+const MAX_LINE_CLEARANCE_PT = 14;
+/**
+ * `gapsPt` are the distances tried from the anchor to the label's edge. A caption has no leader
+ * line, so it must stay close enough to belong to its anchor.
+ */
+const SPACING_BY_KIND = {
+  pill: { marginPt: 3, gapsPt: [9, 15, 23, 33, 45, 60, 78, 100, 130] },
+  caption: { marginPt: 1, gapsPt: [7, 9, 12, 15] },
+};
 const DIRECTION_COUNT = 16;
 /** Angles from the outward direction, alternating between its two sides. */
 const ANGLE_OFFSETS_RAD = range(DIRECTION_COUNT).map(
@@ -35,7 +43,7 @@ interface LabelEnvironment {
 /** Label text has a fixed font size, so its width follows from its length. */
 function estimateLabelSize({ kind, text }: MapLabel): ViewSize {
   return kind === 'caption'
-    ? { width: text.length * 7 + 2, height: 12 }
+    ? { width: text.length * 5.5 + 2, height: 10 }
     : { width: Math.ceil(text.length * 6.4) + 16, height: 22 };
 }
 
@@ -59,7 +67,7 @@ function findCheapestCenter(
         footprint.width / 2 / Math.abs(cosine),
         footprint.height / 2 / Math.abs(sine),
       );
-      const distancePt = centerToEdgePt + gapPt - LABEL_MARGIN_PT;
+      const distancePt = centerToEdgePt + gapPt;
       const center = { x: anchor.x + cosine * distancePt, y: anchor.y + sine * distancePt };
       const cost = grid.sumCosts(createCenteredRect(center, footprint));
       if (cost === 0) return { center, cost };
@@ -78,20 +86,24 @@ export function placeLabels(
   const { projectPosition, unprojectPoint } = createMapProjection(camera, size);
   const grid = new OccupancyGrid(size);
   for (const stroke of strokes) {
-    grid.markLine(stroke.points.map(projectPosition), Math.max(4, stroke.widthPt), LINE_COST);
+    grid.markLine(
+      stroke.points.map(projectPosition),
+      clampValue(stroke.widthPt, 4, MAX_LINE_CLEARANCE_PT),
+      LINE_COST,
+    );
   }
   for (const obstacle of obstacles) grid.markRect(obstacle, OBSTACLE_COST);
 
   return labels.flatMap((label) => {
     const anchor = projectPosition(label.anchor);
     if (anchor.x < 0 || anchor.y < 0 || anchor.x > size.width || anchor.y > size.height) return [];
+    const { marginPt, gapsPt } = SPACING_BY_KIND[label.kind ?? 'pill'];
     const labelSize = estimateLabelSize(label);
     const footprint = {
-      width: labelSize.width + 2 * LABEL_MARGIN_PT,
-      height: labelSize.height + 2 * LABEL_MARGIN_PT,
+      width: labelSize.width + 2 * marginPt,
+      height: labelSize.height + 2 * marginPt,
     };
     const outwardRad = Math.atan2(anchor.y - size.height / 2, anchor.x - size.width / 2);
-    const gapsPt = GAPS_PT[label.kind ?? 'pill'];
     const { center, cost } = findCheapestCenter(grid, anchor, outwardRad, footprint, gapsPt);
     if (label.kind === 'caption' && cost > 0) return [];
     grid.markRect(createCenteredRect(center, footprint), OBSTACLE_COST);

@@ -8,8 +8,9 @@ import type { MapAnnotation, MapMarker, MapStroke } from '@/types/map';
 
 import type { PlacedLabel } from './placeLabels';
 
-const MARKER_DIAMETERS_PT = { dot: 10, ring: 12, vehicle: 18, handle: 26 };
+export const MARKER_DIAMETERS_PT = { dot: 10, ring: 12, vehicle: 18, handle: 26 };
 const LEADER_WIDTH_PT = 1;
+const MIN_TEXT_HEIGHT_PT = 14;
 
 export type MarkerDragHandler = (id: string, position: GeoPoint, isFinal: boolean) => void;
 
@@ -56,7 +57,7 @@ export function createLabelAnnotation(
   const onPress = onLabelPress && !isCaption ? () => onLabelPress(id) : undefined;
   const size = {
     width: Math.max(labelSize.width, MIN_TOUCH_TARGET),
-    height: onPress ? MIN_TOUCH_TARGET : labelSize.height,
+    height: onPress ? MIN_TOUCH_TARGET : Math.max(labelSize.height, MIN_TEXT_HEIGHT_PT),
   };
   return {
     id: `label:${id}`,

@@ -2,11 +2,13 @@ import { MAP_COLORS } from '@/constants/mapColors';
 import type { GeoPoint } from '@/types/geo';
 import type { MapScene, MapStroke, MapTimingLine } from '@/types/map';
 import { createMetricProjection } from '@/utils/mapProjection';
+import { clampValue } from '@/utils/math';
 
 const DEFAULT_LINE_WIDTH_PT = 4;
 const MIN_BAND_WIDTH_PT = 13;
+const MAX_BAND_WIDTH_PT = 34;
 /** A typical circuit. The band is an illustration: the real width is unknown. */
-const BAND_WIDTH_M = 11;
+const BAND_WIDTH_M = 9;
 const TIMING_LINE_STYLES = {
   start: { color: MAP_COLORS.timingLine, widthPt: 3, overhangPt: 4 },
   sector: { color: MAP_COLORS.sectorLine, widthPt: 1.5, overhangPt: 1 },
@@ -17,7 +19,7 @@ export function listScenePoints(scene: Pick<MapScene, 'band' | 'polylines'>): Ge
 }
 
 function computeBandWidthPt(metresPerPoint: number): number {
-  return Math.max(MIN_BAND_WIDTH_PT, BAND_WIDTH_M / metresPerPoint);
+  return clampValue(BAND_WIDTH_M / metresPerPoint, MIN_BAND_WIDTH_PT, MAX_BAND_WIDTH_PT);
 }
 
 /** The stroke spans the band at any zoom, whatever the length of the measuring line. */

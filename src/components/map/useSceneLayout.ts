@@ -4,10 +4,8 @@ import type { MapCamera, MapScene, MapStroke, ViewSize } from '@/types/map';
 import { createMapProjection, type ViewRect } from '@/utils/mapProjection';
 
 import { createCenteredRect, placeLabels, type PlacedLabel } from './placeLabels';
-import { createLeaderStrokes } from './sceneAnnotations';
+import { createLeaderStrokes, MARKER_DIAMETERS_PT } from './sceneAnnotations';
 import { createSceneStrokes } from './sceneStrokes';
-
-const HANDLE_FOOTPRINT = { width: 30, height: 30 };
 
 interface SceneLayout {
   strokes: MapStroke[];
@@ -26,10 +24,11 @@ export function useSceneLayout(
     const drawnScene = hasImagery ? { ...scene, band: undefined } : scene;
     const strokes = createSceneStrokes(drawnScene, camera.metresPerPoint);
     const { projectPosition } = createMapProjection(camera, size);
-    const handleRects = (scene.markers ?? [])
-      .filter((marker) => marker.kind === 'handle')
-      .map((marker) => createCenteredRect(projectPosition(marker.position), HANDLE_FOOTPRINT));
-    const obstacles = [...controlRects, ...handleRects];
+    const markerRects = (scene.markers ?? []).map(({ position, kind }) => {
+      const diameter = MARKER_DIAMETERS_PT[kind];
+      return createCenteredRect(projectPosition(position), { width: diameter, height: diameter });
+    });
+    const obstacles = [...controlRects, ...markerRects];
     const placedLabels = placeLabels(scene.labels ?? [], { camera, size, strokes, obstacles });
     return { strokes: [...strokes, ...createLeaderStrokes(placedLabels)], placedLabels };
   }, [scene, camera, size, controlRects, hasImagery]);

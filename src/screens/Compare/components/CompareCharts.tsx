@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +12,7 @@ import { Card } from '@/components/common/Card';
 import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import type { TrackRange } from '@/types/analysis';
-import type { Comparison, SegmentId } from '@/types/comparison';
+import type { ComparedSegment, Comparison } from '@/types/comparison';
 import type { MetricChannel } from '@/types/recording';
 import { createLapPair } from '@/utils/lapPair';
 
@@ -23,13 +23,15 @@ import { convertToChartRange, createDeltaSeries, createMetricSeries } from '../s
 import { EVENT_SHAPES, type DrivingEvent } from '../scene/drivingEvents';
 import { DeltaReadout, MetricReadout } from './ChartReadouts';
 
-const DELTA_AXIS: ChartAxis = { factor: 1 / 1000, minSpan: 100 };
+const DELTA_AXIS: ChartAxis = { factor: 1 / 1000, unit: 's', minSpan: 100 };
 const HIDDEN_AXIS: ChartAxis = { isHidden: true };
 
 interface CompareChartsProps {
   comparison: Comparison;
   range: TrackRange;
-  focusKind: SegmentId['kind'] | null;
+  focus: ComparedSegment | null;
+  channel: MetricChannel;
+  onChannelChange: (channel: MetricChannel) => void;
   events: DrivingEvent[];
   linkedCursor: LinkedCursor;
   /** Of each of the two charts. */
@@ -52,14 +54,19 @@ function useSharedChartProps({
 }
 
 function DeltaChart(props: CompareChartsProps): ReactElement {
-  const { comparison, range, focusKind, chartHeight } = props;
+  const { comparison, range, focus, chartHeight } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const series = useMemo<[ChartSeries]>(
     () => [
-      { ...createDeltaSeries(comparison, range), id: 'delta', color: colors.text, fill: 'signed' },
+      {
+        ...createDeltaSeries(comparison, range, focus?.deltaMs),
+        id: 'delta',
+        color: colors.text,
+        fill: 'signed',
+      },
     ],
-    [comparison, range, colors],
+    [comparison, range, focus, colors],
   );
   const captions = useMemo(
     () =>
@@ -69,12 +76,13 @@ function DeltaChart(props: CompareChartsProps): ReactElement {
   return (
     <Chart
       {...useSharedChartProps(props)}
-      title={focusKind ? t(`compare.chart.deltaIn.${focusKind}`) : t('compare.chart.delta')}
+      title={focus ? t(`compare.chart.deltaIn.${focus.kind}`) : t('compare.chart.delta')}
       accessibilityLabel={t('compare.chart.deltaLabel')}
       series={series}
       xAxis={HIDDEN_AXIS}
       yAxis={DELTA_AXIS}
       captions={captions}
+      captionTitle={t('compare.chart.turns')}
       height={chartHeight}
       renderReadout={(distanceM) => (
         <DeltaReadout distanceM={distanceM} deltaMs={interpolateSeries(series[0], distanceM)} />
@@ -83,7 +91,7 @@ function DeltaChart(props: CompareChartsProps): ReactElement {
   );
 }
 
-function MetricChart(props: CompareChartsProps & { channel: MetricChannel }): ReactElement {
+function MetricChart(props: CompareChartsProps): ReactElement {
   const { comparison, events, channel, chartHeight } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -131,13 +139,12 @@ function MetricChart(props: CompareChartsProps & { channel: MetricChannel }): Re
 
 export function CompareCharts(props: CompareChartsProps): ReactElement {
   const channels = listComparedChannels(props.comparison);
-  const [chosenChannel, setChosenChannel] = useState<MetricChannel>('speedKmh');
-  const channel = channels.includes(chosenChannel) ? chosenChannel : 'speedKmh';
+  const channel = channels.includes(props.channel) ? props.channel : 'speedKmh';
   return (
     <Card style={styles.card}>
       <DeltaChart {...props} />
       <MetricChart {...props} channel={channel} />
-      <MetricSelector channels={channels} value={channel} onChange={setChosenChannel} />
+      <MetricSelector channels={channels} value={channel} onChange={props.onChannelChange} />
     </Card>
   );
 }

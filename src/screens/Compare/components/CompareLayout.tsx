@@ -88,6 +88,6 @@ const useStyles = createStyleHook((colors) => ({
     borderTopColor: colors.border,
   },
   columns: { flex: 1, flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
-  mapColumn: { flex: 4, gap: SPACING.xs, paddingBottom: SPACING.xs },
-  chartColumn: { flex: 5 },
+  mapColumn: { width: '45%', gap: SPACING.xs, paddingBottom: SPACING.xs },
+  chartColumn: { flex: 1 },
 }));

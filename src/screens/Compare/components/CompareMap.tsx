@@ -1,16 +1,12 @@
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import Play from 'lucide-react-native/icons/play';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { isInRange } from '@/analysis/comparison/compareSegments';
 import { computeDistanceM } from '@/analysis/geo/localFrame';
-import {
-  findNearestTrackDistance,
-  getPointAtDistance,
-  getRangePath,
-} from '@/analysis/track/trackGeometry';
+import { findNearestTrackDistance, getPointAtDistance } from '@/analysis/track/trackGeometry';
 import { MapChip } from '@/components/map/MapChip';
 import { TrackMap } from '@/components/map/TrackMap';
 import type { LapTrace, TracePoint, TrackRange } from '@/types/analysis';
@@ -20,51 +16,54 @@ import type { MapMarker } from '@/types/map';
 
 import type { LinkedCursor } from '../hooks/useLinkedCursor';
 import { DRAWING_ORDER, LAP_MAP_COLORS } from '../lapColors';
-import { createCompareScene, type MapMode } from '../scene/compareScene';
+import {
+  createCompareScene,
+  createTrackScene,
+  getFocusPath,
+  type MapMode,
+} from '../scene/compareScene';
 import type { DrivingEvent } from '../scene/drivingEvents';
 import { MapModeLegend } from './MapModeLegend';
 
 /** At any zoom, a tap on the track's surface counts as a tap on the track. */
 const MIN_TAP_TOLERANCE_M = 8;
-const DEFAULT_MODES: Record<'lap' | 'focus', MapMode> = { lap: 'faster', focus: 'lines' };
 
 interface CompareMapProps {
   comparison: Comparison;
   range: TrackRange;
   isFocused: boolean;
+  mode: MapMode;
   events: DrivingEvent[];
   linkedCursor: LinkedCursor;
   isInScrollView: boolean;
   style: StyleProp<ViewStyle>;
   onPressOutsideRange: (distanceM: number) => void;
   onClearFocus: () => void;
+  onModeChange: (mode: MapMode) => void;
 }
 
 export function CompareMap({
   comparison,
   range,
   isFocused,
+  mode,
   events,
   linkedCursor,
   isInScrollView,
   style,
   onPressOutsideRange,
   onClearFocus,
+  onModeChange,
 }: CompareMapProps): ReactElement {
   const { t } = useTranslation();
   const { layout, traces } = comparison;
   const { positions, playback, seekToDistance, openPlayback } = linkedCursor;
-  const [modes, setModes] = useState(DEFAULT_MODES);
-  const view = isFocused ? 'focus' : 'lap';
-  const mode = modes[view];
+  const trackScene = useMemo(() => createTrackScene(layout), [layout]);
   const scene = useMemo(
-    () => createCompareScene(comparison, { range, mode, events }, t),
-    [comparison, range, mode, events, t],
+    () => createCompareScene(comparison, { trackScene, range, mode, events }, t),
+    [comparison, trackScene, range, mode, events, t],
   );
-  const focusPoints = useMemo(
-    () => (isFocused ? getRangePath(layout, range) : layout.referencePath),
-    [isFocused, layout, range],
-  );
+  const focusPoints = useMemo(() => getFocusPath(layout, range, events), [layout, range, events]);
 
   function getMarkers(cursorValue: number): MapMarker[] {
     const points = positions.getPoints(cursorValue);
@@ -72,10 +71,11 @@ export function CompareMap({
       const text = t(`compare.side.${side}`);
       return {
         id: `vehicle:${side}`,
-        kind: 'vehicle',
+        // At one distance the two all but coincide, so A is a dot that B surrounds.
+        kind: playback || side === 'b' ? 'vehicle' : 'dot',
         position: points[side],
         color: LAP_MAP_COLORS[side],
-        text,
+        text: playback ? text : undefined,
         accessibilityLabel: t('compare.map.position', { side: text }),
       };
     });
@@ -114,12 +114,7 @@ export function CompareMap({
       movingMarkers={{ cursor: positions.cursor, getItems: getMarkers }}
       isInScrollView={isInScrollView}
       topLeft={controls}
-      legend={
-        <MapModeLegend
-          mode={mode}
-          onChange={(nextMode) => setModes({ ...modes, [view]: nextMode })}
-        />
-      }
+      legend={<MapModeLegend mode={mode} onChange={onModeChange} />}
       onPress={handlePress}
     />
   );

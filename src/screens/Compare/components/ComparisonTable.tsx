@@ -13,6 +13,8 @@ import { LAP_SIDES } from '@/types/comparison';
 import type { TableRow } from '../hooks/useTableRows';
 import { getLossColorName, LAP_COLOR_NAMES } from '../lapColors';
 
+/** A time with minutes needs smaller figures to keep its columns apart. */
+const MAX_FULL_SIZE_LENGTH = 7;
 const CELL_PROPS = {
   align: 'right',
   numberOfLines: 1,
@@ -31,6 +33,10 @@ function ValueRow({ row }: { row: TableRow }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { name, values, difference, loss } = row;
+  const isLong = [values.a, values.b, difference].some(
+    (text) => text.length > MAX_FULL_SIZE_LENGTH,
+  );
+  const variant = isLong ? 'measurementTiny' : 'measurementSmall';
   return (
     <View
       accessible
@@ -45,7 +51,7 @@ function ValueRow({ row }: { row: TableRow }): ReactElement {
         <Text
           key={side}
           {...CELL_PROPS}
-          variant="measurementSmall"
+          variant={variant}
           color={LAP_COLOR_NAMES[side]}
           style={styles.cell}
         >
@@ -54,7 +60,7 @@ function ValueRow({ row }: { row: TableRow }): ReactElement {
       ))}
       <Text
         {...CELL_PROPS}
-        variant="measurementSmall"
+        variant={variant}
         color={loss === null ? 'text' : getLossColorName(loss)}
         style={styles.cell}
       >

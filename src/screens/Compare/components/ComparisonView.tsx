@@ -1,13 +1,15 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { isInRange } from '@/analysis/comparison/compareSegments';
 import { SPACING } from '@/constants/layout';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import type { Comparison, SegmentId } from '@/types/comparison';
+import type { MetricChannel } from '@/types/recording';
 import { clampValue } from '@/utils/math';
 
 import { useLinkedCursor } from '../hooks/useLinkedCursor';
+import type { MapMode } from '../scene/compareScene';
 import { listDrivingEvents } from '../scene/drivingEvents';
 import { CompareCharts } from './CompareCharts';
 import { CompareLayout } from './CompareLayout';
@@ -21,7 +23,8 @@ import { SegmentChips } from './SegmentChips';
 
 /** Fractions of the screen's height, chosen so that the map and both charts fit on it together. */
 const MAP_HEIGHT_FRACTION = 0.27;
-const CHART_HEIGHT_FRACTIONS = { portrait: 0.118, landscape: 0.22 };
+const CHART_HEIGHT_FRACTIONS = { portrait: 0.118, landscape: 0.235 };
+const DEFAULT_MAP_MODES: Record<'lap' | 'focus', MapMode> = { lap: 'faster', focus: 'lines' };
 
 interface ComparisonViewProps {
   comparison: Comparison;
@@ -37,7 +40,7 @@ export function ComparisonView({
   onFocus,
 }: ComparisonViewProps): ReactElement {
   const isLandscape = useIsLandscape();
-  const { height } = useSafeAreaFrame();
+  const { height } = useWindowDimensions();
   const siblings = focusId?.kind === 'corner' ? comparison.corners : comparison.sectors;
   const focus = (focusId && siblings[focusId.index]) ?? null;
   const { startM = 0, endM = comparison.layout.lengthM } = focus?.range ?? {};
@@ -45,6 +48,10 @@ export function ComparisonView({
   const events = useMemo(() => listDrivingEvents(comparison, focus), [comparison, focus]);
   const linkedCursor = useLinkedCursor(comparison.traces, range);
   const { playback, positions, closePlayback } = linkedCursor;
+  // Held here, because a rotation mounts the map and the charts again.
+  const [channel, setChannel] = useState<MetricChannel>('speedKmh');
+  const [mapModes, setMapModes] = useState(DEFAULT_MAP_MODES);
+  const mapView = focus ? 'focus' : 'lap';
   const sharedProps = { comparison, range, events, linkedCursor };
   const chartHeight = height * CHART_HEIGHT_FRACTIONS[isLandscape ? 'landscape' : 'portrait'];
 
@@ -58,6 +65,8 @@ export function ComparisonView({
         <CompareMap
           {...sharedProps}
           isFocused={focus !== null}
+          mode={mapModes[mapView]}
+          onModeChange={(mode) => setMapModes({ ...mapModes, [mapView]: mode })}
           isInScrollView={!isLandscape && !focus}
           style={
             isLandscape
@@ -84,7 +93,9 @@ export function ComparisonView({
         <>
           <CompareCharts
             {...sharedProps}
-            focusKind={focus?.kind ?? null}
+            focus={focus}
+            channel={channel}
+            onChannelChange={setChannel}
             chartHeight={Math.round(clampValue(chartHeight, 76, 160))}
           />
           <DataNotices comparison={comparison} range={range} />

@@ -11,6 +11,9 @@ import { useSessionLabels } from '@/hooks/useSessionLabels';
 import { useTheme } from '@/hooks/useTheme';
 import { joinDetails } from '@/i18n/formatters';
 import { LAP_SIDES, type LapOption, type LapPair, type LapSide } from '@/types/comparison';
+import type { Session } from '@/types/session';
+import { formatHandle } from '@/utils/handle';
+import { createLapPair } from '@/utils/lapPair';
 
 import { SideBadge } from './SideBadge';
 
@@ -22,19 +25,25 @@ interface LapSelectorsProps {
 export function LapSelectors({ pair, onPress }: LapSelectorsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatLapTime, formatDateTime } = useFormatters();
+  const { formatLapTime, formatDate, formatShortDate, formatTime } = useFormatters();
   const { getInvalidReasonLabel } = useSessionLabels();
-  const isSameSource = pair.a.session.senderHandle === pair.b.session.senderHandle;
 
-  // In order of importance, because a narrow screen cuts the end off.
+  /** The first of sender, vehicle, day and time that tells the two sessions apart. */
+  function describeSession(session: Session): string {
+    const { a, b } = createLapPair((side) => pair[side].session);
+    if (session.senderHandle && a.senderHandle !== b.senderHandle)
+      return formatHandle(session.senderHandle);
+    if (a.vehicleNameSnapshot !== b.vehicleNameSnapshot) return session.vehicleNameSnapshot;
+    if (formatDate(a.startedAtMs) !== formatDate(b.startedAtMs))
+      return formatShortDate(session.startedAtMs);
+    return formatTime(session.startedAtMs);
+  }
+
   function describeLap({ number, isPersonalBest, invalidReason, session }: LapOption): string {
     return joinDetails([
       t('sessions.lap', { number }),
       isPersonalBest && t('sessions.personalBestShort'),
-      invalidReason && getInvalidReasonLabel(invalidReason),
-      session.senderHandle && !isSameSource
-        ? t('sessions.fromSender', { handle: session.senderHandle })
-        : formatDateTime(session.startedAtMs),
+      invalidReason ? getInvalidReasonLabel(invalidReason) : describeSession(session),
     ]);
   }
 

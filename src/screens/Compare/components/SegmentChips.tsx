@@ -16,6 +16,7 @@ import type { ComparedSegment, SegmentId } from '@/types/comparison';
 import { getSegmentName, getShortSegmentName } from '../segmentNames';
 
 const MAX_COLUMN_COUNT = 5;
+const BORDER_ALPHA_HEX = '2e';
 
 interface SegmentChipProps {
   segment: ComparedSegment;
@@ -38,7 +39,7 @@ function SegmentChip({ segment, isSelected, onPress }: SegmentChipProps): ReactE
       onPress={() => onPress(segment)}
       style={[
         styles.chip,
-        { backgroundColor, borderColor: isSelected ? colors[tone] : backgroundColor },
+        { backgroundColor, borderColor: colors[tone] + (isSelected ? '' : BORDER_ALPHA_HEX) },
       ]}
     >
       <Text variant="caption" color="neutral" maxFontSizeMultiplier={1.2}>

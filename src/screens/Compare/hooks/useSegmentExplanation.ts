@@ -9,15 +9,21 @@ import type { ComparedSegment, Comparison } from '@/types/comparison';
 /** Returns one sentence on what B does differently in a sector or a corner. */
 export function useSegmentExplanation(comparison: Comparison, segment: ComparedSegment): string {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
-  const speed = useMetricDisplay('speedKmh');
+  const { formatDistance, formatSpeed } = useFormatters();
+  const { roundValue } = useMetricDisplay('speedKmh');
 
-  function describeDifference({ kind, values: { a, b }, isGain }: DrivingDifference): string {
-    const amount =
-      kind === 'brakePoint' || kind === 'pathLength'
-        ? formatDistance(Math.abs(b - a))
-        : speed.formatWithUnit(Math.abs(speed.roundValue(b) - speed.roundValue(a)));
-    return t(`compare.difference.${kind}.${isGain ? 'gain' : 'loss'}`, { amount });
+  function formatAmount({ kind, values: { a, b } }: DrivingDifference): string {
+    if (kind === 'brakePoint' || kind === 'pathLength') return formatDistance(Math.abs(b - a));
+    if (kind === 'averageSpeed') return formatSpeed(Math.abs(b - a), 1);
+    // From the rounded speeds, so that the sentence agrees with the table.
+    return formatSpeed(Math.abs(roundValue(b) - roundValue(a)));
+  }
+
+  function describeDifference(difference: DrivingDifference): string {
+    const effect = difference.isGain ? 'gain' : 'loss';
+    return t(`compare.difference.${difference.kind}.${effect}`, {
+      amount: formatAmount(difference),
+    });
   }
 
   function describeDifferences([first, second]: DrivingDifference[]): string {
@@ -30,7 +36,6 @@ export function useSegmentExplanation(comparison: Comparison, segment: ComparedS
   }
 
   if (!comparison.isDetailed) return t('compare.focus.timesOnly');
-  if (!segment.measurements.a || !segment.measurements.b) return t('compare.focus.noData');
   const corner = findKeyCorner(comparison, segment) ?? segment;
   const { a, b } = corner.measurements;
   if (!a || !b) return t('compare.focus.noData');

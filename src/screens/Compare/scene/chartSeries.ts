@@ -9,12 +9,13 @@ export function convertToChartRange({ startM, endM }: TrackRange): ChartRange {
 }
 
 /**
- * Returns the delta within `range`, restarted at zero. Its two ends are computed at the range's
- * exact limits, so that it ends at the range's time difference.
+ * Returns the delta within `range`, restarted at zero. It ends at `measuredDeltaMs`, the difference
+ * of the range's two rounded times, which can be 1 ms from the interpolated value.
  */
 export function createDeltaSeries(
   { deltaCurve, traces }: Comparison,
   range: TrackRange,
+  measuredDeltaMs?: number | null,
 ): SeriesData {
   const { startM, endM } = range;
   const startDeltaMs = getDeltaAtDistance(traces.a, traces.b, startM);
@@ -26,7 +27,7 @@ export function createDeltaSeries(
     y.push(deltaCurve.deltaMs[index]! - startDeltaMs);
   });
   x.push(endM);
-  y.push(getDeltaAtDistance(traces.a, traces.b, endM) - startDeltaMs);
+  y.push(measuredDeltaMs ?? getDeltaAtDistance(traces.a, traces.b, endM) - startDeltaMs);
   return { x, y, gaps: deltaCurve.unusableRanges.map(convertToChartRange) };
 }
 

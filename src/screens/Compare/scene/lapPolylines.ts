@@ -13,7 +13,7 @@ import { DRAWING_ORDER, LAP_MAP_COLORS } from '../lapColors';
 import { convertToChartRange } from './chartSeries';
 
 /** B is wider, so that it shows at both edges of A where the lines coincide. */
-const LINE_WIDTHS_PT = { a: 2, b: 4 };
+const LINE_WIDTHS_PT = { a: 2.25, b: 4.75 };
 const FASTER_LAP_POINT_COUNT = 900;
 
 function listUsableRanges(range: TrackRange, unusableRanges: TrackRange[]): TrackRange[] {
