@@ -8,7 +8,7 @@ import { useViewRect } from '@/hooks/useViewRect';
 
 /** Metrics of the measurement typeface, as fractions of the font size. */
 const DIGIT_HEIGHT = 0.72;
-const DIGIT_WIDTH = 0.52;
+const DIGIT_WIDTH = 0.53;
 const DIGIT_CENTRE_FROM_LINE_TOP = 0.65;
 
 interface FittedNumberProps {
@@ -30,8 +30,10 @@ export function FittedNumber({
 }: FittedNumberProps): ReactElement {
   const [rect, handleLayout] = useViewRect();
   const { width = 0, height = 0 } = rect ?? {};
+  // A longer value has a separator, which is half as wide as a digit.
+  const widthInDigits = Math.max(digitCount, value.length - 0.5);
   const fontSize = Math.floor(
-    Math.min(maxFontSize, height / DIGIT_HEIGHT, width / (digitCount * DIGIT_WIDTH)),
+    Math.min(maxFontSize, height / DIGIT_HEIGHT, width / (widthInDigits * DIGIT_WIDTH)),
   );
   const top = height / 2 - fontSize * DIGIT_CENTRE_FROM_LINE_TOP;
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DARK_COLORS } from '@/constants/colors';
 import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 
@@ -49,5 +50,11 @@ const styles = StyleSheet.create({
   landscapeBar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   landscapeSelector: { width: '30%' },
   landscapeStatus: { flex: 1 },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
+  // Covers the content's bottom padding, so that the gap is the same whether or not it scrolls.
+  footer: {
+    marginTop: -SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACING.sm,
+    backgroundColor: DARK_COLORS.background,
+  },
 });

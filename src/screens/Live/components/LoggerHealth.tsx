@@ -21,8 +21,7 @@ import { classifyGpsQuality, type GpsQuality } from '../gpsQuality';
 const LOW_BATTERY_PCT = 20;
 const GPS_COLORS: Record<GpsQuality, ColorName> = {
   good: 'success',
-  fair: 'warning',
-  poor: 'danger',
+  weak: 'warning',
   none: 'danger',
 };
 

@@ -117,7 +117,7 @@ export function TestStatusCard({
 }
 
 const styles = StyleSheet.create({
-  panel: { minHeight: 264, gap: SPACING.md, padding: SPACING.lg },
-  texts: { alignSelf: 'stretch', gap: SPACING.xs },
+  panel: { minHeight: 248, padding: SPACING.lg },
+  texts: { alignSelf: 'stretch', gap: SPACING.xs, marginBottom: SPACING.xs },
   armedTitle: createMeasurementStyle(64),
 });

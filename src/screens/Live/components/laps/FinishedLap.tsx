@@ -38,7 +38,7 @@ export function FinishedLap({ lap }: FinishedLapProps): ReactElement {
 
   return (
     <TintedPanel tone={tone}>
-      <FittedNumber value={formatLapTime(lap.timeMs)} digitCount={7} maxFontSize={104} />
+      <FittedNumber value={formatLapTime(lap.timeMs)} digitCount={6} maxFontSize={104} />
       <View style={styles.details}>
         <Text variant="bodyStrong" color={tone} style={styles.caption}>
           {joinDetails([

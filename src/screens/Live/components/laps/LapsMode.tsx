@@ -9,6 +9,7 @@ import { ScrollView } from 'react-native';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Notice } from '@/components/common/Notice';
 import { VehiclePickerSheet } from '@/components/common/VehiclePickerSheet';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useRecorder } from '@/hooks/useLive';
 import { useLoggerConnection } from '@/hooks/useLogger';
 import { isLinkUp } from '@/services/logger/loggerConnection';
@@ -28,10 +29,13 @@ interface LapsModeProps {
 function ConnectPrompt(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLandscape = useIsLandscape();
   const isPaired = useLoggerConnection(({ logger }) => logger !== null);
   return (
     <EmptyState
       icon={Gauge}
+      // The drawing is too tall for landscape; a tone replaces it with a tile.
+      tone={isLandscape ? 'accent' : undefined}
       title={t('live.connect.title')}
       message={isPaired ? t('live.connect.disconnectedMessage') : t('live.connect.unpairedMessage')}
       action={{

@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/common/Text';
 import { useRecorder, useTelemetry } from '@/hooks/useLive';
 import { useLoggerConnection } from '@/hooks/useLogger';
-import { isLinkUp } from '@/services/logger/loggerConnection';
 
 import { selectTimingDisplay } from '../../timingDisplay';
 import { TintedPanel } from '../TintedPanel';
 import { DeltaReadout } from './DeltaReadout';
 import { FinishedLap } from './FinishedLap';
 
-type StaleReason = 'linkLost' | 'linkLostWhileRecording' | 'busy' | 'noData';
+type StaleReason = 'linkLost' | 'linkLostWhileRecording' | 'syncing' | 'updating' | 'noData';
 
 function useStaleReason(): StaleReason {
   const state = useLoggerConnection((snapshot) => snapshot.state);
   const isRecording = useRecorder(({ activeRecording }) => activeRecording !== null);
-  if (isLinkUp(state)) return state === 'connected' ? 'noData' : 'busy';
+  if (state === 'connected') return 'noData';
+  if (state === 'syncing' || state === 'updating') return state;
   return isRecording ? 'linkLostWhileRecording' : 'linkLost';
 }
 
