@@ -1,8 +1,8 @@
 import { encodeSampleFile } from '@/formats/sampleFile';
-import { parseLoggerLine } from '@/logger/messages';
 import type { Sample } from '@/types/recording';
 import { createRecording, listSamples } from '@/utils/recording';
 
+import { parseLoggerLines } from '../commands/analysis/parseLoggerLines';
 import { STREAM_SCRIPTS, type StreamScriptName } from '../simulator/scripts';
 import { simulateRecording } from '../simulator/simulateRecording';
 import { createTrackDaySessions } from '../simulator/trackDay';
@@ -24,11 +24,9 @@ const TRACK_DAY_END_HOUR = 15;
 
 /** Skips the lines of a file that are not sample messages. */
 export function loadScriptSamples(source: ScriptSource): Sample[] {
-  if ('name' in source) return listSamples(STREAM_SCRIPTS[source.name]());
-  return source.jsonLines.split('\n').flatMap((line) => {
-    const message = parseLoggerLine(line);
-    return message?.type === 'sample' ? [message.sample] : [];
-  });
+  return listSamples(
+    'name' in source ? STREAM_SCRIPTS[source.name]() : parseLoggerLines(source.jsonLines),
+  );
 }
 
 export function createScriptedSession(script: StoredSessionScript): NewSession {

@@ -111,7 +111,22 @@ test('a sync with a failed and a skipped session', async ({ app, t }) => {
   });
   await pairLogger(app, t);
   await assignVehicle(app, t, BIKE.name);
+  await expect(app.getText(t('device.sync.item.rejected'))).toBeVisible();
   await captureWithText(app, 'sync-failed', t('device.sync.problem.itemFailed'));
   await app.openTab('garage');
   await captureWithText(app, 'banner-stopped', t('device.sync.phase.stopped'));
+});
+
+test("a sync that fills the phone's disk", async ({ app, t }) => {
+  const storedSessions = [{ name: 'bikeSession' as const, vehicleId: BIKE.id }];
+  await app.open({ vehicles: [BIKE], logger: { storedSessions, bandwidthBytesPerS: 12_000 } });
+  await pairLogger(app, t);
+  await assignVehicle(app, t, BIKE.name);
+  // The browser's file store writes through this method.
+  await app.page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new Error('database or disk is full');
+    };
+  });
+  await captureWithText(app, 'sync-disk-full', t('device.sync.problem.storageFull'));
 });

@@ -11,6 +11,8 @@ import { isAwaitingTransfer, sumReceivedBytes } from './syncSummary';
 
 /** A shorter measurement of the link's rate gives an erratic estimate. */
 const MIN_ESTIMATE_INTERVAL_MS = 1000;
+/** The rate changes as the user walks about, so the estimate uses only its recent past. */
+const RATE_WINDOW_MS = 8000;
 /** Limits how often the screens render during a transfer. */
 const PROGRESS_INTERVAL_MS = 200;
 
@@ -66,12 +68,14 @@ async function transferItem(
 }
 
 function createTimeEstimator(store: SyncStore): () => number | null {
-  const startedAtMs = Date.now();
-  const initialBytes = sumReceivedBytes(store.getState().items);
+  const readings: { atMs: number; receivedBytes: number }[] = [];
   return () => {
     const { items } = store.getState();
-    const elapsedMs = Date.now() - startedAtMs;
-    const transferredBytes = sumReceivedBytes(items) - initialBytes;
+    const newest = { atMs: Date.now(), receivedBytes: sumReceivedBytes(items) };
+    readings.push(newest);
+    while (readings[1] && newest.atMs - readings[1].atMs >= RATE_WINDOW_MS) readings.shift();
+    const elapsedMs = newest.atMs - readings[0]!.atMs;
+    const transferredBytes = newest.receivedBytes - readings[0]!.receivedBytes;
     if (elapsedMs < MIN_ESTIMATE_INTERVAL_MS || transferredBytes <= 0) return null;
     const remainingBytes = items
       .filter(isAwaitingTransfer)

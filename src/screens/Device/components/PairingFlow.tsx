@@ -52,7 +52,7 @@ export function PairingFlow(): ReactElement {
     return (
       <EmptyState
         icon={BluetoothSearching}
-        illustration={<PairingIllustration />}
+        illustration={<PairingIllustration isActive />}
         title={t('device.pairing.connectingTitle', { serial: selectedLogger.serial })}
         message={t('device.pairing.connectingMessage')}
         secondaryAction={{ label: t('common.cancel'), onPress: cancelPairing }}

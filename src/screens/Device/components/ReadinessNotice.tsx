@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/common/Notice';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
-import { useLoggerConnection } from '@/hooks/useLogger';
+import { useLoggerConnection, useLoggerSync } from '@/hooks/useLogger';
 import type { LoggerReadiness } from '@/services/logger/loggerReadiness';
 
 import { useBluetoothProblem } from '../hooks/useBluetoothProblem';
@@ -36,6 +36,11 @@ export function ReadinessNotice({
   onFreeUpStorage,
 }: ReadinessNoticeProps): ReactElement | null {
   const { t } = useTranslation();
+  // The sync card then asks for a vehicle, and the answer assigns it.
+  const isAskedBySync = useLoggerSync(({ items }) =>
+    items.some(({ status }) => status === 'needsVehicle'),
+  );
+  if (readiness === 'noVehicle' && isAskedBySync) return null;
   if (readiness === 'ready' || readiness === 'updating') return null;
   if (readiness === 'disconnected') return <DisconnectedNotice />;
 

@@ -36,8 +36,8 @@ export function ScanList(props: ScanListProps): ReactElement {
   return (
     <>
       <View style={styles.intro}>
-        <PairingIllustration />
-        <Text role="heading" variant="title" align="center">
+        <PairingIllustration isActive={isScanning} />
+        <Text role="heading" variant="title" align="center" style={styles.title}>
           {t(loggers.length > 0 ? 'device.pairing.chooseLogger' : 'device.pairing.searching')}
         </Text>
         <Text color="secondaryText" align="center">
@@ -119,6 +119,7 @@ function classifySignal(rssiDbm: number): SignalStrength {
 
 const useStyles = createStyleHook((colors) => ({
   intro: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  title: { marginTop: SPACING.md },
   spinner: { padding: SPACING.md },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
   bar: { width: 4, borderRadius: 1, backgroundColor: colors.border },

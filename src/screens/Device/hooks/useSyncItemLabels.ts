@@ -18,7 +18,7 @@ interface SyncItemLabels {
 
 export function useSyncItemLabels(item: SyncItem): SyncItemLabels {
   const { t } = useTranslation();
-  const { formatDateTime, formatDuration, formatLapTime, formatTime } = useFormatters();
+  const { formatDateTime, formatDuration, formatLapTime } = useFormatters();
   const { getTrackName } = useSessionLabels();
   const overview = useSessionOverview();
   const vehicles = useVehicles().data;
@@ -29,7 +29,7 @@ export function useSyncItemLabels(item: SyncItem): SyncItemLabels {
     const { id, track, startedAtMs, lapCount, bestLapMs } = session;
     return {
       sessionId: id,
-      title: joinDetails([getTrackName(track), formatTime(startedAtMs)]),
+      title: joinDetails([getTrackName(track), formatDateTime(startedAtMs)]),
       details: joinDetails([
         t('common.lapCount', { count: lapCount }),
         bestLapMs !== null && t('device.sync.bestLap', { lapTime: formatLapTime(bestLapMs) }),
