@@ -41,10 +41,13 @@ impl EventSocket {
         }
     }
 
+    /// Fails if anything but heartbeats precedes the close frame.
     pub async fn receive_close_code(&mut self) -> u16 {
         loop {
-            if let Message::Close(frame) = self.receive_frame().await {
-                return frame.unwrap().code.into();
+            match self.receive_frame().await {
+                Message::Close(frame) => return frame.unwrap().code.into(),
+                Message::Text(text) => assert_eq!(text, r#"{"type":"heartbeat"}"#),
+                _ => {}
             }
         }
     }
