@@ -103,6 +103,15 @@ describe('lap timing', () => {
     expect(getSnapshot().timing).toBeNull();
   });
 
+  it('stops the lap clock when the recording stops', async () => {
+    await live.startRecording();
+    await live.sendSamples(recording);
+
+    await live.stopRecording();
+
+    expect(getSnapshot().timing).toBeNull();
+  });
+
   it('starts again with an automatic recording', async () => {
     const { loggerHarness } = live;
     await live.sendSamples(recording);

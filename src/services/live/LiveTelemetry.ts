@@ -38,7 +38,7 @@ export class LiveTelemetry {
   private recentSamples: Sample[] = [];
   private peaks = NO_CORNERING_PEAKS;
   private staleTimer: ReturnType<typeof setTimeout> | undefined;
-  /** The logger's latest automatic recording. */
+  /** The logger's automatic recording, as last reported. */
   private recordingSid: number | null = null;
 
   constructor(
@@ -54,7 +54,9 @@ export class LiveTelemetry {
         if (vehicleId !== previous.vehicleId && !this.isRecording()) this.beginOuting();
       }),
       recorderStore.subscribe(({ activeRecording }, previous) => {
-        if (activeRecording && !previous.activeRecording) this.beginOuting();
+        const hasStarted = activeRecording && !previous.activeRecording;
+        const hasStopped = !activeRecording && previous.activeRecording;
+        if (hasStarted || (hasStopped && !this.isRecording())) this.beginOuting();
       }),
     ];
   }
@@ -65,8 +67,7 @@ export class LiveTelemetry {
   }
 
   private isRecording(): boolean {
-    const recordingSid = this.source.connection.store.getState().logger?.status.recordingSid;
-    return this.recorderStore.getState().activeRecording !== null || Number.isInteger(recordingSid);
+    return this.recorderStore.getState().activeRecording !== null || this.recordingSid !== null;
   }
 
   private createLapTiming(): LapTimingSession {
@@ -79,7 +80,7 @@ export class LiveTelemetry {
     );
   }
 
-  /** Timing starts again with each recording, so that lap numbers agree with the saved session. */
+  /** An outing starts and ends with a recording, so that lap numbers agree with the saved session. */
   private beginOuting(): void {
     this.lapTiming = this.createLapTiming();
     this.peaks = NO_CORNERING_PEAKS;
@@ -89,7 +90,7 @@ export class LiveTelemetry {
   private handleConnectionChange({ state, logger }: ConnectionSnapshot): void {
     if (!isLinkUp(state)) return this.markStale();
     const recordingSid = logger?.status.recordingSid ?? null;
-    if (recordingSid === null || recordingSid === this.recordingSid) return;
+    if (recordingSid === this.recordingSid) return;
     this.recordingSid = recordingSid;
     if (!this.recorderStore.getState().activeRecording) this.beginOuting();
   }

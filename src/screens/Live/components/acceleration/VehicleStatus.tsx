@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
@@ -10,7 +10,7 @@ import { MIN_TOUCH_TARGET, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import type { Vehicle } from '@/types/vehicle';
 
-import { LoggerHealth } from '../LoggerHealth';
+import { StatusRow } from '../StatusRow';
 
 interface VehicleStatusProps {
   vehicle: Vehicle | null;
@@ -22,7 +22,7 @@ export function VehicleStatus({ vehicle, onChooseVehicle }: VehicleStatusProps):
   const { colors } = useTheme();
   const Icon = VEHICLE_ICONS[vehicle?.type ?? 'car'];
   return (
-    <View style={styles.row}>
+    <StatusRow>
       <Touchable
         aria-label={vehicle ? t('acceleration.vehicleLabel', { name: vehicle.name }) : undefined}
         onPress={() => onChooseVehicle()}
@@ -34,21 +34,14 @@ export function VehicleStatus({ vehicle, onChooseVehicle }: VehicleStatusProps):
         </Text>
         <ChevronDown size={16} color={colors.secondaryText} />
       </Touchable>
-      <LoggerHealth />
-    </View>
+    </StatusRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.md,
-    marginVertical: -SPACING.xs,
-  },
   vehicle: {
-    flexShrink: 1,
+    maxWidth: '100%',
+    marginVertical: -SPACING.xs,
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',

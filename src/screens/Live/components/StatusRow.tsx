@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import BatteryFull from 'lucide-react-native/icons/battery-full';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Satellite from 'lucide-react-native/icons/satellite';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -44,8 +44,12 @@ function Indicator({ icon: Icon, color, text, accessibilityLabel }: IndicatorPro
   );
 }
 
-/** GPS quality and the logger's battery. */
-export function LoggerHealth(): ReactElement {
+interface StatusRowProps {
+  children: ReactNode;
+}
+
+/** Its children, followed by GPS quality and the logger's battery. */
+export function StatusRow({ children }: StatusRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const gpsFix = useLoggerConnection(({ logger }) => logger?.status.gpsFix ?? 'none');
@@ -59,6 +63,7 @@ export function LoggerHealth(): ReactElement {
 
   return (
     <View style={styles.row}>
+      <View style={styles.leading}>{children}</View>
       <Indicator
         icon={Satellite}
         color={GPS_COLORS[gpsQuality ?? 'none']}
@@ -76,6 +81,7 @@ export function LoggerHealth(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  leading: { flex: 1, alignItems: 'flex-start' },
   indicator: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });
