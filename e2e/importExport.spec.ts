@@ -21,7 +21,7 @@ test('an import shows what was found, asks for the vehicle and becomes a session
   await openImport(app, t);
 
   await pickFile(app.getButton(t('import.chooseFile')), CSV_FILE);
-  await expect(app.getText('14 June 2025 · 14:00')).toBeVisible();
+  await expect(app.getText(/^14 June 2025 · 14:00 · 5\smin$/)).toBeVisible();
   await expect(app.getText(BEST_LAP_TEXT)).toBeVisible();
   await app.getButton(t('import.confirm')).click();
   await page.getByRole('radio', { name: CAR.name }).click();

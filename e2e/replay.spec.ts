@@ -22,14 +22,12 @@ async function openReplay(app: AppDriver, t: TFunction, vehicleName = BIKE.name)
   await app.getButton(t('sessions.detail.replay')).click();
 }
 
-function getReadout(app: AppDriver, label: string): Locator {
-  return app.page.getByTestId(`readout:${label}`);
+function getReadout(app: AppDriver, column: 'time' | 'speedKmh'): Locator {
+  return app.page.getByTestId(`readout:${column}`);
 }
 
-async function readElapsedS(app: AppDriver, t: TFunction): Promise<number> {
-  const [, minutes, seconds] = /(\d+):([\d.]+)/.exec(
-    await getReadout(app, t('replay.time')).innerText(),
-  )!;
+async function readElapsedS(app: AppDriver): Promise<number> {
+  const [, minutes, seconds] = /(\d+):([\d.]+)/.exec(await getReadout(app, 'time').innerText())!;
   return Number(minutes) * 60 + Number(seconds);
 }
 
@@ -54,10 +52,10 @@ test('acceptance check 6: a 60 s lap plays in 15 s at 4×', async ({ app, page, 
   await app.getButton(t('chart.play')).click();
   await expect(app.getButton(t('chart.pause'))).toBeVisible();
   await page.clock.fastForward(14_500);
-  await expect(getReadout(app, t('replay.time'))).toContainText('0:58.0');
+  await expect(getReadout(app, 'time')).toContainText('0:58.0');
   await page.clock.runFor(550);
 
-  await expect(getReadout(app, t('replay.time'))).toContainText('1:00.0');
+  await expect(getReadout(app, 'time')).toContainText('1:00.0');
   await expect(app.getButton(t('chart.play'))).toBeVisible();
 });
 
@@ -74,8 +72,8 @@ test('acceptance check 6: a tap on the chart at 30 s moves the marker to that sa
 
   await tapChartMiddle(app);
 
-  await expect.poll(() => readElapsedS(app, t)).toBeCloseTo(30, 0);
-  const speedText = await getReadout(app, t('chart.metric.speedKmh')).innerText();
+  await expect.poll(() => readElapsedS(app)).toBeCloseTo(30, 0);
+  const speedText = await getReadout(app, 'speedKmh').innerText();
   expect(
     Math.abs(Number(/\d+/.exec(speedText)![0]) - RECORDING.speedKmh[sampleIndex]!),
   ).toBeLessThan(4);
@@ -86,7 +84,7 @@ test('acceptance check 6: a tap on the chart at 30 s moves the marker to that sa
   await app.getButton(t('chart.pause')).click();
   expect(await getCenter(marker)).not.toEqual(markerCenter);
   await page.mouse.click(markerCenter.x, markerCenter.y);
-  await expect.poll(() => readElapsedS(app, t)).toBeCloseTo(30, 0);
+  await expect.poll(() => readElapsedS(app)).toBeCloseTo(30, 0);
 });
 
 test('choosing another lap starts it from the line', async ({ app, page, t }) => {
@@ -98,7 +96,7 @@ test('choosing another lap starts it from the line', async ({ app, page, t }) =>
   await page.getByRole('radio', { name: t('sessions.lap', { number: 2 }) }).click();
 
   await expect(app.getButton(`${t('sessions.lap', { number: 2 })} · 1:02.000`)).toBeVisible();
-  await expect(getReadout(app, t('replay.time'))).toContainText('0:00.0');
+  await expect(getReadout(app, 'time')).toContainText('0:00.0');
 });
 
 test('a session without laps plays as a whole', async ({ app, t }) => {
@@ -112,7 +110,7 @@ test('a session without laps plays as a whole', async ({ app, t }) => {
 
   await app.getButton(t('chart.play')).click();
 
-  await expect.poll(() => readElapsedS(app, t)).toBeGreaterThan(0);
+  await expect.poll(() => readElapsedS(app)).toBeGreaterThan(0);
   await expect(app.getButton(t('replay.chooseLap'))).toHaveCount(0);
 });
 

@@ -47,7 +47,7 @@ test('import and export', async ({ app, page, t }) => {
   await app.captureScreen('import-refused');
 
   await pickFile(anotherFileButton, createTextFile('hill climb.csv', undatedRouteText));
-  await expect(app.getText(t('import.noDate'))).toBeVisible();
+  await expect(app.getText(t('import.notice.noDate'))).toBeVisible();
   await app.captureScreen('import-notices');
 
   await page.evaluate(() => {

@@ -38,7 +38,7 @@ export function CardFrame({
   const scale = rect ? Math.min(rect.width / CARD_WIDTH_PT, rect.height / heightPt) : 0;
   const cardSize = { width: CARD_WIDTH_PT, height: heightPt };
   return (
-    <View onLayout={handleLayout} style={[styles.space, style]}>
+    <View testID="cardFrame" onLayout={handleLayout} style={[styles.space, style]}>
       {rect && (
         <View
           accessible

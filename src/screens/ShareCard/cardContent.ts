@@ -65,10 +65,10 @@ function listCorneringStats(
   t: TFunction,
   { formatAngle, formatNumber }: Formatters,
 ): CardStat[] {
-  if (vehicleTypeSnapshot === 'bike' && peaks.maxLeanDeg !== null) {
+  if (vehicleTypeSnapshot === 'bike' && peaks.maxLeanDeg) {
     return [{ label: t('shareCard.stat.maxLean'), value: formatAngle(peaks.maxLeanDeg) }];
   }
-  if (peaks.peakLateralG === null) return [];
+  if (!peaks.peakLateralG) return [];
   return [
     {
       label: t('shareCard.stat.peakLateralG'),

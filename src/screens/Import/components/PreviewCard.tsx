@@ -1,13 +1,14 @@
 import { min } from 'd3-array';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
 import { Card, Divider } from '@/components/common/Card';
 import { NO_VALUE, Stat, StatRow } from '@/components/common/Stat';
 import { Text } from '@/components/common/Text';
 import { SceneDrawing } from '@/components/map/SceneDrawing';
+import { createRouteScene, createSectorScene } from '@/components/session/trackScene';
 import { SPACING } from '@/constants/layout';
 import { MAP_COLORS } from '@/constants/mapColors';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -15,7 +16,9 @@ import { useSessionLabels } from '@/hooks/useSessionLabels';
 import { useViewRect } from '@/hooks/useViewRect';
 import { joinDetails } from '@/i18n/formatters';
 import type { ImportPreview } from '@/services/files/importSession';
-import type { MapScene } from '@/types/map';
+
+/** In a lower window, a small drawing keeps the vehicle row in view. */
+const MIN_TALL_WINDOW_HEIGHT = 740;
 
 interface PreviewCardProps {
   preview: ImportPreview;
@@ -28,6 +31,10 @@ export function PreviewCard({ preview }: PreviewCardProps): ReactElement {
   const { track, trackName, startedAtMs, analysis } = preview;
   const { durationS, peaks } = analysis.fields;
   const bestLapMs = min(analysis.laps, (lap) => (lap.detectedInvalidReason ? null : lap.timeMs));
+  const dateTexts =
+    startedAtMs === null
+      ? [t('import.noDate')]
+      : [formatters.formatDate(startedAtMs), formatters.formatTime(startedAtMs)];
 
   return (
     <Card style={styles.card}>
@@ -41,35 +48,19 @@ export function PreviewCard({ preview }: PreviewCardProps): ReactElement {
             {analysis.newTrack && <Badge tone="accent" label={t('import.newTrack')} />}
           </View>
           <Text color="secondaryText">
-            {startedAtMs === null
-              ? t('import.noDate')
-              : joinDetails([
-                  formatters.formatDate(startedAtMs),
-                  formatters.formatTime(startedAtMs),
-                ])}
+            {joinDetails([...dateTexts, formatters.formatDuration(durationS)])}
           </Text>
         </View>
         <StatRow>
-          <Stat
-            label={t('import.duration')}
-            value={formatters.formatDuration(durationS)}
-            variant="measurement"
-          />
-          <Stat
-            label={t('import.laps')}
-            value={formatters.formatNumber(analysis.laps.length)}
-            variant="measurement"
-          />
+          <Stat label={t('import.laps')} value={formatters.formatNumber(analysis.laps.length)} />
           <Stat
             label={t('import.bestLap')}
             value={bestLapMs === undefined ? NO_VALUE : formatters.formatLapTime(bestLapMs)}
-            variant="measurement"
           />
           <Stat
             label={t('import.topSpeed')}
             value={formatters.formatSpeedValue(peaks.topSpeedKmh)}
             unit={formatters.speedUnit}
-            variant="measurement"
           />
         </StatRow>
         <Divider />
@@ -82,19 +73,18 @@ export function PreviewCard({ preview }: PreviewCardProps): ReactElement {
 }
 
 function RouteDrawing({ preview: { track, analysis } }: PreviewCardProps): ReactElement {
+  const height = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 104 : 190;
   const [rect, handleLayout] = useViewRect();
-  const scene = useMemo((): MapScene => {
-    const band = track?.layout.referencePath;
-    const points = band ? [...band, band[0]!] : analysis.fields.routeOutline;
-    return {
-      band,
-      polylines: [{ id: 'route', points, color: MAP_COLORS.line }],
-      timingLines: track ? [{ id: 'start', kind: 'start', line: track.layout.startLine }] : [],
-    };
-  }, [track, analysis]);
+  const scene = useMemo(
+    () =>
+      track
+        ? createSectorScene({ ...track.layout, sectorBoundariesM: [] }, () => MAP_COLORS.line)
+        : createRouteScene(analysis.fields.routeOutline),
+    [track, analysis],
+  );
   return (
     <View aria-hidden style={styles.drawingFrame}>
-      <View onLayout={handleLayout} style={styles.drawing}>
+      <View onLayout={handleLayout} style={{ height }}>
         {rect && <SceneDrawing scene={scene} width={rect.width} height={rect.height} />}
       </View>
     </View>
@@ -104,7 +94,6 @@ function RouteDrawing({ preview: { track, analysis } }: PreviewCardProps): React
 const styles = StyleSheet.create({
   card: { padding: 0 },
   drawingFrame: { padding: SPACING.sm, backgroundColor: MAP_COLORS.background },
-  drawing: { height: 180 },
   details: { gap: SPACING.md, padding: SPACING.lg },
   titleRow: {
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useMetricDisplay } from '@/components/chart/useMetricDisplay';
 import { Text } from '@/components/common/Text';
@@ -10,7 +10,8 @@ import type { TracePoint } from '@/types/analysis';
 import type { MetricChannel } from '@/types/recording';
 
 /** Four columns share one row, so their text grows less than other text. */
-const MAX_READOUT_FONT_SCALE = 1.1;
+const LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.1 };
+const MIN_WIDE_WINDOW_WIDTH = 370;
 
 interface ReplayReadoutsProps {
   point: TracePoint;
@@ -23,12 +24,11 @@ export function ReplayReadouts({
   channels,
   selectedChannel,
 }: ReplayReadoutsProps): ReactElement {
-  const { t } = useTranslation();
   const { formatClockTime } = useFormatters();
-  // Lean and lateral G show the same thing, and share a column.
-  const corneringChannel =
-    selectedChannel !== 'gLat' && channels.includes('leanDeg') ? 'leanDeg' : 'gLat';
-  const columns: MetricChannel[] = ['speedKmh', corneringChannel, 'gLong'];
+  // On a bike, lean and lateral G show the same thing, and share a column.
+  const columns: MetricChannel[] = channels.includes('leanDeg')
+    ? ['speedKmh', selectedChannel === 'gLat' ? 'gLat' : 'leanDeg', 'gLong']
+    : channels;
   return (
     <View style={styles.row}>
       {columns
@@ -41,7 +41,7 @@ export function ReplayReadouts({
             isSelected={channel === selectedChannel}
           />
         ))}
-      <Readout label={t('replay.time')} value={formatClockTime(point.elapsedMs)} />
+      <Readout column="time" value={formatClockTime(point.elapsedMs)} />
     </View>
   );
 }
@@ -53,36 +53,39 @@ interface ChannelReadoutProps {
 }
 
 function ChannelReadout({ channel, value, isSelected }: ChannelReadoutProps): ReactElement {
-  const { label, unit, formatValue } = useMetricDisplay(channel);
-  return <Readout label={label} value={formatValue(value)} unit={unit} isSelected={isSelected} />;
+  const { unit, formatValue } = useMetricDisplay(channel);
+  return (
+    <Readout column={channel} value={formatValue(value)} unit={unit} isSelected={isSelected} />
+  );
 }
 
 interface ReadoutProps {
-  label: string;
+  column: MetricChannel | 'time';
   value: string;
   unit?: string;
   isSelected?: boolean;
 }
 
 /** Unlike a `Stat`, it has a fixed width, so that changing values do not move their neighbours. */
-function Readout({ label, value, unit, isSelected }: ReadoutProps): ReactElement {
-  const lineProps = {
-    numberOfLines: 1,
-    adjustsFontSizeToFit: true,
-    maxFontSizeMultiplier: MAX_READOUT_FONT_SCALE,
-  };
+function Readout({ column, value, unit, isSelected }: ReadoutProps): ReactElement {
+  const { t } = useTranslation();
+  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
   return (
-    <View accessible testID={`readout:${label}`} style={styles.readout}>
-      <Text variant="caption" color={isSelected ? 'accent' : 'secondaryText'} {...lineProps}>
-        {label}
+    <View
+      accessible
+      testID={`readout:${column}`}
+      style={column === 'speedKmh' ? styles.wideColumn : styles.column}
+    >
+      <Text variant="caption" color={isSelected ? 'accent' : 'secondaryText'} {...LINE_PROPS}>
+        {t(`replay.shortLabel.${column}`)}
       </Text>
-      <Text variant="measurement" {...lineProps}>
+      <Text variant={isWide ? 'measurement' : 'measurementSmall'} {...LINE_PROPS}>
         {value}
         {unit ? (
           <Text
             variant="measurementTiny"
             color="secondaryText"
-            maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}
+            maxFontSizeMultiplier={LINE_PROPS.maxFontSizeMultiplier}
           >
             {`\u2009${unit}`}
           </Text>
@@ -94,5 +97,6 @@ function Readout({ label, value, unit, isSelected }: ReadoutProps): ReactElement
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.xs, marginBottom: SPACING.sm },
-  readout: { flex: 1 },
+  column: { flex: 1 },
+  wideColumn: { flex: 1.15 },
 });

@@ -72,9 +72,15 @@ export function HeadlineStat({ content, size, isCentered }: HeadlineStatProps): 
 
 const styles = StyleSheet.create({
   stat: { flexShrink: 1, justifyContent: 'flex-end' },
-  headline: { gap: 4 },
+  headline: { gap: 6 },
   centered: { alignItems: 'center' },
-  labelRow: { height: 26, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: 4,
+  },
   valueRow: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   badge: {
     height: 26,

@@ -16,6 +16,7 @@ import { HeadlineStat, StatBlock } from './CardStats';
 const MAX_LARGE_STORY_TITLE_LENGTH = 18;
 /** Story viewers cover this much of the top and the bottom with their own controls. */
 const STORY_EDGE_PT = 96;
+const STORY_TRACE_HEIGHT_PT = 80;
 
 interface CardLayoutProps {
   content: CardContent;
@@ -51,7 +52,7 @@ function StoryLayout({ content, route, branding }: CardLayoutProps): ReactElemen
         <Wordmark />
       </View>
       <View style={styles.bottomEdge}>
-        <CardSpeedTrace trace={route.trace} width={CARD_WIDTH_PT} height={STORY_EDGE_PT} />
+        <CardSpeedTrace trace={route.trace} width={CARD_WIDTH_PT} height={STORY_TRACE_HEIGHT_PT} />
       </View>
     </View>
   );
@@ -107,7 +108,15 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   bottomEdge: { position: 'absolute', left: 0, bottom: 0 },
   storyBranding: { alignItems: 'center', gap: 8, marginTop: 4 },
-  signatureRow: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 14 },
+  signatureRow: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 14,
+    rowGap: 6,
+  },
   centeredGroup: { alignItems: 'center', gap: 6 },
   centeredText: { textAlign: 'center' },
   centeredStats: { flexDirection: 'row', justifyContent: 'center', gap: 48 },
