@@ -2,12 +2,14 @@ import { toByteArray } from 'base64-js';
 
 import type { Adapters } from '@/adapters/adapters';
 import { insertVehicle } from '@/database/vehicleRepository';
-import { createServiceContext } from '@/services/serviceContext';
+import { createServiceContext, type ServiceContext } from '@/services/serviceContext';
 import { saveSession } from '@/services/sessions/saveSession';
 import { loadSettings, type Settings, updateSettings } from '@/stores/settingsStore';
 import type { Vehicle } from '@/types/vehicle';
 
 import { convertToReceivedSession } from './convertToReceivedSession';
+
+const DAY_MS = 86_400_000;
 
 export interface SeedSession {
   sampleFileBase64: string;
@@ -16,6 +18,8 @@ export interface SeedSession {
   trackName?: string;
   /** Makes it a received session. */
   senderHandle?: string;
+  /** Stores this many copies, each a day before the previous one. */
+  copyCount?: number;
 }
 
 export interface Seed {
@@ -30,9 +34,17 @@ export async function applySeed(adapters: Adapters, seed: Seed): Promise<void> {
   updateSettings(seed.settings);
   const context = await createServiceContext(adapters);
   for (const vehicle of seed.vehicles) await insertVehicle(context.database, vehicle);
-  for (const { sampleFileBase64, senderHandle, ...session } of seed.sessions) {
-    const sampleFileBytes = toByteArray(sampleFileBase64);
-    const sessionId = await saveSession(context, { ...session, sampleFileBytes });
+  for (const session of seed.sessions) await storeSession(context, session);
+}
+
+async function storeSession(
+  context: ServiceContext,
+  { sampleFileBase64, senderHandle, copyCount = 1, ...session }: SeedSession,
+): Promise<void> {
+  const sampleFileBytes = toByteArray(sampleFileBase64);
+  for (let copyIndex = 0; copyIndex < copyCount; copyIndex++) {
+    const startedAtMs = session.startedAtMs - copyIndex * DAY_MS;
+    const sessionId = await saveSession(context, { ...session, startedAtMs, sampleFileBytes });
     if (senderHandle) await convertToReceivedSession(context, sessionId, senderHandle);
   }
 }

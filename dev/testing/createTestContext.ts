@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import type { SqlConnection } from '@/adapters/sqlConnection';
 import { insertVehicle } from '@/database/vehicleRepository';
 import { createServiceContext, type ServiceContext } from '@/services/serviceContext';
 import type { Vehicle } from '@/types/vehicle';
@@ -14,11 +15,11 @@ export interface TestContext extends ServiceContext {
 }
 
 /** Creates a service context on real SQLite and in-memory files. */
-export async function createTestContext(databaseBytes?: Uint8Array): Promise<TestContext> {
+export async function createTestContext(connection?: SqlConnection): Promise<TestContext> {
   const fileStore = new MemoryFileStore();
   const reportedErrors: unknown[] = [];
   const context = await createServiceContext({
-    openSqlConnection: () => openSqlJsConnection(databaseBytes),
+    openSqlConnection: async () => connection ?? openSqlJsConnection(),
     fileStore,
     getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
     crashReporter: { reportError: (error) => reportedErrors.push(error) },
