@@ -1,5 +1,6 @@
 import type { DevLoggerOptions } from '@dev/devOptions';
 import { readSampleImage } from '@dev/firmware/readSampleImage';
+import { expect } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { AppDriver } from './AppDriver';
@@ -17,6 +18,8 @@ export const OLDER_IMAGE_FILE: TestFile = {
 export async function pairEmptyLogger(app: AppDriver, t: TFunction, logger?: DevLoggerOptions) {
   await app.open({ vehicles: [BIKE], logger: { storedSessions: [], ...logger } });
   await pairLogger(app, t);
+  // An update is refused until the sync that follows pairing has ended.
+  await expect(app.getText(t('device.neverSynced'))).toBeHidden();
 }
 
 /** Needs the Device tab with a paired logger. */

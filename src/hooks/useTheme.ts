@@ -1,5 +1,5 @@
-import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext, useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from '@/constants/colors';
 
@@ -14,9 +14,14 @@ const DARK_THEME: Theme = { isDark: true, colors: DARK_COLORS };
 /** True inside `DarkTheme`. */
 export const ForcedDarkContext = createContext(false);
 
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
 export function useTheme(): Theme {
   const isForcedDark = useContext(ForcedDarkContext);
-  const systemScheme = useColorScheme();
+  const systemScheme = useSyncExternalStore(subscribeToAppearance, Appearance.getColorScheme);
   return isForcedDark || systemScheme === 'dark' ? DARK_THEME : LIGHT_THEME;
 }
 
