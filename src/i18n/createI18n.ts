@@ -6,6 +6,7 @@ import { createInstance, type i18n as I18n } from 'i18next';
 import type { Language } from '@/types/settings';
 
 import { en } from './en';
+import de from './locales/de.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -18,7 +19,7 @@ export function createI18n(language: Language): I18n {
   void i18n.init({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: { translation: en } },
+    resources: { en: { translation: en }, de: { translation: de } },
     initAsync: false,
     // React Native renders text as text, so there is no markup to escape.
     interpolation: { escapeValue: false },
