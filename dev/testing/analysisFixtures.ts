@@ -10,7 +10,7 @@ import type { Circuit } from '../simulator/circuit';
 import { createStandardLaps } from '../simulator/scripts';
 import { simulateRecording, type RecordingScript } from '../simulator/simulateRecording';
 
-export interface AnalyzedSession extends SessionAnalysis {
+interface AnalyzedSession extends SessionAnalysis {
   scoredLaps: ScoredLap[];
   lapTimesMs: number[];
   invalidReasons: ScoredLap['invalidReason'][];

@@ -7,7 +7,7 @@ import { runInChunks } from '../runInChunks';
 import { shiftFrame, type LocalFrame } from '../geo/localFrame';
 import { toSourceIndex, type CleanRecording } from '../samples/cleanRecording';
 import { MIN_STOP_DURATION_MS, STATIONARY_SPEED_KMH } from '../samples/motion';
-import { getGapThresholdMs } from '../samples/sampleRate';
+import { getGapThresholdMs, MIN_GAP_THRESHOLD_MS } from '../samples/sampleRate';
 import { fitGpsOffset, selectFitPoints } from '../track/gpsOffset';
 import { getTrackTolerance } from '../track/PathCursor';
 import { getTrackPath } from '../track/trackPath';
@@ -22,9 +22,11 @@ export interface LapDetection {
 
 /**
  * Away from timing lines and track edges, one sample per stride decides as much as all of them. A
- * stride is shorter than the shortest stop, and than a gap.
+ * stride cannot hide a gap, or a stop: from `FAST_SPEED_KMH`, a stop takes longer than a stride.
  */
-const MAX_STRIDE_MS = MIN_STOP_DURATION_MS - 1;
+const MAX_FAST_STRIDE_MS = MIN_GAP_THRESHOLD_MS;
+const MAX_SLOW_STRIDE_MS = MIN_STOP_DURATION_MS - 1;
+const FAST_SPEED_KMH = 35;
 /** Track distance advances faster than the vehicle on the inside of a corner. */
 const REACH_FACTOR = 1.5;
 const REACH_MARGIN_M = 1;
@@ -38,7 +40,8 @@ function findNextIndex(
 ): number {
   const speed = (point.speedKmh + STATIONARY_SPEED_KMH) / KMH_PER_METRE_PER_SECOND;
   const clearMs = (1000 * (detector.getClearanceM() - REACH_MARGIN_M)) / (REACH_FACTOR * speed);
-  const strideMs = clearMs < MAX_STRIDE_MS ? clearMs : MAX_STRIDE_MS;
+  const maxStrideMs = point.speedKmh > FAST_SPEED_KMH ? MAX_FAST_STRIDE_MS : MAX_SLOW_STRIDE_MS;
+  const strideMs = clearMs < maxStrideMs ? clearMs : maxStrideMs;
   let nextIndex = Math.min(lastIndex, point.index + Math.floor(strideMs / sampleIntervalMs));
   while (nextIndex > point.index && t[nextIndex]! - point.timeMs > strideMs) nextIndex--;
   if (!(nextIndex > point.index)) return point.index + 1;

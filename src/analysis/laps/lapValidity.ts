@@ -10,7 +10,7 @@ const MAX_CIRCUIT_COUNT = 1.6;
 /** A crossing beside the path, this much slower than the median one, is in the pit lane. */
 const PIT_LANE_SPEED_FACTOR = 0.6;
 
-export interface SessionMedians {
+interface SessionMedians {
   lapTimeMs: number;
   crossingSpeedKmh: number;
 }

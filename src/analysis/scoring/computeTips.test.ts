@@ -110,6 +110,15 @@ describe('computeTips', () => {
     });
   });
 
+  it.each([
+    [9, 0],
+    [10, 1],
+  ])('for a loss of %i ms gives %i tips', (lossMs, tipCount) => {
+    const lap = createLap(1, 60_100, { ...EARLY_BRAKING, timeMs: 5000 + lossMs });
+
+    expect(getTips([lap]).tips).toHaveLength(tipCount);
+  });
+
   it('does not blame a flat-out corner for speed lost before it', () => {
     const flatOut = { brakePointM: null, entryKmh: 60, minKmh: 60, exitKmh: 100 };
     const lap = createLap(1, 60_200, {

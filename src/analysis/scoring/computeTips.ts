@@ -33,6 +33,8 @@ interface CornerPass {
 }
 
 const MAX_TIP_COUNT = 5;
+/** A smaller loss is within the accuracy of the timing. */
+const MIN_GAIN_MS = 10;
 const OFF_PACE_PERCENT = 107;
 /** A corner adds nothing to a speed deficit of which this share was there at its entry. */
 const INHERITED_DEFICIT_FRACTION = 0.8;
@@ -77,7 +79,7 @@ function computeCornerTip(
   for (const kind of TIP_KINDS) {
     const taggedPasses = passes.filter(({ causes }) => causes.includes(kind));
     const gainMs = Math.round(mean(taggedPasses, getLossMs) ?? 0);
-    if (gainMs <= 0) continue;
+    if (gainMs < MIN_GAIN_MS) continue;
     return {
       kind,
       sectorIndex: findTagSectorIndex(layout, layout.corners[cornerIndex]!, kind, reference),

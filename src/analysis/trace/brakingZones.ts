@@ -4,7 +4,7 @@ import type { Trace } from '@/types/analysis';
 import { interpolateAtIndex } from './interpolateTrace';
 import type { IndexRange } from './measurePeaks';
 
-export interface BrakingZone extends IndexRange {
+interface BrakingZone extends IndexRange {
   /** Null if the lap begins inside the zone. */
   brakePointM: number | null;
 }

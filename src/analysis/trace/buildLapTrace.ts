@@ -1,4 +1,4 @@
-import type { GpsOffset, LapTrace, TrackLayout } from '@/types/analysis';
+import type { GpsOffset, LapTrace, TrackLayout, UnusableRange } from '@/types/analysis';
 import type { Recording } from '@/types/recording';
 import { interpolateLinear } from '@/utils/math';
 import { sliceRecording } from '@/utils/recording';
@@ -11,6 +11,7 @@ import { createTrace, toUnusableRanges } from './createTrace';
 import { findFractionalIndex, getTracePointAtTime } from './interpolateTrace';
 import { projectSamples } from './projectSamples';
 
+const MAX_PIT_VISIT_BREAK_M = 100;
 const INTERPOLATED_CHANNELS = ['lat', 'lon', 'speedKmh', 'leanDeg', 'gLong', 'gLat'] as const;
 
 /** Replaces the two samples outside the lap with points interpolated on the start line. */
@@ -27,6 +28,26 @@ function trimToLap(trace: LapTrace, lapTimeMs: number): void {
   trace.timeMs = lapTimeMs;
 }
 
+/** A pit lane runs within the track's limits in parts, which are not driving data either. */
+function mergePitVisits(ranges: readonly UnusableRange[]): UnusableRange[] {
+  const merged: UnusableRange[] = [];
+  for (const range of ranges) {
+    const last = merged[merged.length - 1];
+    const isSameVisit =
+      last !== undefined &&
+      range.startM - last.endM < MAX_PIT_VISIT_BREAK_M &&
+      last.reason !== 'gpsGap' &&
+      range.reason !== 'gpsGap';
+    if (isSameVisit) {
+      const reason = range.reason === 'vehicleStopped' ? range.reason : last.reason;
+      Object.assign(last, { reason, endM: range.endM, endMs: range.endMs });
+    } else {
+      merged.push({ ...range });
+    }
+  }
+  return merged;
+}
+
 /** Builds the trace of the lap that starts at `startTimeMs` on the recording's own clock. */
 export function buildTraceFromTime(
   recording: CleanRecording,
@@ -37,14 +58,12 @@ export function buildTraceFromTime(
   const firstIndex = Math.floor(findFractionalIndex(recording.t, startTimeMs));
   const lastIndex = Math.ceil(findFractionalIndex(recording.t, startTimeMs + timeMs));
   const samples = sliceRecording(recording, firstIndex, lastIndex + 1);
-  const path = getTrackPath(layout);
-  const frame = shiftFrame(path.frame, gpsOffset);
-
-  const { distanceM, spans } = projectSamples(samples, path, frame, recording.sampleIntervalMs);
+  const frame = shiftFrame(getTrackPath(layout).frame, gpsOffset);
+  const { distanceM, spans } = projectSamples(samples, layout, frame, recording.sampleIntervalMs);
 
   const trace = createTrace(samples, distanceM, gpsOffset, startTimeMs);
   trimToLap(trace, timeMs);
-  trace.unusableRanges = toUnusableRanges(trace, spans);
+  trace.unusableRanges = mergePitVisits(toUnusableRanges(trace, spans));
   return trace;
 }
 

@@ -121,6 +121,19 @@ describe('a lap trace', () => {
     expect(session.laps[1]!.measurements.sectors[1]).toBeNull();
   });
 
+  it('marks an excursion and the stop just after it as one stop', () => {
+    const changes: LapChange[] = [
+      { kind: 'detour', range: { startM: 5, endM: 70 }, offsetM: -20 },
+      { kind: 'stop', atM: 110, durationMs: 5000 },
+    ];
+
+    const { unusableRanges } = analyzeScript({ laps: [{}, { changes }] }, track).getTrace(2);
+
+    expect(unusableRanges).toMatchObject([
+      { reason: 'vehicleStopped', endM: expect.closeTo(110, -1) },
+    ]);
+  });
+
   it('begins on the start line, also when the GPS is offset', () => {
     const trace = analyzeScript({ laps: [{}], gpsOffset: { eastM: 3, northM: 2 } }, track).getTrace(
       1,

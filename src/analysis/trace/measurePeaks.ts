@@ -4,7 +4,7 @@ import type { MetricChannel, Recording } from '@/types/recording';
 import { STATIONARY_SPEED_KMH } from '../samples/motion';
 
 /** A clean recording or a trace. */
-export type ChannelSamples = Pick<Recording, 'sampleCount' | 'channels' | MetricChannel>;
+type ChannelSamples = Pick<Recording, 'sampleCount' | 'channels' | MetricChannel>;
 
 /** Sample indices; both are inclusive. */
 export interface IndexRange {

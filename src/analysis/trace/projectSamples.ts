@@ -1,12 +1,11 @@
-import type { UnusableRange } from '@/types/analysis';
+import type { TrackLayout, UnusableRange } from '@/types/analysis';
 import type { Recording } from '@/types/recording';
-import { interpolateLinear } from '@/utils/math';
 
 import { toLocalPoint, type LocalFrame } from '../geo/localFrame';
 import { MIN_STOP_DURATION_MS, STATIONARY_SPEED_KMH } from '../samples/motion';
 import { getGapThresholdMs } from '../samples/sampleRate';
 import { findCircuitStartM, getTrackTolerance, PathCursor } from '../track/PathCursor';
-import type { ClosedPath } from '../track/trackPath';
+import { getTrackPath } from '../track/trackPath';
 
 /** Samples `first` to `last` bound a stretch without usable data. */
 export interface UnusableSpan {
@@ -22,30 +21,36 @@ export interface Projection {
 
 /** Progress this far past the end of the lap is a second circuit, not GPS noise. */
 const MAX_OVERRUN_M = 50;
+/** Distance is interpolated over this time, which costs at most 2 cm under 1.2 g of braking. */
+const MAX_STRIDE_MS = 120;
+/** This close to a sector's end every sample is projected, so that it agrees with sector times. */
+const SECTOR_END_MARGIN_M = 15;
 
-/** Interpolates the distances between `first` and `last` by time. */
+/** Interpolates by time the distances of the samples that were not projected. */
 function fillDistances(distanceM: Float64Array, t: Uint32Array, first: number, last: number): void {
+  const startM = distanceM[first]!;
+  const startMs = t[first]!;
+  const metresPerMs = (distanceM[last]! - startM) / (t[last]! - startMs);
   for (let index = first + 1; index < last; index++) {
-    const fraction = (t[index]! - t[first]!) / (t[last]! - t[first]!);
-    distanceM[index] = interpolateLinear(distanceM[first]!, distanceM[last]!, fraction);
+    distanceM[index] = startM + metresPerMs * (t[index]! - startMs);
   }
 }
 
-/** Returns why the cursor had no position between samples `first` and `last`, if it matters. */
-function classifyInterruption(
+/** Returns a gap or a stop between samples `first` and `last`, or else `cursorReason`. */
+function findSpans(
   { t, speedKmh }: Recording,
   { first, last }: { first: number; last: number },
   gapThresholdMs: number,
-  hasLeftTrack: boolean,
-): UnusableSpan['reason'] | null {
+  cursorReason: UnusableSpan['reason'] | null,
+): UnusableSpan[] {
   let stationaryMs = 0;
   for (let index = first + 1; index <= last; index++) {
     const intervalMs = t[index]! - t[index - 1]!;
-    if (intervalMs > gapThresholdMs) return 'gpsGap';
+    if (intervalMs > gapThresholdMs) return [{ reason: 'gpsGap', first, last }];
     if (speedKmh[index]! <= STATIONARY_SPEED_KMH) stationaryMs += intervalMs;
   }
-  if (stationaryMs > MIN_STOP_DURATION_MS) return 'vehicleStopped';
-  return hasLeftTrack ? 'offTrack' : null;
+  const reason = stationaryMs > MIN_STOP_DURATION_MS ? 'vehicleStopped' : cursorReason;
+  return reason ? [{ reason, first, last }] : [];
 }
 
 /**
@@ -54,64 +59,66 @@ function classifyInterruption(
  */
 export function projectSamples(
   samples: Recording,
-  path: ClosedPath,
+  layout: TrackLayout,
   frame: LocalFrame,
   sampleIntervalMs: number,
 ): Projection {
   const { t, lat, lon, speedKmh } = samples;
   const { metresPerDegreeLat, metresPerDegreeLon } = frame;
   const { lat: originLat, lon: originLon } = frame.origin;
-  const { lengthM } = path;
+  const { lengthM, sectorBoundariesM } = layout;
   const lastIndex = samples.sampleCount - 1;
+  const gapThresholdMs = getGapThresholdMs(sampleIntervalMs);
+  const stride = Math.max(1, Math.floor(MAX_STRIDE_MS / sampleIntervalMs));
   const distanceM = new Float64Array(samples.sampleCount);
   const spans: UnusableSpan[] = [];
-  const gapThresholdMs = getGapThresholdMs(sampleIntervalMs);
-  const cursor = new PathCursor(path, getTrackTolerance(sampleIntervalMs));
+  const cursor = new PathCursor(getTrackPath(layout), getTrackTolerance(sampleIntervalMs));
   cursor.moveToStart(toLocalPoint(frame, { lat: lat[0]!, lon: lon[0]! }));
 
   let previousMs = t[0]!;
-  let lastProjected = 0;
+  let first = 0;
   let furthestM = 0;
+  let sectorIndex = 0;
   let circuitStartM: number | null = null;
-  let hasLeftTrack = false;
-  const closeInterruption = (first: number, last: number, isOffTrack: boolean): void => {
-    fillDistances(distanceM, t, first, last);
-    const reason = classifyInterruption(samples, { first, last }, gapThresholdMs, isOffTrack);
-    if (reason) spans.push({ reason, first, last });
-  };
-
+  let isInterrupted = false;
+  let cursorReason: UnusableSpan['reason'] | null = null;
   for (let index = 1; index < lastIndex; index++) {
     const timeMs = t[index]!;
     if (timeMs - previousMs > gapThresholdMs) cursor.resetPosition();
     previousMs = timeMs;
-    if (speedKmh[index]! <= STATIONARY_SPEED_KMH) continue;
     const x = (lon[index]! - originLon) * metresPerDegreeLon;
-    if (!cursor.moveTo(x, (lat[index]! - originLat) * metresPerDegreeLat)) {
-      hasLeftTrack ||= cursor.state === 'offTrack';
+    const y = (lat[index]! - originLat) * metresPerDegreeLat;
+    if (speedKmh[index]! <= STATIONARY_SPEED_KMH || !cursor.moveTo(x, y)) {
+      isInterrupted = true;
+      if (cursor.state === 'offTrack') cursorReason = 'offTrack';
       continue;
     }
 
     circuitStartM ??= findCircuitStartM(cursor.progressM, lengthM);
     const progressM = cursor.progressM - circuitStartM;
     if (progressM >= lengthM) {
-      if (progressM > lengthM + MAX_OVERRUN_M) break;
-      continue;
+      if (progressM <= lengthM + MAX_OVERRUN_M) continue;
+      cursorReason ??= 'multipleCircuits';
+      break;
     }
     if (progressM > furthestM) furthestM = progressM;
     distanceM[index] = furthestM;
-    if (lastProjected !== index - 1) {
-      closeInterruption(lastProjected, index, hasLeftTrack);
-      hasLeftTrack = false;
+    fillDistances(distanceM, t, first, index);
+    if (isInterrupted) {
+      spans.push(...findSpans(samples, { first, last: index }, gapThresholdMs, cursorReason));
+      isInterrupted = false;
+      cursorReason = null;
     }
-    lastProjected = index;
+    first = index;
+
+    while (furthestM >= (sectorBoundariesM[sectorIndex] ?? lengthM)) sectorIndex++;
+    const isMidSector =
+      furthestM + SECTOR_END_MARGIN_M < (sectorBoundariesM[sectorIndex] ?? lengthM);
+    if (isMidSector && t[index + stride]! - timeMs <= MAX_STRIDE_MS) index += stride - 1;
   }
 
   distanceM[lastIndex] = lengthM;
-  const spanCount = spans.length;
-  closeInterruption(lastProjected, lastIndex, hasLeftTrack);
-  const hasOverrun = cursor.progressM - (circuitStartM ?? 0) > lengthM + MAX_OVERRUN_M;
-  if (hasOverrun && spans.length === spanCount) {
-    spans.push({ reason: 'multipleCircuits', first: lastProjected, last: lastIndex });
-  }
+  fillDistances(distanceM, t, first, lastIndex);
+  spans.push(...findSpans(samples, { first, last: lastIndex }, gapThresholdMs, cursorReason));
   return { distanceM, spans };
 }
