@@ -6,6 +6,7 @@ import type { OpenOptions } from '../support/AppDriver';
 import { CompareDriver } from '../support/compareSteps';
 import { expect, test } from '../support/fixtures';
 import { BIKE, CAR, createSeedSession, createTrackDaySeed } from '../support/seeds';
+import { deleteStoredFiles } from '../support/sessionSteps';
 
 const TRACK_NAME = FOXHOLLOW_KART_TRACK.name;
 const DAY_MS = 86_400_000;
@@ -132,7 +133,7 @@ test('missing recording', async ({ app, page, t }) => {
   await app.open(createCarSeed({ laps: [{}, { lapTimeMs: 52_800 }, { lapTimeMs: 53_000 }] }));
   await compare.openFromSession(TRACK_NAME);
   await expect(compare.getMap()).toBeVisible();
-  await page.evaluate(clearStoredFiles);
+  await deleteStoredFiles(page);
   await compare.chooseLap('b', 3);
   await expect(app.getButton(t('compare.unreadable.action'))).toBeVisible();
   await app.captureScreen('compare-missing-recording');
@@ -141,16 +142,4 @@ test('missing recording', async ({ app, page, t }) => {
 function scrollToMiddle(element: Element): void {
   element.scrollIntoView({ block: 'center' });
   element.closest('[style*="overflow"], [class*="overflowY"]')?.scrollBy(0, -160);
-}
-
-/** Empties the browser's stand-in for the phone's file system. */
-function clearStoredFiles(): Promise<unknown> {
-  return new Promise((resolve) => {
-    const request = indexedDB.open('kerbline-files');
-    request.onsuccess = () => {
-      const transaction = request.result.transaction('files', 'readwrite');
-      transaction.objectStore('files').clear();
-      transaction.oncomplete = resolve;
-    };
-  });
 }

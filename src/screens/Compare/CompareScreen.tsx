@@ -6,10 +6,13 @@ import { IconButton } from '@/components/common/IconButton';
 import { LoadingState, QueryView } from '@/components/common/QueryView';
 import { StackScreen } from '@/components/common/StackScreen';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useSessionLabels } from '@/hooks/useSessionLabels';
+import { joinDetails } from '@/i18n/formatters';
 import { loadLapCatalog, type LapCatalog } from '@/services/comparison/lapCatalog';
 import { selectLapPair } from '@/services/comparison/selectLapPair';
-import type { LapOption, LapPair, LapSide } from '@/types/comparison';
+import { LAP_SIDES, type LapOption, type LapPair, type LapSide } from '@/types/comparison';
 import type { RootScreenProps, RootStackParamList } from '@/types/navigation';
 import { createLapPair, getOtherSide } from '@/utils/lapPair';
 
@@ -26,6 +29,8 @@ interface CompareContentProps {
 function CompareContent({ catalog, params }: CompareContentProps): ReactElement {
   const { t } = useTranslation();
   const { getTrackName } = useSessionLabels();
+  const { formatLapTime } = useFormatters();
+  const isLandscape = useIsLandscape();
   const { session, track } = catalog;
   const [lapIds, setLapIds] = useState({ a: params.lapAId, b: params.lapBId });
   const [pickerSide, setPickerSide] = useState<LapSide | null>(null);
@@ -50,6 +55,11 @@ function CompareContent({ catalog, params }: CompareContentProps): ReactElement 
     );
   }
 
+  // In landscape the lap selectors lie below the charts, so the header names the laps.
+  const lapTitles = LAP_SIDES.map(
+    (side) => `${t(`compare.side.${side}`)} ${formatLapTime(pair[side].timeMs)}`,
+  );
+
   function openPicker(side: LapSide): void {
     setHasOpenedPicker(true);
     setPickerSide(side);
@@ -58,6 +68,7 @@ function CompareContent({ catalog, params }: CompareContentProps): ReactElement 
   return (
     <StackScreen
       {...screenProps}
+      subtitle={joinDetails([screenProps.subtitle, ...(isLandscape ? lapTitles : [])])}
       action={
         <IconButton
           icon={ArrowLeftRight}

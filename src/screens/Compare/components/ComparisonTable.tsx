@@ -15,12 +15,7 @@ import { getLossColorName, LAP_COLOR_NAMES } from '../lapColors';
 
 /** A time with minutes needs smaller figures to keep its columns apart. */
 const MAX_FULL_SIZE_LENGTH = 7;
-const CELL_PROPS = {
-  align: 'right',
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: 1.15,
-} as const;
+const CELL_PROPS = { align: 'right', maxFontSizeMultiplier: 1.15 } as const;
 
 interface ComparisonTableProps {
   title: string;
@@ -123,5 +118,5 @@ const useStyles = createStyleHook((colors) => ({
   },
   title: { flexShrink: 1 },
   name: { flex: 1 },
-  cell: { width: '21%', minWidth: 60 },
+  cell: { minWidth: '21%', paddingLeft: 6 },
 }));

@@ -62,14 +62,22 @@ export function LapSelectors({ pair, onPress }: LapSelectorsProps): ReactElement
           >
             <View style={styles.timeRow}>
               <SideBadge side={side} />
-              <Text variant="measurement" maxFontSizeMultiplier={1.1} style={styles.time}>
+              <Text variant="measurement" maxFontSizeMultiplier={1.2}>
                 {time}
               </Text>
-              <ChevronDown size={16} color={colors.secondaryText} />
             </View>
-            <Text variant="footnote" color="secondaryText" numberOfLines={1} style={styles.details}>
-              {details}
-            </Text>
+            <View style={styles.detailsRow}>
+              <Text
+                variant="footnote"
+                color="secondaryText"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={styles.details}
+              >
+                {details}
+              </Text>
+              <ChevronDown size={14} color={colors.secondaryText} />
+            </View>
           </Card>
         );
       })}
@@ -81,6 +89,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   card: { flex: 1, padding: 0, paddingHorizontal: 10, paddingVertical: SPACING.sm },
   timeRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  time: { flex: 1 },
-  details: { fontSize: 12 },
+  details: { flex: 1, fontSize: 12 },
+  detailsRow: { flexDirection: 'row', alignItems: 'center', marginRight: -2 },
 });
