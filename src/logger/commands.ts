@@ -5,7 +5,7 @@ import type { LoggerStatus, StoredSession } from '@/types/logger';
 import { uint32Schema } from './messages';
 
 /** The largest payload whose base64 form, with the other keys, fits in a line. */
-export const MAX_CHUNK_BYTES = 6000;
+const MAX_CHUNK_BYTES = 6000;
 
 export interface CommandParameters {
   getStatus: Record<string, never>;

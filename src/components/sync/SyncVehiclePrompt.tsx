@@ -23,10 +23,10 @@ export function SyncVehiclePrompt({ downloadIds, onClose }: SyncVehiclePromptPro
     ({ items }) => items.find((item) => item.download.id === downloadIds[0])?.download.startedAtMs,
   );
   const answer = useAction(async (_context, choice: { ids: number[]; vehicleId: string }) => {
-    await sync.chooseVehicle(choice.ids, choice.vehicleId);
     const isPaired = connection.store.getState().logger !== null;
     const isUnassigned = assignment.store.getState().vehicleId === null;
     if (isPaired && isUnassigned) await assignment.assignVehicle(choice.vehicleId);
+    await sync.chooseVehicle(choice.ids, choice.vehicleId);
   });
 
   const subtitle =

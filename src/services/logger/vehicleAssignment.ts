@@ -12,7 +12,7 @@ import { LoggerError } from '@/logger/loggerErrors';
 import type { ServiceContext } from '../serviceContext';
 import { isLinkUp, type LoggerConnection } from './loggerConnection';
 
-export interface AssignmentSnapshot {
+interface AssignmentSnapshot {
   vehicleId: string | null;
   /** True until the logger has the assignment. */
   isPending: boolean;

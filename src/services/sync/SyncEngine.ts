@@ -47,7 +47,8 @@ export class SyncEngine {
     if (isLinkUp(snapshot.state) && isRecording(snapshot)) {
       await this.connection.sendRequest('stopRecording', {});
     }
-    if (this.activeRun?.controller.signal.aborted) await this.activeRun.completion;
+    const isRunEnding = this.activeRun?.controller.signal.aborted || this.store.getState().problem;
+    if (isRunEnding) await this.activeRun?.completion;
     this.store.setState({ isPaused: false, problem: null });
     const { state, logger } = this.connection.store.getState();
     if (logger && state === 'connected' && !this.activeRun) this.startRun(logger.status.serial);

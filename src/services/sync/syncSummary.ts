@@ -6,7 +6,7 @@ import {
   type SyncSnapshot,
 } from './syncQueue';
 
-export type SyncPhase =
+type SyncPhase =
   | 'checking'
   | 'transferring'
   | 'analyzing'

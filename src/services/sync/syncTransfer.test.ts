@@ -129,6 +129,19 @@ describe.each([
   });
 });
 
+describe('a retry', () => {
+  it('takes effect while the stopped sync is still ending', async () => {
+    harness.context.fileStore.capacityBytes = 5000;
+    await harness.pairLogger();
+    await harness.waitUntil(() => harness.runtime.sync.store.getState().problem !== null);
+    harness.context.fileStore.capacityBytes = Infinity;
+
+    await syncNow();
+
+    await expectOneIdenticalSession();
+  });
+});
+
 describe('an imported session', () => {
   beforeEach(() => syncWithFaults());
 

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Divider } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
@@ -16,6 +16,8 @@ import { LoggerDrawing } from './LoggerDrawing';
 import { StatusMeters } from './StatusMeters';
 
 const AGE_REFRESH_INTERVAL_MS = 30_000;
+/** On a narrower screen the status line needs the drawing's width. */
+const MIN_WIDTH_FOR_DRAWING = 350;
 
 const READINESS_TONES: Record<LoggerReadiness, Tone> = {
   ready: 'success',
@@ -37,6 +39,7 @@ interface StatusCardProps {
 export function StatusCard({ logger, readiness }: StatusCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   const isStale = readiness === 'disconnected';
   const tone = READINESS_TONES[readiness];
   const age = useAge(logger.lastSeenAtMs);
@@ -59,11 +62,13 @@ export function StatusCard({ logger, readiness }: StatusCardProps): ReactElement
             ])}
           </Text>
         </View>
-        <LoggerDrawing
-          width={68}
-          statusLight={isStale ? 'raisedFill' : tone}
-          bluetoothLight={isStale ? 'raisedFill' : 'lapA'}
-        />
+        {width / fontScale >= MIN_WIDTH_FOR_DRAWING && (
+          <LoggerDrawing
+            width={68}
+            statusLight={isStale ? 'raisedFill' : tone}
+            bluetoothLight={isStale ? 'raisedFill' : 'lapA'}
+          />
+        )}
       </View>
       <Divider />
       <StatusMeters status={logger.status} isStale={isStale} />
