@@ -1,6 +1,7 @@
 import { EARLY_BRAKING_SCRIPT, THREE_LAP_SCRIPT } from '@dev/simulator/scripts';
 import { simulateRecording } from '@dev/simulator/simulateRecording';
 import { strToU8, zipSync } from 'fflate';
+import type { TFunction } from 'i18next';
 
 import { fetchInboxPage } from '@/api/inboxApi';
 
@@ -30,6 +31,16 @@ function openWithTwoSessions(app: AppDriver) {
     createSeedSession(earlyBraking),
   ];
   return app.open({ vehicles: [BIKE], sessions });
+}
+
+/** Opens the Send screen, and creates a user to send to. */
+async function openSendSignedIn(app: AppDriver, t: TFunction) {
+  const sharing = new SharingDriver(app, t);
+  const coach = await createApiUser(createIdentity('coach'));
+  await openWithTwoSessions(app);
+  await sharing.signIn('marta');
+  await sharing.openSend(TRACK_NAME);
+  return { sharing, coach };
 }
 
 test('a session arrives live, and opens offline with its tip in Compare and in Replay', async ({
@@ -113,11 +124,7 @@ test('an offline send stays pending, and goes out when the network returns', asy
   context,
   t,
 }) => {
-  const sharing = new SharingDriver(app, t);
-  const coach = await createApiUser(createIdentity('coach'));
-  await openWithTwoSessions(app);
-  await sharing.signIn('marta');
-  await sharing.openSend(TRACK_NAME);
+  const { sharing, coach } = await openSendSignedIn(app, t);
   await context.setOffline(true);
 
   await sharing.submitRecipient(coach.handle);
@@ -133,11 +140,7 @@ test('an upload that times out offers "Try again", and resumes after a restart',
   app,
   t,
 }) => {
-  const sharing = new SharingDriver(app, t);
-  const coach = await createApiUser(createIdentity('coach'));
-  await openWithTwoSessions(app);
-  await sharing.signIn('marta');
-  await sharing.openSend(TRACK_NAME);
+  const { sharing, coach } = await openSendSignedIn(app, t);
   await sharing.interceptRequests('/media', () => undefined);
 
   await sharing.submitRecipient(coach.handle);

@@ -57,8 +57,8 @@ test('send', async ({ app, context, page, t }) => {
   await context.setOffline(false);
   await secondChunk;
   await app.captureScreen('send-banner-uploading');
-  await app.getText(t('send.progressLabel', { handle: friend.handle })).click();
-  await expect(page.getByRole('progressbar', { name: friend.handle })).toBeVisible();
+  await app.getText(t('send.bannerSending', { handle: friend.handle })).click();
+  await expect(page.getByRole('progressbar', { name: t('send.sending') })).toBeVisible();
   await app.captureScreen('send-uploading');
 
   await app.getButton(t('send.cancel')).click();

@@ -29,7 +29,7 @@ export function SendBanner(): ReactElement | null {
     return (
       <ActivityBanner
         icon={Send}
-        title={t('send.progressLabel', { handle })}
+        title={t('send.bannerSending', { handle })}
         detail={formatPercent(activeSend.progress * 100)}
         progress={activeSend.progress}
         onPress={openSend}

@@ -63,13 +63,17 @@ const styles = StyleSheet.create({
     left: SCREEN_MARGIN,
     right: SCREEN_MARGIN,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     borderRadius: RADIUS.md,
     backgroundColor: DARK_COLORS.fill,
     boxShadow: `0 6px 20px ${DARK_COLORS.shadow}`,
   },
+  // A long action moves under the message rather than squeezing it.
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 220,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

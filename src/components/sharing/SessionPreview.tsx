@@ -33,18 +33,17 @@ export function SessionPreview({
   return (
     <View accessible style={styles.row}>
       <TrackThumbnail outline={outline} size={72} />
-      <View style={styles.columns}>
-        <View style={styles.description}>
-          <Text variant="headline" numberOfLines={2}>
-            {trackName}
-          </Text>
-          <Text variant="footnote" color="secondaryText" numberOfLines={2}>
-            {joinDetails([vehicleName, lapCount > 0 && t('common.lapCount', { count: lapCount })])}
-          </Text>
-          <Text variant="footnote" color="secondaryText">
-            {formatDateTime(startedAtMs)}
-          </Text>
-        </View>
+      <View style={styles.texts}>
+        <Text variant="headline" numberOfLines={2}>
+          {trackName}
+        </Text>
+        <Text variant="footnote" color="secondaryText" numberOfLines={3}>
+          {joinDetails([
+            formatDateTime(startedAtMs),
+            vehicleName,
+            lapCount > 0 && t('common.lapCount', { count: lapCount }),
+          ])}
+        </Text>
         {bestLapMs !== null && (
           <View style={styles.bestLap}>
             <Text variant="measurement">{formatLapTime(bestLapMs)}</Text>
@@ -60,14 +59,11 @@ export function SessionPreview({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  // On a narrow screen the best lap moves under the description.
-  columns: {
-    flex: 1,
+  texts: { flex: 1, gap: 2 },
+  bestLap: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.sm,
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
   },
-  description: { flexGrow: 1, flexBasis: 130 },
-  bestLap: { alignItems: 'flex-end' },
 });

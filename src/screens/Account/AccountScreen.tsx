@@ -42,10 +42,10 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
     <StackScreen title={t('account.title')}>
       <Card style={styles.profile}>
         <Avatar handle={account.handle} size={72} />
-        <Text variant="title" align="center" selectable style={styles.handle}>
+        <Text variant="headline" align="center" selectable style={styles.handle}>
           {formatHandle(account.handle)}
         </Text>
-        <Text color="secondaryText" align="center" style={styles.email}>
+        <Text variant="footnote" color="secondaryText" align="center" style={styles.email}>
           {account.email}
         </Text>
       </Card>

@@ -38,7 +38,9 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
             <Text variant="title">{t('common.appName')}</Text>
           </View>
           <View aria-hidden style={styles.illustration}>
-            <HairpinIllustration />
+            <View style={styles.drawing}>
+              <HairpinIllustration />
+            </View>
             <ExampleTip />
           </View>
           <View style={styles.texts}>
@@ -68,7 +70,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: DARK_COLORS.background },
   content: { flexGrow: 1 },
   brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SCREEN_MARGIN },
-  illustration: { flexGrow: 1, minHeight: 200, justifyContent: 'flex-end', overflow: 'hidden' },
+  illustration: { flexGrow: 1 },
+  drawing: { flexGrow: 1, minHeight: 160, marginTop: -SPACING.md, marginBottom: -SPACING.xl },
   texts: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
   actions: { gap: SPACING.md, padding: SCREEN_MARGIN },
 });

@@ -11,17 +11,17 @@ import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
 import { Avatar } from '@/components/sharing/Avatar';
 import { SessionPreview } from '@/components/sharing/SessionPreview';
+import { TransferProgress } from '@/components/sharing/TransferProgress';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSessionLabels } from '@/hooks/useSessionLabels';
 import { formatHandle } from '@/utils/handle';
 
 import { useItemAnswers } from '../hooks/useItemAnswers';
-import { DownloadProgress } from './DownloadProgress';
 
 export function InboxItemCard({ item }: { item: InboxItem }): ReactElement {
   const { t } = useTranslation();
-  const { formatAge } = useFormatters();
+  const { formatAge, formatBytes } = useFormatters();
   const { getTrackName } = useSessionLabels();
   const { acceptance, acceptanceProgress, refusal } = useItemAnswers(item);
   const [isConfirmingRefusal, setIsConfirmingRefusal] = useState(false);
@@ -45,12 +45,14 @@ export function InboxItemCard({ item }: { item: InboxItem }): ReactElement {
     <Card style={styles.card}>
       <View accessible style={styles.sender}>
         <Avatar handle={senderHandle} size={28} />
-        <Text variant="bodyStrong" style={styles.handle}>
-          {formatHandle(senderHandle)}
-        </Text>
-        <Text variant="footnote" color="secondaryText">
-          {formatAge(Date.parse(item.sentAt))}
-        </Text>
+        <View style={styles.senderTexts}>
+          <Text variant="bodyStrong" style={styles.handle}>
+            {formatHandle(senderHandle)}
+          </Text>
+          <Text variant="footnote" color="secondaryText">
+            {formatAge(Date.parse(item.sentAt))}
+          </Text>
+        </View>
       </View>
       <SessionPreview
         trackName={getTrackName(hasTrack ? { name: summary.trackName ?? '', number: 0 } : null)}
@@ -62,7 +64,10 @@ export function InboxItemCard({ item }: { item: InboxItem }): ReactElement {
       />
       {errorMessage ? <Notice icon={CircleAlert} tone="danger" message={errorMessage} /> : null}
       {acceptance.isPending ? (
-        <DownloadProgress sizeBytes={item.sizeBytes} progress={acceptanceProgress} />
+        <TransferProgress
+          label={t('inbox.downloading', { size: formatBytes(item.sizeBytes) })}
+          progress={acceptanceProgress}
+        />
       ) : (
         <View style={styles.buttons}>
           <Button
@@ -97,7 +102,14 @@ export function InboxItemCard({ item }: { item: InboxItem }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  sender: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  sender: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  senderTexts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
   handle: { flexGrow: 1, flexShrink: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, minWidth: '45%' },

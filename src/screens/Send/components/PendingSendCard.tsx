@@ -6,14 +6,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
-import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
-import { Avatar } from '@/components/sharing/Avatar';
+import { TransferProgress } from '@/components/sharing/TransferProgress';
 import { SPACING } from '@/constants/layout';
 import type { PendingSend } from '@/database/sendRepository';
 import { useAction } from '@/hooks/useAction';
@@ -29,18 +27,17 @@ import type { SharingFailure } from '@/types/sharing';
 export function PendingSendCard({ send }: { send: PendingSend }): ReactElement {
   const { t } = useTranslation();
   const { sendQueue } = useAppRuntime().sharing;
-  const { formatDateTime, formatPercent } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const { getTrackName } = useSessionLabels();
   const scoring = useSessionScoring(send.sessionId).data;
   const activeSend = useActiveSend();
   const cancellation = useAction(() => sendQueue.cancelSend(send.id));
 
   const handle = send.recipientHandle;
-  const progress = activeSend?.sendId === send.id ? activeSend.progress : null;
+  const isActive = activeSend?.sendId === send.id;
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Avatar handle={handle} />
         <View style={styles.texts}>
           <Text variant="bodyStrong">{t('send.to', { handle })}</Text>
           <Text variant="footnote" color="secondaryText">
@@ -51,10 +48,6 @@ export function PendingSendCard({ send }: { send: PendingSend }): ReactElement {
               ])}
           </Text>
         </View>
-        {progress !== null && (
-          <Text variant="measurementSmall">{formatPercent(progress * 100)}</Text>
-        )}
-        {progress === null && !send.failure && <Badge label={t('send.waiting')} />}
         <View style={styles.cancelButton}>
           <IconButton
             icon={X}
@@ -64,10 +57,14 @@ export function PendingSendCard({ send }: { send: PendingSend }): ReactElement {
           />
         </View>
       </View>
-      {progress !== null && (
-        <ProgressBar progress={progress} label={t('send.progressLabel', { handle })} />
+      {send.failure && !isActive ? (
+        <SendFailure sendId={send.id} failure={send.failure} />
+      ) : (
+        <TransferProgress
+          label={isActive ? t('send.sending') : t('send.waiting')}
+          progress={isActive ? activeSend.progress : 0}
+        />
       )}
-      {progress === null && send.failure && <SendFailure sendId={send.id} failure={send.failure} />}
     </Card>
   );
 }

@@ -35,7 +35,7 @@ const LAPS = [
 export function HairpinIllustration(): ReactElement {
   const { background, accentFill } = DARK_COLORS;
   return (
-    <Svg width="100%" height="100%" viewBox="0 0 390 440" style={StyleSheet.absoluteFill}>
+    <Svg width="100%" height="100%" viewBox="0 0 390 400" style={StyleSheet.absoluteFill}>
       <Defs>
         <RadialGradient id="glow">
           <Stop offset="0" stopColor={accentFill} stopOpacity={0.5} />
@@ -44,11 +44,11 @@ export function HairpinIllustration(): ReactElement {
         <LinearGradient id="fade" x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={background} stopOpacity={1} />
           <Stop offset="0.1" stopColor={background} stopOpacity={0} />
-          <Stop offset="0.84" stopColor={background} stopOpacity={0} />
+          <Stop offset="0.9" stopColor={background} stopOpacity={0} />
           <Stop offset="1" stopColor={background} stopOpacity={1} />
         </LinearGradient>
       </Defs>
-      <Circle cx={250} cy={200} r={220} fill="url(#glow)" />
+      <Circle cx={250} cy={195} r={205} fill="url(#glow)" />
       <G transform="translate(236 168) rotate(-22)" fill="none">
         <Path d={KERBS} stroke={MAP_COLORS.marker} strokeWidth={10} />
         <Path d={KERBS} stroke={MAP_COLORS.red} strokeWidth={10.4} strokeDasharray="13 13" />
@@ -63,7 +63,7 @@ export function HairpinIllustration(): ReactElement {
           </G>
         ))}
       </G>
-      <Rect x={-700} y={-1} width={1400} height={442} fill="url(#fade)" />
+      <Rect x={-700} y={-1} width={1400} height={402} fill="url(#fade)" />
     </Svg>
   );
 }

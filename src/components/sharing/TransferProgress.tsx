@@ -1,22 +1,20 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ProgressBar } from '@/components/common/ProgressBar';
-import { Text } from '@/components/common/Text';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 
-interface DownloadProgressProps {
-  sizeBytes: number;
+import { ProgressBar } from '../common/ProgressBar';
+import { Text } from '../common/Text';
+
+interface TransferProgressProps {
+  label: string;
   /** From 0 to 1. */
   progress: number;
 }
 
-export function DownloadProgress({ sizeBytes, progress }: DownloadProgressProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatBytes, formatPercent } = useFormatters();
-  const label = t('inbox.downloading', { size: formatBytes(sizeBytes) });
+export function TransferProgress({ label, progress }: TransferProgressProps): ReactElement {
+  const { formatPercent } = useFormatters();
   return (
     <View style={styles.container}>
       <View style={styles.texts}>
