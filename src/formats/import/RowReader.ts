@@ -1,5 +1,6 @@
 import { parseNumber } from './cellValues';
 import { ImportError } from './importError';
+import { InterpolatedRowFilter } from './InterpolatedRowFilter';
 import type { Table } from './table';
 
 /** A file with a larger share of invalid rows is refused; below it, those rows are left out. */
@@ -33,16 +34,18 @@ export interface RowReaderResult {
 /** Collects the GPS fixes among a table's rows. */
 export class RowReader {
   private readonly samples: RawSamples;
+  private readonly interpolatedRowFilter: InterpolatedRowFilter | null;
   private startedAtMs: number | null = null;
   private firstTimeMs = NaN;
   private previousTimeMs = NaN;
-  private previousHeading = NaN;
   private validRowCount = 0;
   private unorderedRowCount = 0;
   private invalidRowCount = 0;
   private firstInvalidValue: { lineNumber: number; value: string } | null = null;
 
   constructor(private readonly table: Table) {
+    this.interpolatedRowFilter =
+      table.columns.fixRate >= 0 ? new InterpolatedRowFilter(table.columns) : null;
     const accelerations = table.columns.accelerations.map((): number[] => []);
     this.samples = {
       elapsedMs: [],
@@ -60,6 +63,8 @@ export class RowReader {
     const { table } = this;
     const { columns } = table;
     if (columns.isNewFix >= 0 && parseNumber(cells[columns.isNewFix]) === 0) return;
+    // RaceChrono repeats the position, without a speed, in the rows after its last fix.
+    if (this.interpolatedRowFilter && cells[columns.speed] === '') return;
 
     const lat = parseNumber(cells[columns.lat]) * table.latFactor;
     const lon = parseNumber(cells[columns.lon]) * table.lonFactor;
@@ -84,7 +89,7 @@ export class RowReader {
     const elapsedMs = timeMs - this.firstTimeMs;
     const isRepeatedFix = speed >= MIN_MOVING_SPEED && this.isRepeatedPosition(lat, lon);
     if (elapsedMs < 0 || (isRepeatedFix && table.format !== 'kerbline')) return;
-    if (columns.fixRate >= 0 && this.isInterpolatedRow(cells, elapsedMs)) return;
+    if (this.interpolatedRowFilter?.isFix(cells, elapsedMs) === false) return;
     this.appendSample(cells, elapsedMs, lat, lon, speed);
   }
 
@@ -132,23 +137,6 @@ export class RowReader {
   private isRepeatedPosition(lat: number, lon: number): boolean {
     const lastIndex = this.samples.lat.length - 1;
     return lat === this.samples.lat[lastIndex] && lon === this.samples.lon[lastIndex];
-  }
-
-  /**
-   * RaceChrono writes a row for each update of any sensor, with an interpolated position. The
-   * heading changes only on a fix; where it stays the same, the receiver's rate decides.
-   */
-  private isInterpolatedRow(cells: string[], elapsedMs: number): boolean {
-    const { columns } = this.table;
-    const heading = parseNumber(cells[columns.heading]);
-    const hasNewHeading = Math.abs(heading - this.previousHeading) > 0;
-    this.previousHeading = heading;
-
-    const fixIntervalMs = 1000 / parseNumber(cells[columns.fixRate]);
-    if (!Number.isFinite(fixIntervalMs)) return false;
-    const sinceLastFixMs = elapsedMs - this.samples.elapsedMs[this.samples.elapsedMs.length - 1]!;
-    const minIntervalMs = hasNewHeading ? fixIntervalMs / 2 : fixIntervalMs;
-    return sinceLastFixMs >= 0 && sinceLastFixMs < minIntervalMs;
   }
 
   private appendSample(

@@ -107,6 +107,43 @@ describe('RaceChrono CSV', () => {
     expect([...recording.t]).toEqual([0, 100, 200]);
   });
 
+  it('keeps each row with a new heading, also when the stated rate is too high', () => {
+    const rows = [
+      [0, 10],
+      [910, 10],
+      [1000, 11],
+      [1500, 11],
+    ].map(
+      ([timeMs, heading]) =>
+        `${1749902400 + timeMs! / 1000},0,7,${heading},1.1,${50 + timeMs! * 1.8e-7},8,20`,
+    );
+
+    const { recording } = parseText([...VERSION_3_HEADER, ...rows].join('\n'));
+
+    expect([...recording.t]).toEqual([0, 910, 1000]);
+  });
+
+  it('does not count the rows after the last fix as invalid', () => {
+    const rows = [
+      '1749902400,0,0,0,10,50,8,0',
+      '1749902400.1,0,0,0,10,50,8,0',
+      '1749902400.2,0,0,,,50,8,',
+    ];
+
+    expect(parseText([...VERSION_3_HEADER, ...rows].join('\n')).invalidRowCount).toBe(0);
+  });
+
+  it('dates version 1 by its creation day and its time of day', () => {
+    const text = [
+      'Created,14/06/2025,11:59',
+      'Lap #,Timestamp (s),Latitude (deg),Longitude (deg),Speed (m/s),Trap name',
+      'N/A,43200.000,50,8,0,',
+      'N/A,43201.000,50,8,0,',
+    ].join('\n');
+
+    expect(parseText(text).startedAtMs).toBe(FILE_START_TIME_MS);
+  });
+
   it('leaves out the rows that repeat a fix in version 2', () => {
     const text = [
       'Time (s),Session fragment #,Speed (m/s) *obd,Speed (m/s),Latitude (deg),Longitude (deg)',
@@ -141,6 +178,16 @@ describe('TrackAddict CSV', () => {
 
   it('does not count comment lines as invalid rows', () => {
     expect(parseText(text).invalidRowCount).toBe(0);
+  });
+
+  it('reads segment mode, whose rows lack the prediction columns of its header', () => {
+    const segmentText = [
+      'Time,Lap,Predicted Lap Time,Predicted vs Best Lap,GPS_Update,GPS_Delay,Latitude,Longitude,Speed (Km/h)',
+      '0.000,0,1,0.000,50.0000,8,80',
+      '1.000,0,1,0.000,50.0002,8,80',
+    ].join('\n');
+
+    expect([...parseText(segmentText).recording.lat]).toEqual([50, 50.0002]);
   });
 
   it('takes the date from the UTC column', () => {

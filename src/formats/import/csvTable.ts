@@ -36,6 +36,7 @@ function splitCsvRows(text: string, delimiter: string): string[][] {
 function findDialect(cells: string[]): Dialect | undefined {
   if (!cells.some((cell) => POSITION_HEADING_PATTERN.test(cell))) return undefined;
   const names = cells.map((cell) => parseColumnHeading(cell).name);
+  if (!names.includes('latitude') && !names.includes('longitude')) return undefined;
   return CSV_DIALECTS.find(({ signatures }) =>
     signatures.some((signature) => signature.every((name) => names.includes(name))),
   );
@@ -47,12 +48,13 @@ function createTable(
   dialect: Dialect,
   delimiter: string,
 ): Table {
-  const headings = readHeadings(rows.slice(headerRowIndex));
+  const tableRows = rows.slice(headerRowIndex);
+  const headings = dropUnwrittenHeadings(readHeadings(tableRows), tableRows);
   const columns = findColumnIndices(headings, dialect);
   const properties = readProperties(rows.slice(0, headerRowIndex));
   const speedHeading = headings[columns.speed]!;
   const trackName = properties.get('track') || properties.get('trackname');
-  const headerTimeMs = parseIsoTimeMs(properties.get('dateutc') ?? '');
+  const timeOriginMs = findTimeOriginMs(properties);
 
   return {
     format: dialect.format,
@@ -68,7 +70,7 @@ function createTable(
     parseTimeMs,
     getUnixTimeMs(timeMs) {
       if (timeMs >= MIN_UNIX_TIME_MS) return timeMs;
-      return Number.isNaN(headerTimeMs) ? null : headerTimeMs + timeMs;
+      return Number.isNaN(timeOriginMs) ? null : timeOriginMs + timeMs;
     },
   };
 }
@@ -85,6 +87,23 @@ function readHeadings(rows: string[][]): ColumnHeading[] {
     unit: heading.unit || normalizeName(units[index] ?? ''),
     source: heading.source || normalizeName(sources[index] ?? ''),
   }));
+}
+
+/**
+ * In segment mode, TrackAddict names two prediction columns that its rows do not have. A latitude
+ * then stands where the header has the `GPS_Update` flag.
+ */
+function dropUnwrittenHeadings(headings: ColumnHeading[], rows: string[][]): ColumnHeading[] {
+  const flagIndex = headings.findIndex(({ name }) => name === 'gpsupdate');
+  const firstDataRow = rows.find((cells) => isNumeric(cells[0]!));
+  const isMisaligned = Math.abs(parseNumber(firstDataRow?.[flagIndex])) > 1;
+  return isMisaligned ? headings.filter(({ name }) => !name.startsWith('predicted')) : headings;
+}
+
+/** Returns the Unix time of a time of 0, or NaN. RaceChrono's version 1 counts from midnight UTC. */
+function findTimeOriginMs(properties: Map<string, string>): number {
+  const [day, month, year] = properties.get('created')?.split('/') ?? [];
+  return parseIsoTimeMs(properties.get('dateutc') ?? `${year}-${month}-${day}T00:00:00Z`);
 }
 
 /** Reads the "name,value" rows above the header. */

@@ -38,7 +38,13 @@ export const CSV_DIALECTS: CsvDialect[] = [
   },
   {
     format: 'raceChrono',
-    signatures: [['fragmentid'], ['sessionfragment'], ['trapname'], ['lapnumber'], ['bearing']],
+    signatures: [
+      ['fragmentid'],
+      ['sessionfragment'],
+      ['trapname'],
+      ['lapnumber'],
+      ['lap', 'bearing'],
+    ],
     columns: {
       ...POSITION_COLUMNS,
       time: ['timestamp', 'time'],

@@ -81,6 +81,7 @@ describe('a refused file', () => {
     ['', 'emptyFile'],
     ['\ufeff\r\n \r\n', 'emptyFile'],
     ['name,email\nAda,ada@example.com\n', 'unknownFormat'],
+    ['GPS Time,Longitude,Latitude,Bearing\n1,8,50,0\n', 'unknownFormat'],
     ['<gpx><trkpt lat="50" lon="8"/></gpx>', 'unknownFormat'],
     ['Record,Time,Latitude,Longitude,Speed\n', 'noSamples'],
   ])('%j has the reason %s', (text, code) => {
