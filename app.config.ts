@@ -1,8 +1,22 @@
 import type { ExpoConfig } from 'expo/config';
 
+import de from './src/i18n/locales/de.json';
+import enIos from './src/i18n/locales/en/ios.json';
+import es from './src/i18n/locales/es.json';
+import it from './src/i18n/locales/it.json';
+import pl from './src/i18n/locales/pl.json';
+
 const BRAND_BACKGROUND = '#020617';
 const APPLICATION_ID = 'com.kerbline.app';
-const LANGUAGES = ['en', 'pl', 'de', 'it', 'es'];
+
+/** The `ios` key keeps the permission texts out of Android's resources. */
+const LOCALES = {
+  en: { ios: enIos },
+  pl: { ios: pl.ios },
+  de: { ios: de.ios },
+  it: { ios: it.ios },
+  es: { ios: es.ios },
+};
 
 const {
   KERBLINE_API_URL: apiUrl = 'http://localhost:8787',
@@ -20,6 +34,7 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: LOCALES,
   ios: { bundleIdentifier: APPLICATION_ID },
   android: {
     package: APPLICATION_ID,
@@ -42,10 +57,24 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_BACKGROUND },
     ],
-    ['expo-localization', { supportedLocales: LANGUAGES }],
+    ['expo-localization', { supportedLocales: Object.keys(LOCALES) }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
-    ['react-native-ble-plx', { neverForLocation: true, modes: ['central'] }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: enIos.NSPhotoLibraryUsageDescription,
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'react-native-ble-plx',
+      {
+        bluetoothAlwaysPermission: enIos.NSBluetoothAlwaysUsageDescription,
+        neverForLocation: true,
+        modes: ['central'],
+      },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapKey }],
   ],
   extra: { apiUrl, sentryDsn, hasAndroidMapKey: Boolean(androidMapKey) },

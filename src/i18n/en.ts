@@ -10,6 +10,7 @@ import firmwareSection from './locales/en/firmware.json';
 import garageSection from './locales/en/garage.json';
 import importSection from './locales/en/import.json';
 import inboxSection from './locales/en/inbox.json';
+import iosSection from './locales/en/ios.json';
 import liveSection from './locales/en/live.json';
 import mapSection from './locales/en/map.json';
 import replaySection from './locales/en/replay.json';
@@ -33,6 +34,7 @@ export const en = {
   garage: garageSection,
   import: importSection,
   inbox: inboxSection,
+  ios: iosSection,
   live: liveSection,
   map: mapSection,
   replay: replaySection,
