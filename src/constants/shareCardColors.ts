@@ -8,7 +8,6 @@ export const SHARE_CARD_COLORS = {
   rule: 'rgba(168, 181, 201, 0.22)',
   trackEdge: '#475a7d',
   trackSurface: '#0a1124',
-  kerb: '#ef4444',
   personalBest: '#e9d5ff',
   personalBestBackground: 'rgba(147, 51, 234, 0.45)',
   logoBackground: '#ffffff',

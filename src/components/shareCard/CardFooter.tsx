@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
+import { BrandMark } from '@/components/common/BrandMark';
 import { SHARE_CARD_COLORS } from '@/constants/shareCardColors';
 
 import { CardText } from './CardText';
@@ -36,10 +36,7 @@ export function Wordmark(): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.wordmark}>
-      <Svg width={28} height={10}>
-        <Path d="M4 0h7l-4 10H0zM21 0h7l-4 10h-7z" fill={SHARE_CARD_COLORS.kerb} />
-        <Path d="M12.500 0h7l-4 10h-7z" fill={SHARE_CARD_COLORS.text} />
-      </Svg>
+      <BrandMark size={18} />
       <CardText variant="caption" size={12}>
         {t('common.appName')}
       </CardText>
