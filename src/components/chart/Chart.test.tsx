@@ -77,6 +77,12 @@ it('marks a gap and draws no line across it', async () => {
   expect(screen.getByTestId('series:speed').props.d).toMatch(/^M36,.*L116,.*M156,.*L236,/);
 });
 
+it('draws nothing after a gap that reaches the end', async () => {
+  await renderChart([{ start: 40, end: 100 }]);
+
+  expect(screen.getByTestId('series:speed').props.d).toMatch(/^M36,[^M]*L116,[^M]*$/);
+});
+
 it('lets a screen reader step the cursor', async () => {
   const { cursor } = await renderChart();
 

@@ -20,14 +20,14 @@ interface ChartCursorProps {
 export function ChartCursor({ cursor, layout }: ChartCursorProps): ReactElement | null {
   const styles = useStyles();
   const x = useStore(cursor);
-  const { plot, xDomain, scaleX, scaleY } = layout;
+  const { plot, xDomain, yDomain, scaleX, scaleY } = layout;
   if (x < xDomain.start || x > xDomain.end) return null;
   return (
     <View testID="chartCursor" style={[styles.cursor, { transform: [{ translateX: scaleX(x) }] }]}>
       <View style={[styles.line, { top: plot.top, height: plot.bottom - plot.top }]} />
       {layout.lines.map(({ series }) => {
         const y = interpolateSeries(series, x);
-        if (Number.isNaN(y)) return null;
+        if (!(y >= yDomain.start && y <= yDomain.end)) return null;
         const style = { backgroundColor: series.color, transform: [{ translateY: scaleY(y) }] };
         return <View key={series.id} style={[styles.dot, style]} />;
       })}

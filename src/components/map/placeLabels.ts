@@ -44,7 +44,7 @@ interface LabelEnvironment {
 function estimateLabelSize({ kind, text }: MapLabel): ViewSize {
   return kind === 'caption'
     ? { width: text.length * 5.5 + 2, height: 10 }
-    : { width: Math.ceil(text.length * 6.4) + 16, height: 22 };
+    : { width: Math.ceil(text.length * 6) + 16, height: 22 };
 }
 
 export function createCenteredRect(center: ViewPoint, { width, height }: ViewSize): ViewRect {

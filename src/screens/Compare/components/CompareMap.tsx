@@ -14,6 +14,7 @@ import type { Comparison } from '@/types/comparison';
 import type { GeoPoint } from '@/types/geo';
 import type { MapMarker } from '@/types/map';
 
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import type { LinkedCursor } from '../hooks/useLinkedCursor';
 import { DRAWING_ORDER, LAP_MAP_COLORS } from '../lapColors';
 import {
@@ -56,6 +57,7 @@ export function CompareMap({
   onModeChange,
 }: CompareMapProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { layout, traces } = comparison;
   const { positions, playback, seekToDistance, openPlayback } = linkedCursor;
   const trackScene = useMemo(() => createTrackScene(layout), [layout]);
@@ -98,7 +100,7 @@ export function CompareMap({
         <MapChip
           icon={Play}
           label={t('chart.play')}
-          isIconOnly={isFocused}
+          isIconOnly={isFocused || isNarrow}
           onPress={openPlayback}
         />
       )}

@@ -24,6 +24,8 @@ import { SegmentChips } from './SegmentChips';
 /** Fractions of the screen's height, chosen so that the map and both charts fit on it together. */
 const MAP_HEIGHT_FRACTION = 0.27;
 const CHART_HEIGHT_FRACTIONS = { portrait: 0.118, landscape: 0.235 };
+const MIN_MAP_HEIGHT = 200;
+const CHART_HEIGHT_LIMITS = [76, 160] as const;
 const DEFAULT_MAP_MODES: Record<'lap' | 'focus', MapMode> = { lap: 'faster', focus: 'lines' };
 
 interface ComparisonViewProps {
@@ -72,7 +74,7 @@ export function ComparisonView({
             isLandscape
               ? { flex: 1 }
               : {
-                  height: Math.round(height * MAP_HEIGHT_FRACTION),
+                  height: Math.max(MIN_MAP_HEIGHT, Math.round(height * MAP_HEIGHT_FRACTION)),
                   marginTop: focus ? SPACING.sm : 0,
                 }
           }
@@ -96,7 +98,7 @@ export function ComparisonView({
             focus={focus}
             channel={channel}
             onChannelChange={setChannel}
-            chartHeight={Math.round(clampValue(chartHeight, 76, 160))}
+            chartHeight={Math.round(clampValue(chartHeight, ...CHART_HEIGHT_LIMITS))}
           />
           <DataNotices comparison={comparison} range={range} />
         </>

@@ -15,6 +15,7 @@ import type { Session } from '@/types/session';
 import { formatHandle } from '@/utils/handle';
 import { createLapPair } from '@/utils/lapPair';
 
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { SideBadge } from './SideBadge';
 
 interface LapSelectorsProps {
@@ -27,10 +28,12 @@ export function LapSelectors({ pair, onPress }: LapSelectorsProps): ReactElement
   const { colors } = useTheme();
   const { formatLapTime, formatDate, formatShortDate, formatTime } = useFormatters();
   const { getInvalidReasonLabel } = useSessionLabels();
+  const isNarrow = useIsNarrow();
 
   /** The first of sender, vehicle, day and time that tells the two sessions apart. */
-  function describeSession(session: Session): string {
+  function describeSession(session: Session): string | null {
     const { a, b } = createLapPair((side) => pair[side].session);
+    if (isNarrow && a.id === b.id) return null;
     if (session.senderHandle && a.senderHandle !== b.senderHandle)
       return formatHandle(session.senderHandle);
     if (a.vehicleNameSnapshot !== b.vehicleNameSnapshot) return session.vehicleNameSnapshot;
@@ -62,22 +65,20 @@ export function LapSelectors({ pair, onPress }: LapSelectorsProps): ReactElement
           >
             <View style={styles.timeRow}>
               <SideBadge side={side} />
-              <Text variant="measurement" maxFontSizeMultiplier={1.2}>
+              <Text variant="measurement" maxFontSizeMultiplier={1.1} style={styles.time}>
                 {time}
-              </Text>
-            </View>
-            <View style={styles.detailsRow}>
-              <Text
-                variant="footnote"
-                color="secondaryText"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                style={styles.details}
-              >
-                {details}
               </Text>
               <ChevronDown size={14} color={colors.secondaryText} />
             </View>
+            <Text
+              variant="footnote"
+              color="secondaryText"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={styles.details}
+            >
+              {details}
+            </Text>
           </Card>
         );
       })}
@@ -88,7 +89,7 @@ export function LapSelectors({ pair, onPress }: LapSelectorsProps): ReactElement
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   card: { flex: 1, padding: 0, paddingHorizontal: 10, paddingVertical: SPACING.sm },
-  timeRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  details: { flex: 1, fontSize: 12 },
-  detailsRow: { flexDirection: 'row', alignItems: 'center', marginRight: -2 },
+  timeRow: { flexDirection: 'row', alignItems: 'center' },
+  time: { flex: 1, marginLeft: 6 },
+  details: { fontSize: 12 },
 });

@@ -1,15 +1,15 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
+import { useListRowStyles } from '@/components/common/listRowStyles';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSessionLabels } from '@/hooks/useSessionLabels';
-import { createStyleHook } from '@/hooks/useTheme';
 import { LAP_SIDES, type LapOption, type LapPair, type LapSide } from '@/types/comparison';
 import { getOtherSide } from '@/utils/lapPair';
 
@@ -37,7 +37,7 @@ export function LapOptionRow({
   const { t } = useTranslation();
   const { formatLapTime, formatDelta } = useFormatters();
   const { getInvalidReasonLabel } = useSessionLabels();
-  const styles = useStyles();
+  const rowStyles = useListRowStyles();
   const { id, number, timeMs, invalidReason, isPersonalBest } = option;
   const currentSide = LAP_SIDES.find((candidate) => pair[candidate].id === id);
   const otherLap = pair[getOtherSide(side)];
@@ -49,9 +49,10 @@ export function LapOptionRow({
       onPress={() => onPress()}
       style={[
         styles.row,
-        isFirst && styles.firstRow,
-        isLast && styles.lastRow,
-        currentSide === side && styles.selectedRow,
+        rowStyles.row,
+        isFirst && rowStyles.firstRow,
+        isLast && rowStyles.lastRow,
+        currentSide === side && rowStyles.selectedRow,
       ]}
     >
       <Text variant="footnote" color="secondaryText" style={styles.number}>
@@ -79,7 +80,7 @@ export function LapOptionRow({
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -87,14 +88,7 @@ const useStyles = createStyleHook((colors) => ({
     minHeight: 48,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
   },
-  firstRow: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.md, borderTopRightRadius: RADIUS.md },
-  lastRow: { borderBottomLeftRadius: RADIUS.md, borderBottomRightRadius: RADIUS.md },
-  selectedRow: { backgroundColor: colors.accentBackground },
   number: { minWidth: 46 },
   badges: {
     flex: 1,
@@ -103,4 +97,4 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     gap: SPACING.xs,
   },
-}));
+});
