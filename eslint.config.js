@@ -90,7 +90,7 @@ module.exports = defineConfig([
               'subtitle',
               'message',
               'placeholder',
-              'hint',
+              '.*[hH]int',
               'description',
             ],
           },
