@@ -29,6 +29,7 @@ export default defineConfig<AppOptions>({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'season', testMatch: 'benchmarks/season.bench.ts' },
     {
       name: 'screenshots-en',
       testMatch: SCREENSHOT_TOURS,

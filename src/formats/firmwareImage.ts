@@ -3,7 +3,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { computeSha256Hex } from '@/utils/sha256';
 import type { Steps } from '@/utils/steps';
 
-export const MAX_FIRMWARE_IMAGE_BYTES = 4_000_000;
+const MAX_FIRMWARE_IMAGE_BYTES = 4_000_000;
 
 // The MCUboot layout: header, payload, optional protected TLV area, TLV area. All little-endian.
 const HEADER_MAGIC = 0x96f3b83d;
