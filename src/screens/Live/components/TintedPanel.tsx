@@ -32,6 +32,8 @@ export function TintedPanel({ tone, style, children }: TintedPanelProps): ReactE
 const styles = StyleSheet.create({
   panel: {
     flexGrow: 1,
+    // Holds a two-line message, so that the layout stays still when the content changes.
+    minHeight: 112,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,

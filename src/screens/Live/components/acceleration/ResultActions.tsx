@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
 import { SPACING } from '@/constants/layout';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
@@ -17,23 +18,26 @@ interface ResultActionsProps {
 export function ResultActions({ isSaved, onEditNote }: ResultActionsProps): ReactElement {
   const { t } = useTranslation();
   const { acceleration } = useAppRuntime().live;
-  const size = useIsLandscape() ? 'small' : 'regular';
+  const isLandscape = useIsLandscape();
+  const noteButtonProps = {
+    label: t('acceleration.note'),
+    icon: NotebookPen,
+    isDisabled: !isSaved,
+    onPress: onEditNote,
+  };
   return (
     <View style={styles.row}>
-      <Button
-        label={t('acceleration.note')}
-        variant="secondary"
-        size={size}
-        icon={NotebookPen}
-        isDisabled={!isSaved}
-        onPress={onEditNote}
-      />
+      {isLandscape ? (
+        <IconButton {...noteButtonProps} />
+      ) : (
+        <Button {...noteButtonProps} variant="secondary" />
+      )}
       <Button
         label={t('acceleration.runAgain')}
-        size={size}
+        size={isLandscape ? 'small' : 'regular'}
         icon={RotateCw}
         onPress={() => acceleration.dismissResult()}
-        style={styles.mainButton}
+        style={!isLandscape && styles.mainButton}
       />
     </View>
   );
@@ -41,5 +45,5 @@ export function ResultActions({ isSaved, onEditNote }: ResultActionsProps): Reac
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  mainButton: { flexGrow: 1, flexShrink: 1 },
+  mainButton: { flex: 1 },
 });

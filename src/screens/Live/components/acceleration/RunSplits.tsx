@@ -42,6 +42,6 @@ export function RunSplits({ run }: RunSplitsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   split: { flexGrow: 1, gap: 2 },
 });

@@ -40,7 +40,7 @@ export function FinishedLap({ lap }: FinishedLapProps): ReactElement {
     <TintedPanel tone={tone}>
       <FittedNumber value={formatLapTime(lap.timeMs)} digitCount={6} maxFontSize={104} />
       <View style={styles.details}>
-        <Text variant="bodyStrong" color={tone} style={styles.caption}>
+        <Text variant="footnoteStrong" color={tone} style={styles.caption}>
           {joinDetails([
             t('live.status.lap', { number: lap.number }),
             lap.isNewBest && t('live.newBest'),

@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { NO_VALUE, Stat } from '@/components/common/Stat';
 import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useTelemetry } from '@/hooks/useLive';
 import type { TelemetrySnapshot } from '@/services/live/LiveTelemetry';
+
+/** The width of the screen, or of its half in landscape, that fits three times in large type. */
+const MIN_WIDTH_FOR_LARGE_TYPE = 375;
 
 interface LapTimeProps {
   label: string;
@@ -18,18 +22,20 @@ interface LapTimeProps {
 }
 
 function LapTime({ label, selectTimeMs, formatTime, color }: LapTimeProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = useIsLandscape() ? 2 : 1;
+  const hasLargeType = width / columnCount / fontScale >= MIN_WIDTH_FOR_LARGE_TYPE;
   const time = useTelemetry((snapshot) => {
     const timeMs = selectTimeMs(snapshot) ?? null;
     return timeMs === null ? null : formatTime(timeMs);
   });
   return (
-    <View style={styles.column}>
-      <Stat
-        label={label}
-        value={time ?? NO_VALUE}
-        color={time === null ? 'secondaryText' : color}
-      />
-    </View>
+    <Stat
+      label={label}
+      value={time ?? NO_VALUE}
+      variant={hasLargeType ? 'measurementLarge' : 'measurement'}
+      color={time === null ? 'secondaryText' : color}
+    />
   );
 }
 
@@ -39,28 +45,39 @@ export function LapTimes(): ReactElement {
   const isLastLapInvalid = useTelemetry(({ timing }) => Boolean(timing?.lastLap?.invalidReason));
   return (
     <Card style={styles.card}>
-      <LapTime
-        label={t('live.thisLap')}
-        selectTimeMs={({ sample, timing }) => sample && timing?.lapTimeMs}
-        formatTime={formatClockTime}
-      />
-      <LapTime
-        label={t('live.lastLap')}
-        selectTimeMs={({ timing }) => timing?.lastLap?.timeMs}
-        formatTime={formatLapTime}
-        color={isLastLapInvalid ? 'secondaryText' : 'text'}
-      />
-      <LapTime
-        label={t('live.bestLap')}
-        selectTimeMs={({ timing }) => timing?.bestLapTimeMs}
-        formatTime={formatLapTime}
-        color="personalBest"
-      />
+      <View style={styles.runningTime}>
+        <LapTime
+          label={t('live.thisLap')}
+          selectTimeMs={({ sample, timing }) => sample && timing?.lapTimeMs}
+          formatTime={formatClockTime}
+        />
+      </View>
+      <View style={styles.finishedTime}>
+        <LapTime
+          label={t('live.lastLap')}
+          selectTimeMs={({ timing }) => timing?.lastLap?.timeMs}
+          formatTime={formatLapTime}
+          color={isLastLapInvalid ? 'secondaryText' : 'text'}
+        />
+      </View>
+      <View style={styles.finishedTime}>
+        <LapTime
+          label={t('live.bestLap')}
+          selectTimeMs={({ timing }) => timing?.bestLapTimeMs}
+          formatTime={formatLapTime}
+          color="personalBest"
+        />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: SPACING.xs, padding: SPACING.md },
-  column: { flex: 1 },
+  card: {
+    flexDirection: 'row',
+    gap: SPACING.xs,
+    padding: SPACING.md,
+  },
+  runningTime: { flex: 3 },
+  finishedTime: { flex: 4 },
 });

@@ -34,8 +34,8 @@ function ConnectPrompt(): ReactElement {
   return (
     <EmptyState
       icon={Gauge}
-      // The drawing is too tall for landscape; a tone replaces it with a tile.
-      tone={isLandscape ? 'accent' : undefined}
+      // The drawing would push the button off a landscape screen.
+      illustration={isLandscape ? false : undefined}
       title={t('live.connect.title')}
       message={isPaired ? t('live.connect.disconnectedMessage') : t('live.connect.unpairedMessage')}
       action={{

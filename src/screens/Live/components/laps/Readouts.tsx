@@ -58,7 +58,7 @@ export function Readouts(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  timing: { flex: 4, minHeight: 112 },
+  timing: { flexGrow: 2 },
   gauges: { flexDirection: 'row', gap: SPACING.sm },
   columns: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
   column: { flex: 1, gap: SPACING.sm },

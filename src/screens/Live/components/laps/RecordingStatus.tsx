@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/common/Badge';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useRecordingKind, useTelemetry } from '@/hooks/useLive';
 import { joinDetails } from '@/i18n/formatters';
 
@@ -12,10 +13,10 @@ export function RecordingStatus(): ReactElement {
   const { t } = useTranslation();
   const recordingKind = useRecordingKind();
   const lapNumber = useTelemetry(({ timing }) => timing?.lapNumber ?? null);
-  const label = joinDetails([
-    t(`live.status.${recordingKind ?? 'idle'}`),
-    recordingKind && lapNumber !== null && t('live.status.lap', { number: lapNumber }),
-  ]);
+  const lap = recordingKind && lapNumber !== null && t('live.status.lap', { number: lapNumber });
+  // In landscape the Stop button stands beside the badge and takes its room.
+  const isLapOnly = useIsLandscape() && recordingKind === 'manual' && lap;
+  const label = isLapOnly ? lap : joinDetails([t(`live.status.${recordingKind ?? 'idle'}`), lap]);
   return (
     <StatusRow>
       <Badge

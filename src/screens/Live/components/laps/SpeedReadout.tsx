@@ -29,8 +29,8 @@ export function SpeedReadout(): ReactElement {
 
 const styles = StyleSheet.create({
   readout: {
-    flex: 5,
-    minHeight: 92,
+    flexGrow: 5,
+    minHeight: 84,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
