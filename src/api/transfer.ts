@@ -5,7 +5,7 @@ import { ApiError, hasApiErrorCode } from './apiError';
 import { type HttpClient, parseReply } from './httpClient';
 
 /** Android's timeout covers a whole request, so each one must fit in it on a slow link. */
-export const TRANSFER_CHUNK_BYTES = 256 * 1024;
+const TRANSFER_CHUNK_BYTES = 256 * 1024;
 
 const uploadOffsetSchema = z.coerce.number().int().nonnegative();
 

@@ -60,7 +60,7 @@ export function SendForm({ account, scoring }: SendFormProps): ReactElement {
         {...fieldProps}
         label={t('send.recipientLabel')}
         hint={t('send.recipientHint')}
-        enterKeyHint="send"
+        returnKeyType="send"
       />
       {pendingSends.length > 0 && <SectionHeader title={t('send.pending')} />}
       {pendingSends.map((send) => (

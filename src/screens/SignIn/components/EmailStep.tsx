@@ -43,7 +43,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus
-        enterKeyHint="send"
+        returnKeyType="send"
         submitBehavior="submit"
       />
     </StackScreen>
