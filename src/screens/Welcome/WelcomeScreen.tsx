@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { BrandMark } from '@/components/common/BrandMark';
 import { Button } from '@/components/common/Button';
 import { DarkTheme } from '@/components/common/DarkTheme';
 import { Text } from '@/components/common/Text';
@@ -14,7 +15,6 @@ import { useAccount } from '@/hooks/useAccount';
 import { markWelcomeSeen } from '@/stores/settingsStore';
 import type { RootScreenProps } from '@/types/navigation';
 
-import { BrandMark } from './components/BrandMark';
 import { ExampleTip } from './components/ExampleTip';
 import { HairpinIllustration } from './components/HairpinIllustration';
 
