@@ -1,6 +1,7 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { ApiError } from '@/api/apiError';
+import { SampleFileError } from '@/formats/sampleFile';
 import type { ServiceContext } from '@/services/serviceContext';
 
 /** The first element of the key of every query that reads the database. */
@@ -12,8 +13,8 @@ export function createQueryClient({ database, reportError }: ServiceContext): Qu
   const queryClient = new QueryClient({
     queryCache: new QueryCache({
       onError(error) {
-        // A failed request is routine at a race track.
-        if (!(error instanceof ApiError)) reportError(error);
+        // The screens explain these, and neither is a fault in the app.
+        if (!(error instanceof ApiError || error instanceof SampleFileError)) reportError(error);
       },
     }),
     defaultOptions: {
