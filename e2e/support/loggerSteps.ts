@@ -36,7 +36,8 @@ export async function pickVehicle(app: AppDriver, vehicleName: string) {
 
 /** Needs the Device tab with a paired logger. */
 export async function assignVehicle(app: AppDriver, t: TFunction, vehicleName: string) {
-  const row = app.getButton(new RegExp(`^${t('device.vehicle.label')}`));
+  // In some languages a button above the row starts with the same word.
+  const row = app.getButton(new RegExp(`^${t('device.vehicle.label')}`)).last();
   await row.click();
   await pickVehicle(app, vehicleName);
   await expect(row).toContainText(vehicleName);

@@ -23,6 +23,13 @@ export function upsertPairedLogger(executor: SqlExecutor, logger: PairedLogger):
   );
 }
 
+export function updateLoggerStatus(executor: SqlExecutor, logger: PairedLogger): Promise<void> {
+  return executor.runStatement(
+    'UPDATE loggers SET status_json = ?, last_seen_at_ms = ? WHERE serial = ?',
+    [JSON.stringify(logger.status), logger.lastSeenAtMs, logger.status.serial],
+  );
+}
+
 export function clearPairedLogger(executor: SqlExecutor): Promise<void> {
   return executor.runStatement('UPDATE loggers SET is_paired = 0');
 }

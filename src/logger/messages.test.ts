@@ -29,6 +29,10 @@ describe('parseLoggerLine', () => {
     expect(parseMessage(chunk)).toEqual({ type: 'chunk', chunk });
   });
 
+  it('wraps a time that exceeds 32 bits', () => {
+    expect(parseMessage({ ...SAMPLE, t: 400 * 2 ** 32 + 50 })).toEqual(parseMessage(SAMPLE));
+  });
+
   it('ignores unknown keys', () => {
     expect(parseMessage({ ...SAMPLE, altitude: 12, seq: 9 })).toEqual(parseMessage(SAMPLE));
   });

@@ -8,7 +8,7 @@ export const LOGGER_SAMPLE_RATE_HZ = 20;
 export const uint32Schema = z.int().min(0).max(0xffffffff);
 
 const sampleSchema = z.object({
-  t: z.number().min(0).max(0xffffffff),
+  t: z.number().min(0),
   lat: z.number(),
   lon: z.number(),
   spd: z.number(),
@@ -84,7 +84,8 @@ function parseSample(value: object): LoggerMessage | null {
   const message = sampleSchema.safeParse(value).data;
   if (!message) return null;
   const sample: Sample = {
-    t: Math.round(message.t),
+    // A sample file holds `t` in 32 bits, which a logger that counts from the epoch exceeds.
+    t: Math.round(message.t) % 2 ** 32,
     lat: message.lat,
     lon: message.lon,
     speedKmh: message.spd,

@@ -135,6 +135,14 @@ describe('a paired logger', () => {
     expect([harness.state, harness.logger.link]).toEqual(['unpaired', null]);
   });
 
+  it('stays connected when the unpair cannot be stored', async () => {
+    harness.appProcess.kill();
+
+    await expect(harness.runtime.connection.unpairLogger()).rejects.toThrow();
+
+    expect(harness.state).toBe('connected');
+  });
+
   it('refuses a device that reports another serial', async () => {
     const status = { ...harness.logger.getStatus(), serial: 'KL-99999' };
     jest.spyOn(harness.logger, 'getStatus').mockReturnValue(status);

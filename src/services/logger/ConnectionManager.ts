@@ -2,7 +2,11 @@ import mitt from 'mitt';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { BluetoothState, LoggerTransport } from '@/adapters/loggerTransport';
-import { clearPairedLogger, upsertPairedLogger } from '@/database/loggerRepository';
+import {
+  clearPairedLogger,
+  updateLoggerStatus,
+  upsertPairedLogger,
+} from '@/database/loggerRepository';
 import { type ClientHandlers, LoggerClient } from '@/logger/LoggerClient';
 import { LoggerError } from '@/logger/loggerErrors';
 import type { ChunkMessage } from '@/logger/messages';
@@ -100,14 +104,11 @@ export class ConnectionManager implements LoggerConnection {
   };
 
   unpairLogger = async (): Promise<void> => {
-    const { logger } = this.store.getState();
-    this.closeLink('loggerUnpaired', { logger: null });
-    try {
-      await clearPairedLogger(this.context.database);
-    } catch (error) {
-      if (logger) this.dispatchEvents(['connectionStarted', 'linkLost'], { logger });
-      throw error;
-    }
+    const isPaired = this.store.getState().logger !== null;
+    // A pairing in progress stops first, so that it cannot store its logger afterwards.
+    if (!isPaired) this.closeLink('loggerUnpaired');
+    await clearPairedLogger(this.context.database);
+    if (isPaired) this.closeLink('loggerUnpaired', { logger: null });
   };
 
   reconnectNow = (): void => {
@@ -207,7 +208,7 @@ export class ConnectionManager implements LoggerConnection {
 
   private saveLogger(logger: PairedLogger): void {
     this.savedAtMs = Date.now();
-    upsertPairedLogger(this.context.database, logger).catch(this.context.reportError);
+    updateLoggerStatus(this.context.database, logger).catch(this.context.reportError);
   }
 
   /** Subscribers see only the state after the last event. */
