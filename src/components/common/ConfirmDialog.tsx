@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/useTheme';
@@ -34,6 +34,12 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  // An open keyboard would cover the buttons, and the scroll view would spend a tap on closing it.
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
   if (!isVisible) return null;
   return (
     <Overlay justifyContent="center" onClose={onCancel}>

@@ -30,8 +30,10 @@ export function ExportSheet({ sessionId, isVisible, onClose }: ExportSheetProps)
     async (context, format: ExportFormat) => {
       setProgress(0);
       const { path, mimeType } = await exportSession(context, sessionId, format, setProgress);
-      setProgress(1);
-      await shareSheet.shareFile({ uri: await context.fileStore.getFileUri(path), mimeType });
+      const uri = await context.fileStore.getFileUri(path);
+      // On iOS this sheet would cover the system's.
+      onClose();
+      await shareSheet.shareFile({ uri, mimeType });
     },
     { getErrorMessage: getSessionErrorMessage },
   );
@@ -53,8 +55,7 @@ export function ExportSheet({ sessionId, isVisible, onClose }: ExportSheetProps)
               icon={FORMAT_ICONS[format]}
               label={t(`export.format.${format}.name`)}
               description={t(`export.format.${format}.description`)}
-              // This sheet closes after a failure too, because it would cover the toast.
-              onPress={() => sharing.mutate(format, { onSettled: onClose })}
+              onPress={() => sharing.mutate(format, { onError: onClose })}
             />
           ))}
         </ListCard>

@@ -19,7 +19,6 @@ export function AccountExitActions({ handle }: { handle: string }): ReactElement
   const closeDialog = (): void => setOpenDialog(null);
 
   const signOut = useAction(() => accounts.signOut());
-  // The dialog would cover the toast of a failure.
   const deletion = useAction(() => accounts.deleteAccount().finally(closeDialog), {
     getErrorMessage: useSharingErrorMessage(),
     onSuccess: () => showToast({ tone: 'success', message: t('account.deleted') }),
