@@ -10,12 +10,15 @@ export const FONTS = {
 
 export const MAX_FONT_SCALE = 1.5;
 
+/** The line height that both typefaces have by themselves, as a multiple of the font size. */
+export const NATURAL_LINE_HEIGHT_RATIO = 1.2;
+
 /** Returns the style of a number set in the measurement typeface at `fontSize` points. */
 export function createMeasurementStyle(fontSize: number): TextStyle {
   return {
     fontFamily: FONTS.measurement,
     fontSize,
-    lineHeight: Math.round(fontSize * 1.2),
+    lineHeight: Math.round(fontSize * NATURAL_LINE_HEIGHT_RATIO),
     fontVariant: ['tabular-nums'],
   };
 }

@@ -1,14 +1,36 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Platform,
+  type StyleProp,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
+import {
+  MAX_FONT_SCALE,
+  NATURAL_LINE_HEIGHT_RATIO,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
+}
+
+/**
+ * iOS does not scale a line height when it fits a text. Where rounding makes the frame a fraction
+ * lower than that height, no font size fits and the text is drawn at 4 pt.
+ */
+function convertLineHeightToPadding(style: StyleProp<TextStyle>): TextStyle {
+  const { lineHeight = 0, ...otherStyles } = StyleSheet.flatten(style);
+  const leading = lineHeight - (otherStyles.fontSize ?? 0) * NATURAL_LINE_HEIGHT_RATIO;
+  return { paddingVertical: Math.max(0, leading / 2), ...otherStyles };
 }
 
 export function Text({
@@ -19,10 +41,12 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const textStyle = [TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, style];
+  const isFittedOnIos = textProps.adjustsFontSizeToFit && Platform.OS === 'ios';
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, style]}
+      style={isFittedOnIos ? convertLineHeightToPadding(textStyle) : textStyle}
       {...textProps}
     />
   );
