@@ -86,7 +86,7 @@ it('draws nothing after a gap that reaches the end', async () => {
 it('lets a screen reader step the cursor', async () => {
   const { cursor } = await renderChart();
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 

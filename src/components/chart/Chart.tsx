@@ -130,7 +130,8 @@ export function Chart({
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role={cursor ? 'slider' : 'img'}
+          // iOS maps no trait to the role "slider", so VoiceOver would not offer the two actions.
+          accessibilityRole={cursor ? 'adjustable' : 'image'}
           aria-label={accessibilityLabel}
           accessibilityActions={cursor && ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}

@@ -20,6 +20,7 @@ export function ProgressBar({ progress, label, color = 'accent' }: ProgressBarPr
   const percent = clampValue(progress, 0, 1) * 100;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -42,6 +42,7 @@ export function ProgressRing({ update }: ProgressRingProps): ReactElement {
   const color = colors[outcomeStyle?.color ?? 'accent'];
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={t('firmware.title')}
       aria-valuenow={Math.round(progress * 100)}
