@@ -1,6 +1,7 @@
 import { strFromU8 } from 'fflate';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import type { FilePicker } from '@/adapters/deviceServices';
 import { DARK_COLORS } from '@/constants/colors';
@@ -102,7 +103,11 @@ function describeState(state: DevLoggerState): string {
 }
 
 const styles = StyleSheet.create({
-  panel: { maxHeight: '45%', backgroundColor: DARK_COLORS.card },
+  panel: {
+    maxHeight: '45%',
+    paddingBottom: initialWindowMetrics?.insets.bottom,
+    backgroundColor: DARK_COLORS.card,
+  },
   bar: {
     minHeight: 32,
     flexDirection: 'row',

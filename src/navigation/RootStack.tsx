@@ -36,6 +36,8 @@ export function RootStack(): ReactElement {
         // A screen sets its title once it has its data; the default is the route's name.
         title: '',
         orientation: 'portrait_up',
+        // iOS 26 goes back on a swipe anywhere by default, which competes with charts and maps.
+        fullScreenGestureEnabled: false,
         headerTitleAlign: 'center',
         headerShadowVisible: false,
         headerBackButtonDisplayMode: 'minimal',

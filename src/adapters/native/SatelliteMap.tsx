@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, type LatLng, type Region } from 'react-native-maps';
 import { useStore } from 'zustand';
 
@@ -51,6 +51,7 @@ const SatelliteStroke = memo(function SatelliteStroke({
   color,
   pointColors,
   widthPt,
+  dashPatternPt,
   zIndex,
 }: MapStroke & { zIndex: number }): ReactElement {
   return (
@@ -61,7 +62,9 @@ const SatelliteStroke = memo(function SatelliteStroke({
       strokeColor={color}
       strokeColors={pointColors}
       strokeWidth={widthPt}
-      lineCap="round"
+      lineDashPattern={dashPatternPt}
+      // Android draws the dashes of a line with round caps as dots.
+      lineCap={dashPatternPt ? 'butt' : 'round'}
       lineJoin="round"
       zIndex={zIndex}
     />
@@ -132,6 +135,8 @@ export function SatelliteMap({
   // Apple Maps does not report whether a gesture or an animation moved the region.
   const wasTouchedRef = useRef(false);
 
+  const hasDraggableMarker = annotations.some(({ onDrag }) => onDrag !== undefined);
+
   useEffect(() => {
     if (!isReady || camera === shownCameraRef.current) return;
     shownCameraRef.current = camera;
@@ -146,7 +151,8 @@ export function SatelliteMap({
       mapType="satellite"
       userInterfaceStyle="dark"
       initialRegion={initialRegion}
-      scrollEnabled={isPanEnabled}
+      // On Android a parent scroll view takes over a marker's drag unless the map itself can pan.
+      scrollEnabled={isPanEnabled || (Platform.OS === 'android' && hasDraggableMarker)}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

@@ -42,6 +42,8 @@ export function TextField({
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // iOS moves a multiline field above the keyboard only if the field does not scroll itself.
+          scrollEnabled={!inputProps.multiline}
           placeholderTextColor={colors.secondaryText}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
           onFocus={(event) => {
