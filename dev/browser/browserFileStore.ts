@@ -1,7 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { createStore, del, get, keys, set, update } from 'idb-keyval';
 
-import type { FileStore } from '@/adapters/fileStore';
+import { type FileStore, StorageFullError } from '@/adapters/fileStore';
 
 const store = createStore('kerbline-files', 'files');
 
@@ -9,6 +9,15 @@ async function readFile(path: string): Promise<Uint8Array<ArrayBuffer>> {
   const bytes = await get<Uint8Array<ArrayBuffer>>(path, store);
   if (!bytes) throw new Error(`File ${path} does not exist`);
   return bytes;
+}
+
+async function translateQuotaError(path: string, write: Promise<void>): Promise<void> {
+  try {
+    await write;
+  } catch (error) {
+    const isQuotaError = error instanceof DOMException && error.name === 'QuotaExceededError';
+    throw isQuotaError ? new StorageFullError(path) : error;
+  }
 }
 
 /** Returns an object URL whose fragment is the file's name, which the share stand-in reads. */
@@ -21,9 +30,12 @@ export const browserFileStore: FileStore = {
   readRange: async (path, offsetBytes, lengthBytes) =>
     (await readFile(path)).slice(offsetBytes, offsetBytes + lengthBytes),
   getFileSize: async (path) => (await get<Uint8Array>(path, store))?.length ?? null,
-  writeFile: (path, bytes) => set(path, bytes.slice(), store),
+  writeFile: (path, bytes) => translateQuotaError(path, set(path, bytes.slice(), store)),
   appendFile: (path, bytes) =>
-    update<Uint8Array>(path, (stored = new Uint8Array()) => concatBytes(stored, bytes), store),
+    translateQuotaError(
+      path,
+      update<Uint8Array>(path, (stored = new Uint8Array()) => concatBytes(stored, bytes), store),
+    ),
   deleteFile: (path) => del(path, store),
   listFiles: async (directory) =>
     (await keys<string>(store)).filter(

@@ -1,10 +1,12 @@
 import { toByteArray } from 'base64-js';
 
 import type { Adapters } from '@/adapters/adapters';
+import { insertAccelerationRun } from '@/database/accelerationRunRepository';
 import { insertVehicle } from '@/database/vehicleRepository';
 import { createServiceContext, type ServiceContext } from '@/services/serviceContext';
 import { saveSession } from '@/services/sessions/saveSession';
 import { loadSettings, type Settings, updateSettings } from '@/stores/settingsStore';
+import type { AccelerationRun } from '@/types/acceleration';
 import type { Vehicle } from '@/types/vehicle';
 
 import { convertToReceivedSession } from './convertToReceivedSession';
@@ -26,6 +28,9 @@ export interface Seed {
   settings: Partial<Settings>;
   vehicles: Vehicle[];
   sessions: SeedSession[];
+  accelerationRuns?: AccelerationRun[];
+  /** Overwrites the stored schema version, as a newer release of the app would. */
+  schemaVersion?: number;
 }
 
 /** Stores `seed` through the app's own services, before the app starts. */
@@ -35,6 +40,10 @@ export async function applySeed(adapters: Adapters, seed: Seed): Promise<void> {
   const context = await createServiceContext(adapters);
   for (const vehicle of seed.vehicles) await insertVehicle(context.database, vehicle);
   for (const session of seed.sessions) await storeSession(context, session);
+  for (const run of seed.accelerationRuns ?? []) await insertAccelerationRun(context.database, run);
+  if (seed.schemaVersion !== undefined) {
+    await context.database.runStatement(`PRAGMA user_version = ${seed.schemaVersion}`);
+  }
 }
 
 async function storeSession(

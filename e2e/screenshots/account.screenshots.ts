@@ -45,7 +45,10 @@ test('welcome and sign-in', async ({ app, t }) => {
 test('account', async ({ app, t }) => {
   const sharing = new SharingDriver(app, t);
   await app.open();
-  await sharing.openAccount(await sharing.signIn('marta_kowalska'));
+  const identity = await sharing.signIn('marta_kowalska');
+  await app.captureScreen('settings-signed-in');
+
+  await sharing.openAccount(identity);
   await expect(app.getText(t('account.privacy'))).toBeVisible();
   await app.captureScreen('account');
 

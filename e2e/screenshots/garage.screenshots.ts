@@ -1,5 +1,7 @@
 import { expect, test } from '../support/fixtures';
-import { BIKE, createTrackDaySeed } from '../support/seeds';
+import { assignVehicle, pairLogger } from '../support/loggerSteps';
+import { BIKE, CAR, createAccelerationRuns, createTrackDaySeed } from '../support/seeds';
+import { scrollToTop } from '../support/sessionSteps';
 
 test('empty garage and vehicle form', async ({ app, page, t }) => {
   await app.open();
@@ -32,7 +34,14 @@ test('empty garage and vehicle form', async ({ app, page, t }) => {
 });
 
 test('garage with history', async ({ app, t }) => {
-  await app.open(createTrackDaySeed());
+  await app.open({
+    ...createTrackDaySeed(),
+    accelerationRuns: createAccelerationRuns(BIKE.id),
+    logger: { storedSessions: [] },
+  });
+  await pairLogger(app, t);
+  await assignVehicle(app, t, BIKE.name);
+  await app.openTab('garage');
   await expect(app.getText(t('garage.personalBests'))).toBeVisible();
   await app.captureScreen('garage-vehicles');
 
@@ -40,8 +49,32 @@ test('garage with history', async ({ app, t }) => {
   await expect(app.getText(t('garage.detail.specs'))).toBeVisible();
   await app.captureScreen('garage-vehicle');
 
+  await scrollToTop(app.getButton(t('garage.detail.accelerationTests')));
+  await app.captureScreen('garage-vehicle-acceleration');
+
   await app.getButton(t('garage.detail.delete')).click();
   await app.captureScreen('garage-vehicle-delete');
+});
+
+test('garage in imperial units', async ({ app, t }) => {
+  await app.open({
+    settings: { unitSystem: 'imperial' },
+    vehicles: [BIKE, { ...CAR, notes: 'Coilovers 8 clicks from hard, 1.5° camber front.' }],
+    accelerationRuns: createAccelerationRuns(BIKE.id),
+    logger: { storedSessions: [] },
+  });
+  await expect(app.getText(t('garage.pairTitle'))).toBeVisible();
+  await app.captureScreen('garage-imperial');
+
+  await pairLogger(app, t);
+  await app.openTab('garage');
+  await app.getButton(new RegExp(`^${CAR.name}`)).click();
+  await scrollToTop(app.getText(t('garage.detail.assignLogger')));
+  await app.captureScreen('garage-vehicle-specs');
+
+  await app.getButton(t('common.edit')).click();
+  await scrollToTop(app.getField(t('garage.field.notes')));
+  await app.captureScreen('garage-form-edit');
 });
 
 test('settings', async ({ app, t }) => {

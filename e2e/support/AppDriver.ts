@@ -27,11 +27,16 @@ export class AppDriver {
   ) {}
 
   /** Launches a fresh installation, past the welcome screen unless `settings` says otherwise. */
-  async open({ logger, apiUrl, settings, vehicles = [], sessions = [] }: OpenOptions = {}) {
+  async open({ logger, apiUrl, settings, ...seed }: OpenOptions = {}) {
     const options: DevOptions = {
       apiUrl: apiUrl ?? process.env.E2E_API_URL!,
       logger,
-      seed: { settings: { hasSeenWelcome: true, ...settings }, vehicles, sessions },
+      seed: {
+        vehicles: [],
+        sessions: [],
+        ...seed,
+        settings: { hasSeenWelcome: true, ...settings },
+      },
     };
     await this.page.routeWebSocket(HOT_RELOAD_URL, () => undefined);
     await this.page.addInitScript((devOptions) => {

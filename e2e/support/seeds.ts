@@ -1,10 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Seed, SeedSession } from '@dev/seed/applySeed';
 import { createSampleVehicle } from '@dev/seed/createSampleVehicle';
+import { createRealisticRun, simulateAcceleration } from '@dev/simulator/simulateAcceleration';
 import { simulateRecording } from '@dev/simulator/simulateRecording';
 import { createTrackDaySessions } from '@dev/simulator/trackDay';
 import { fromByteArray } from 'base64-js';
 
+import { detectAccelerationRuns } from '@/analysis/acceleration/detectAccelerationRuns';
 import { encodeSampleFile } from '@/formats/sampleFile';
+import { ACCELERATION_TESTS, type AccelerationRun } from '@/types/acceleration';
 import type { Recording } from '@/types/recording';
 
 const MINUTE_MS = 60_000;
@@ -51,4 +56,20 @@ export function createTrackDaySeed(): Pick<Seed, 'vehicles' | 'sessions'> {
     }),
   );
   return { vehicles: [BIKE, CAR], sessions };
+}
+
+/** One run of every acceleration test, an hour ago. */
+export function createAccelerationRuns(vehicleId: string): AccelerationRun[] {
+  const recording = simulateAcceleration({ phases: createRealisticRun(0.8) });
+  const createdAtMs = Date.now() - 60 * MINUTE_MS;
+  return ACCELERATION_TESTS.flatMap((test) =>
+    detectAccelerationRuns(recording, test).map((result) => ({
+      ...result,
+      id: randomUUID(),
+      vehicleId,
+      test,
+      createdAtMs,
+      note: '',
+    })),
+  );
 }

@@ -60,7 +60,7 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
   texts: {
     flex: 1,

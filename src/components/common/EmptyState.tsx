@@ -54,10 +54,12 @@ export function EmptyState({
       <Text color="secondaryText" align="center" style={styles.message}>
         {message}
       </Text>
-      <View style={styles.actions}>
-        {action && <Button {...action} />}
-        {secondaryAction && <Button variant="plain" {...secondaryAction} />}
-      </View>
+      {(action ?? secondaryAction) && (
+        <View style={styles.actions}>
+          {action && <Button {...action} />}
+          {secondaryAction && <Button variant="plain" {...secondaryAction} />}
+        </View>
+      )}
     </View>
   );
 }

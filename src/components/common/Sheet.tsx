@@ -123,6 +123,6 @@ const useStyles = createStyleHook((colors) => ({
     paddingRight: SPACING.xs,
     paddingVertical: SPACING.xs,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, gap: 2, paddingVertical: SPACING.xs },
   content: { gap: SPACING.md, padding: SCREEN_MARGIN, paddingTop: SPACING.xs },
 }));

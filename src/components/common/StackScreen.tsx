@@ -1,10 +1,11 @@
 import { useHeaderHeight } from '@react-navigation/elements';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
 
 import { ScreenScrollView } from './ScreenScrollView';
 import { Text } from './Text';
@@ -51,10 +52,39 @@ export function StackScreen({
         keyboardVerticalOffset={headerHeight}
         style={styles.screen}
       >
-        {isScrollable ? <ScreenScrollView>{children}</ScreenScrollView> : children}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        <ScreenBody footer={footer} isScrollable={isScrollable}>
+          {children}
+        </ScreenBody>
       </KeyboardAvoidingView>
     </SafeAreaView>
+  );
+}
+
+/** The footer gets a divider only while content scrolls under it. */
+function ScreenBody({
+  footer,
+  isScrollable,
+  children,
+}: Pick<StackScreenProps, 'footer' | 'isScrollable' | 'children'>): ReactElement {
+  const { colors } = useTheme();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const hasOverflow = isScrollable && contentHeight - viewportHeight > SPACING.lg;
+  const borderTopColor = hasOverflow ? colors.border : colors.background;
+  return (
+    <>
+      {isScrollable ? (
+        <ScreenScrollView
+          onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+        >
+          {children}
+        </ScreenScrollView>
+      ) : (
+        children
+      )}
+      {footer ? <View style={[styles.footer, { borderTopColor }]}>{footer}</View> : null}
+    </>
   );
 }
 
@@ -80,5 +110,10 @@ function HeaderTitle({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.md },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: SPACING.md,
+    borderTopWidth: 1,
+  },
 });

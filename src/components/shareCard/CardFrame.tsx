@@ -2,9 +2,9 @@ import { type ReactElement, type ReactNode, type Ref, useId } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
+import { DARK_COLORS } from '@/constants/colors';
 import { RADIUS } from '@/constants/layout';
 import { SHARE_CARD_COLORS } from '@/constants/shareCardColors';
-import { useTheme } from '@/hooks/useTheme';
 import { useViewRect } from '@/hooks/useViewRect';
 
 import { CARD_WIDTH_PT } from './cardFormats';
@@ -33,7 +33,6 @@ export function CardFrame({
   cardRef,
   children,
 }: CardFrameProps): ReactElement {
-  const { colors } = useTheme();
   const [rect, handleLayout] = useViewRect();
   const scale = rect ? Math.min(rect.width / CARD_WIDTH_PT, rect.height / heightPt) : 0;
   const cardSize = { width: CARD_WIDTH_PT, height: heightPt };
@@ -57,7 +56,7 @@ export function CardFrame({
               {children}
             </View>
           </View>
-          <View style={[styles.border, { borderColor: colors.border }]} />
+          <View style={styles.border} />
         </View>
       )}
     </View>
@@ -101,5 +100,10 @@ const styles = StyleSheet.create({
   preview: { position: 'absolute', overflow: 'hidden', borderRadius: RADIUS.md },
   scaler: { position: 'absolute', transformOrigin: 'top left' },
   card: { overflow: 'hidden', backgroundColor: SHARE_CARD_COLORS.background },
-  border: { ...StyleSheet.absoluteFill, borderWidth: 1, borderRadius: RADIUS.md },
+  border: {
+    ...StyleSheet.absoluteFill,
+    borderWidth: 1,
+    borderColor: DARK_COLORS.border,
+    borderRadius: RADIUS.md,
+  },
 });

@@ -37,13 +37,14 @@ export function SessionPreview({
         <Text variant="headline" numberOfLines={2}>
           {trackName}
         </Text>
-        <Text variant="footnote" color="secondaryText" numberOfLines={3}>
-          {joinDetails([
-            formatDateTime(startedAtMs),
-            vehicleName,
-            lapCount > 0 && t('common.lapCount', { count: lapCount }),
-          ])}
-        </Text>
+        <View>
+          <Text variant="footnote" color="secondaryText">
+            {formatDateTime(startedAtMs)}
+          </Text>
+          <Text variant="footnote" color="secondaryText" numberOfLines={2}>
+            {joinDetails([vehicleName, lapCount > 0 && t('common.lapCount', { count: lapCount })])}
+          </Text>
+        </View>
         {bestLapMs !== null && (
           <View style={styles.bestLap}>
             <Text variant="measurement">{formatLapTime(bestLapMs)}</Text>

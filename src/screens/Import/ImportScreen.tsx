@@ -31,8 +31,8 @@ export function ImportScreen(): ReactElement {
     <ListCard>
       <SettingsRow
         icon={vehicle ? VEHICLE_ICONS[vehicle.type] : Warehouse}
-        label={t('import.vehicle')}
-        value={vehicle?.name ?? t('import.chooseVehicle')}
+        label={vehicle ? t('import.vehicle') : t('import.chooseVehicle')}
+        value={vehicle?.name}
         isDisabled={state.status === 'saving'}
         onPress={() => setPickerPurpose('change')}
       />

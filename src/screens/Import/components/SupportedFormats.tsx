@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ListCard } from '@/components/common/Card';
 import { SectionHeader } from '@/components/common/SectionHeader';
-import { Text } from '@/components/common/Text';
-import { SPACING } from '@/constants/layout';
+import { SettingsRow } from '@/components/common/SettingsRow';
 import { IMPORT_FORMATS } from '@/formats/import/dialects';
 import { MAX_IMPORT_SIZE_MB } from '@/formats/import/importError';
 
@@ -19,26 +17,13 @@ export function SupportedFormats(): ReactElement {
       />
       <ListCard>
         {IMPORT_FORMATS.map((format) => (
-          <View key={format} accessible style={styles.row}>
-            <Text variant="bodyMedium">{t(`import.format.${format}.name`)}</Text>
-            <Text variant="footnote" color="secondaryText">
-              {t(`import.format.${format}.description`)}
-            </Text>
-          </View>
+          <SettingsRow
+            key={format}
+            label={t(`import.format.${format}.name`)}
+            description={t(`import.format.${format}.description`)}
+          />
         ))}
       </ListCard>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-});

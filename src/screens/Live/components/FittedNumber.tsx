@@ -8,6 +8,7 @@ import { useViewRect } from '@/hooks/useViewRect';
 
 /** Metrics of the measurement typeface, as fractions of the font size. */
 const DIGIT_HEIGHT = 0.72;
+const COMMA_DESCENT = 0.12;
 const DIGIT_WIDTH = 0.53;
 const DIGIT_CENTRE_FROM_LINE_TOP = 0.65;
 
@@ -32,13 +33,15 @@ export function FittedNumber({
   const { width = 0, height = 0 } = rect ?? {};
   // A longer value has a separator, which is half as wide as a digit.
   const widthInDigits = Math.max(digitCount, value.length - 0.5);
+  const descent = value.includes(',') ? COMMA_DESCENT : 0;
+  const inkHeight = DIGIT_HEIGHT + descent;
   const fontSize = Math.floor(
-    Math.min(maxFontSize, height / DIGIT_HEIGHT, width / (widthInDigits * DIGIT_WIDTH)),
+    Math.min(maxFontSize, height / inkHeight, width / (widthInDigits * DIGIT_WIDTH)),
   );
-  const top = height / 2 - fontSize * DIGIT_CENTRE_FROM_LINE_TOP;
+  const top = height / 2 - fontSize * (DIGIT_CENTRE_FROM_LINE_TOP + descent / 2);
 
   return (
-    <View onLayout={handleLayout} style={[styles.box, { maxHeight: maxFontSize * DIGIT_HEIGHT }]}>
+    <View onLayout={handleLayout} style={[styles.box, { maxHeight: maxFontSize * inkHeight }]}>
       {fontSize > 0 && (
         <Text
           aria-label={accessibilityLabel}

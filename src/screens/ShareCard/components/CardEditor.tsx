@@ -76,7 +76,7 @@ export function CardEditor({ content, route }: CardEditorProps): ReactElement {
         <SettingsRow
           icon={Palette}
           label={t('branding.title')}
-          value={branding.text || (branding.logo ? undefined : t('shareCard.addBranding'))}
+          description={branding.text || (branding.logo ? undefined : t('shareCard.addBranding'))}
           onPress={() => navigation.navigate('Branding')}
         />
       </ListCard>

@@ -9,7 +9,6 @@ import { createMeasurementStyle } from '@/constants/typography';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSessionLabels } from '@/hooks/useSessionLabels';
-import { joinDetails } from '@/i18n/formatters';
 import type { LiveLap } from '@/types/analysis';
 
 import { FittedNumber } from '../FittedNumber';
@@ -31,6 +30,10 @@ export function FinishedLap({ lap }: FinishedLapProps): ReactElement {
   const { getInvalidReasonLabel } = useSessionLabels();
   const { deviceControls } = useAppRuntime().adapters;
   const tone = getLapTone(lap);
+  const verdict = lap.invalidReason
+    ? getInvalidReasonLabel(lap.invalidReason)
+    : lap.isNewBest && t('live.newBest');
+  const captionAlign = lap.deltaMs === null ? 'center' : 'left';
 
   useEffect(() => {
     if (lap.isNewBest) deviceControls.playHaptic('success');
@@ -40,13 +43,16 @@ export function FinishedLap({ lap }: FinishedLapProps): ReactElement {
     <TintedPanel tone={tone}>
       <FittedNumber value={formatLapTime(lap.timeMs)} digitCount={6} maxFontSize={104} />
       <View style={styles.details}>
-        <Text variant="footnoteStrong" color={tone} style={styles.caption}>
-          {joinDetails([
-            t('live.status.lap', { number: lap.number }),
-            lap.isNewBest && t('live.newBest'),
-            lap.invalidReason && getInvalidReasonLabel(lap.invalidReason),
-          ])}
-        </Text>
+        <View style={styles.captions}>
+          <Text variant="footnoteStrong" color={tone} align={captionAlign}>
+            {t('live.status.lap', { number: lap.number })}
+          </Text>
+          {verdict ? (
+            <Text variant="footnoteStrong" color={tone} align={captionAlign}>
+              {verdict}
+            </Text>
+          ) : null}
+        </View>
         {lap.deltaMs !== null && (
           <Text color={tone} allowFontScaling={false} style={styles.delta}>
             {formatDelta(lap.deltaMs)}
@@ -59,6 +65,6 @@ export function FinishedLap({ lap }: FinishedLapProps): ReactElement {
 
 const styles = StyleSheet.create({
   details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  caption: { flexShrink: 1 },
+  captions: { flexShrink: 1 },
   delta: { ...createMeasurementStyle(40), marginVertical: -SPACING.xs },
 });

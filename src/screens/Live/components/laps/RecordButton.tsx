@@ -1,5 +1,5 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,7 +27,7 @@ export function RecordButton({ control }: RecordButtonProps): ReactElement | nul
         label={control.isSaving ? t('live.analysing') : t('live.stop')}
         variant="secondary"
         size={size}
-        icon={Square}
+        icon={CircleStop}
         isLoading={control.isSaving}
         onPress={control.stopRecording}
       />

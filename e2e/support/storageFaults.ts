@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+
+/** Makes every file write fail as on a full disk, until the next launch. */
+export async function failFileWrites(page: Page) {
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Injected by failFileWrites', 'QuotaExceededError');
+    };
+  });
+}
+
+/** Runs in the page, where SQLite is a worker: rejects each request that contains `sqlFragment`. */
+export function failSqlStatements(sqlFragment: string) {
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function (...parameters: unknown[]) {
+    if (JSON.stringify(parameters[0]).includes(sqlFragment)) {
+      throw new Error(`Injected failure of a statement with "${sqlFragment}"`);
+    }
+    Reflect.apply(postMessage, this, parameters);
+  };
+}
