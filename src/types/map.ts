@@ -10,6 +10,8 @@ export interface MapPolyline {
   /** One per point, in place of `color`. Drawing cost grows with the count of distinct colours. */
   pointColors?: string[];
   widthPt?: number;
+  /** The lengths of a dash and a gap. */
+  dashPatternPt?: number[];
 }
 
 export interface MapTimingLine {
@@ -62,10 +64,12 @@ export interface ViewSize {
   height: number;
 }
 
-/** A north-up view from directly above. */
+/** A view from directly above. */
 export interface MapCamera {
   center: GeoPoint;
   metresPerPoint: number;
+  /** The compass direction at the top of the view; north by default, and always over imagery. */
+  headingDeg?: number;
 }
 
 export interface MapStroke extends MapPolyline {

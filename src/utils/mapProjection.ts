@@ -36,25 +36,35 @@ export interface MapProjection {
 export function createMapProjection(camera: MapCamera, size: ViewSize): MapProjection {
   const center = convertToMercator(camera.center);
   const scale = Math.cos(camera.center.lat * RADIANS_PER_DEGREE) / camera.metresPerPoint;
+  const headingRad = (camera.headingDeg ?? 0) * RADIANS_PER_DEGREE;
+  const cosine = Math.cos(headingRad);
+  const sine = Math.sin(headingRad);
   return {
     pointsPerMercatorUnit: scale,
     projectPosition(position) {
       const { x, y } = convertToMercator(position);
+      const eastPt = (x - center.x) * scale;
+      const southPt = (y - center.y) * scale;
       return {
-        x: size.width / 2 + (x - center.x) * scale,
-        y: size.height / 2 + (y - center.y) * scale,
+        x: size.width / 2 + eastPt * cosine + southPt * sine,
+        y: size.height / 2 + southPt * cosine - eastPt * sine,
       };
     },
     unprojectPoint({ x, y }) {
+      const rightPt = x - size.width / 2;
+      const downPt = y - size.height / 2;
       return convertFromMercator({
-        x: center.x + (x - size.width / 2) / scale,
-        y: center.y + (y - size.height / 2) / scale,
+        x: center.x + (rightPt * cosine - downPt * sine) / scale,
+        y: center.y + (downPt * cosine + rightPt * sine) / scale,
       });
     },
   };
 }
 
-/** Projects to metres east (x) and south (y) of `origin`. */
-export function createMetricProjection(origin: GeoPoint): MapProjection {
-  return createMapProjection({ center: origin, metresPerPoint: 1 }, { width: 0, height: 0 });
+/** Projects to metres from `origin`: east (x) and south (y) at a `headingDeg` of 0. */
+export function createMetricProjection(origin: GeoPoint, headingDeg = 0): MapProjection {
+  return createMapProjection(
+    { center: origin, metresPerPoint: 1, headingDeg },
+    { width: 0, height: 0 },
+  );
 }

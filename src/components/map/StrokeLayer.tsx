@@ -27,16 +27,18 @@ interface StrokeLayerProps {
 /** A change of camera updates one transform per stroke and rebuilds no path. */
 export function StrokeLayer({ strokes, camera, size }: StrokeLayerProps): ReactElement {
   const { projectPosition, pointsPerMercatorUnit } = createMapProjection(camera, size);
+  const { headingDeg = 0 } = camera;
   return (
     <Svg width={size.width} height={size.height}>
-      {strokes.map(({ id, points, color, pointColors, widthPt }) => {
+      {strokes.map(({ id, points, color, pointColors, widthPt, dashPatternPt }) => {
         const origin = projectPosition(points[0]!);
         return (
           <G
             key={id}
-            transform={`translate(${origin.x} ${origin.y}) scale(${pointsPerMercatorUnit})`}
+            transform={`translate(${origin.x} ${origin.y}) rotate(${-headingDeg}) scale(${pointsPerMercatorUnit})`}
             strokeWidth={widthPt / pointsPerMercatorUnit}
-            strokeLinecap="round"
+            strokeDasharray={dashPatternPt?.map((lengthPt) => lengthPt / pointsPerMercatorUnit)}
+            strokeLinecap={dashPatternPt ? 'butt' : 'round'}
             strokeLinejoin="round"
           >
             <StrokePaths points={points} color={color} pointColors={pointColors} />

@@ -12,6 +12,7 @@ import { updateSettings } from '@/stores/settingsStore';
 import type { GeoPoint } from '@/types/geo';
 import type { CursorLayer, MapMarker, MapScene, ViewSize } from '@/types/map';
 
+import { chooseHeadingDeg } from './fitCamera';
 import { MapChip } from './MapChip';
 import {
   createLabelAnnotation,
@@ -76,11 +77,16 @@ function MapViewport({
 
   const { band, polylines } = scene;
   const scenePoints = useMemo(() => listScenePoints({ band, polylines }), [band, polylines]);
+  const headingDeg = useMemo(
+    () => (hasImagery ? 0 : chooseHeadingDeg(scenePoints, size)),
+    [hasImagery, scenePoints, size],
+  );
   const { camera, isMovedByUser, setUserCamera } = useMapCamera(
     focusPoints ?? scenePoints,
     size,
     FIT_PADDING_PT,
     controlRects,
+    headingDeg,
   );
   const { strokes, placedLabels } = useSceneLayout(scene, camera, size, controlRects, hasImagery);
 

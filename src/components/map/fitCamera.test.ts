@@ -2,7 +2,7 @@ import { createCircle, createPosition, MAP_SIZE, matchPosition } from '@dev/test
 
 import { createMapProjection } from '@/utils/mapProjection';
 
-import { fitCamera } from './fitCamera';
+import { chooseHeadingDeg, fitCamera } from './fitCamera';
 
 it('centres the points and fills the tighter dimension up to the padding', () => {
   const camera = fitCamera([createPosition(0, 0), createPosition(100, 320)], MAP_SIZE, 20);
@@ -26,4 +26,19 @@ it('keeps the points from under a control', () => {
 
 it('limits the zoom on a single point', () => {
   expect(fitCamera([createPosition(0, 0)], MAP_SIZE, 20).metresPerPoint).toBeCloseTo(0.1);
+});
+
+it('rotates a tall track in a wide view, and keeps north up for a round one', () => {
+  expect(chooseHeadingDeg([createPosition(0, 0), createPosition(100, 320)], MAP_SIZE)).toBe(90);
+  expect(chooseHeadingDeg(createCircle(100), MAP_SIZE)).toBe(0);
+});
+
+it('fills the width with a tall track at a heading of 90°, north to the left', () => {
+  const northEnd = createPosition(0, 520);
+  const camera = fitCamera([createPosition(0, 0), northEnd], MAP_SIZE, 20, [], 90);
+  const { projectPosition, unprojectPoint } = createMapProjection(camera, MAP_SIZE);
+  const leftEdge = { x: 20, y: MAP_SIZE.height / 2 };
+
+  expect(projectPosition(northEnd).x).toBeCloseTo(leftEdge.x, 1);
+  expect(unprojectPoint(leftEdge)).toEqual(matchPosition(0, 520));
 });

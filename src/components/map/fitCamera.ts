@@ -8,6 +8,8 @@ import { createMetricProjection, type ViewPoint, type ViewRect } from '@/utils/m
 const MIN_SPAN_M = 30;
 const MAX_TESTED_POINT_COUNT = 200;
 const OBSTACLE_CLEARANCE_PT = 12;
+/** North stays up unless a quarter turn magnifies the scene by this factor. */
+const MIN_ROTATION_GAIN = 1.2;
 const ZOOM_OUT_FACTORS = range(1, 1.5, 0.05);
 /** Fractions of the free space on each axis, nearest to the centre first. */
 const SHIFTS = [0, -0.5, 0.5, -1, 1]
@@ -41,23 +43,35 @@ function isNearRect({ x, y }: ViewPoint, rect: ViewRect): boolean {
   );
 }
 
+/** Returns 90 for `points` that fit `size` much better with east at the top, otherwise 0. */
+export function chooseHeadingDeg(points: GeoPoint[], { width, height }: ViewSize): number {
+  const { northWest, southEast } = computeBounds(points);
+  const spanM = createMetricProjection(northWest).projectPosition(southEast);
+  const northUpScale = Math.max(spanM.x / width, spanM.y / height);
+  const eastUpScale = Math.max(spanM.y / width, spanM.x / height);
+  return northUpScale > eastUpScale * MIN_ROTATION_GAIN ? 90 : 0;
+}
+
 /**
  * Returns the closest camera that shows all `points` inside `paddingPt`. It shifts and zooms out
  * as far as needed to keep them from under `obstacles`, and centres them if that is impossible.
+ * `headingDeg` must be a multiple of 90.
  */
 export function fitCamera(
   points: GeoPoint[],
   size: ViewSize,
   paddingPt: number,
   obstacles: ViewRect[] = [],
+  headingDeg?: number,
 ): MapCamera {
   const { northWest, southEast } = computeBounds(points);
   const center = {
     lat: (northWest.lat + southEast.lat) / 2,
     lon: (northWest.lon + southEast.lon) / 2,
   };
-  const { projectPosition, unprojectPoint } = createMetricProjection(center);
-  const halfSpanM = projectPosition(southEast);
+  const { projectPosition, unprojectPoint } = createMetricProjection(center, headingDeg);
+  const cornerM = projectPosition(southEast);
+  const halfSpanM = { x: Math.abs(cornerM.x), y: Math.abs(cornerM.y) };
   const halfWidthPt = Math.max(1, size.width / 2 - paddingPt);
   const halfHeightPt = Math.max(1, size.height / 2 - paddingPt);
   const closestMetresPerPoint = Math.max(
@@ -82,8 +96,8 @@ export function fitCamera(
         };
         return obstacles.some((obstacle) => isNearRect(point, obstacle));
       });
-      if (!isObstructed) return { center: unprojectPoint(centerM), metresPerPoint };
+      if (!isObstructed) return { center: unprojectPoint(centerM), metresPerPoint, headingDeg };
     }
   }
-  return { center, metresPerPoint: closestMetresPerPoint };
+  return { center, metresPerPoint: closestMetresPerPoint, headingDeg };
 }

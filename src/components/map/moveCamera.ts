@@ -27,7 +27,7 @@ export function zoomCamera(
     MAX_METRES_PER_POINT,
   );
   const center = createMapProjection(camera, size).unprojectPoint(focalPoint);
-  return panCamera({ center, metresPerPoint }, size, {
+  return panCamera({ ...camera, center, metresPerPoint }, size, {
     x: focalPoint.x - size.width / 2,
     y: focalPoint.y - size.height / 2,
   });
@@ -35,6 +35,7 @@ export function zoomCamera(
 
 export function interpolateCamera(start: MapCamera, end: MapCamera, fraction: number): MapCamera {
   return {
+    ...end,
     center: {
       lat: interpolateLinear(start.center.lat, end.center.lat, fraction),
       lon: interpolateLinear(start.center.lon, end.center.lon, fraction),

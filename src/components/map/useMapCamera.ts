@@ -13,17 +13,21 @@ interface MapCameraState {
   setUserCamera(camera: MapCamera | null): void;
 }
 
-/** Fits `focusPoints` until the user moves the camera, and again whenever their bounds change. */
+/** Fits `focusPoints` until the user moves the camera, and again whenever the fit changes. */
 export function useMapCamera(
   focusPoints: GeoPoint[],
   size: ViewSize,
   paddingPt: number,
   obstacles: ViewRect[],
+  headingDeg: number,
 ): MapCameraState {
-  const boundsKey = useMemo(() => JSON.stringify(computeBounds(focusPoints)), [focusPoints]);
+  const boundsKey = useMemo(
+    () => JSON.stringify([computeBounds(focusPoints), headingDeg]),
+    [focusPoints, headingDeg],
+  );
   const fittedCamera = useMemo(
-    () => fitCamera(focusPoints, size, paddingPt, obstacles),
-    [focusPoints, size, paddingPt, obstacles],
+    () => fitCamera(focusPoints, size, paddingPt, obstacles, headingDeg),
+    [focusPoints, size, paddingPt, obstacles, headingDeg],
   );
   const [userCamera, setUserCamera] = useState<MapCamera | null>(null);
   const [previousBoundsKey, setPreviousBoundsKey] = useState(boundsKey);

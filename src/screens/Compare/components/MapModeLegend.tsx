@@ -4,16 +4,30 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MapButton, MapPanel, MapPanelText } from '@/components/map/MapChip';
-import { RADIUS } from '@/constants/layout';
 import { MAP_COLORS } from '@/constants/mapColors';
 import { LAP_SIDES } from '@/types/comparison';
 
 import { LAP_MAP_COLORS } from '../lapColors';
 import type { MapMode } from '../scene/compareScene';
 
+interface SwatchProps {
+  color: string;
+  isDashed: boolean;
+}
+
 interface MapModeLegendProps {
   mode: MapMode;
   onChange: (mode: MapMode) => void;
+}
+
+function Swatch({ color, isDashed }: SwatchProps): ReactElement {
+  const dash = <View style={[styles.dash, { backgroundColor: color }]} />;
+  return (
+    <View style={styles.swatch}>
+      {dash}
+      {isDashed && dash}
+    </View>
+  );
 }
 
 /** Explains the map's two colours, and switches what they mean. */
@@ -28,7 +42,7 @@ export function MapModeLegend({ mode, onChange }: MapModeLegendProps): ReactElem
       <MapPanel>
         {LAP_SIDES.map((side) => (
           <Fragment key={side}>
-            <View style={[styles.swatch, { backgroundColor: LAP_MAP_COLORS[side] }]} />
+            <Swatch color={LAP_MAP_COLORS[side]} isDashed={isLines && side === 'b'} />
             <MapPanelText>
               {t(isLines ? 'compare.map.line' : 'compare.map.faster', {
                 side: t(`compare.side.${side}`),
@@ -43,5 +57,6 @@ export function MapModeLegend({ mode, onChange }: MapModeLegendProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: 10, height: 4, marginRight: -2, borderRadius: RADIUS.full },
+  swatch: { flexDirection: 'row', gap: 2, width: 12, marginRight: -2 },
+  dash: { flex: 1, height: 4, borderRadius: 1 },
 });

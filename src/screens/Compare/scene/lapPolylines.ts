@@ -6,14 +6,15 @@ import { getPointAtDistance } from '@/analysis/track/trackGeometry';
 import { subtractGaps } from '@/components/chart/decimateSeries';
 import { MAP_COLORS } from '@/constants/mapColors';
 import type { TrackRange } from '@/types/analysis';
-import type { Comparison } from '@/types/comparison';
+import { LAP_SIDES, type Comparison } from '@/types/comparison';
 import type { MapPolyline } from '@/types/map';
 
-import { DRAWING_ORDER, LAP_MAP_COLORS } from '../lapColors';
+import { LAP_MAP_COLORS } from '../lapColors';
 import { convertToChartRange } from './chartSeries';
 
-/** B is wider, so that it shows at both edges of A where the lines coincide. */
-const LINE_WIDTHS_PT = { a: 2.25, b: 4.75 };
+const LINE_WIDTH_PT = 3.5;
+/** B is dashed over A, so that both colours stay unmixed where the lines coincide. */
+const DASH_PATTERNS_PT = { a: undefined, b: [10, 12] };
 const FASTER_LAP_POINT_COUNT = 900;
 
 function listUsableRanges(range: TrackRange, unusableRanges: TrackRange[]): TrackRange[] {
@@ -24,12 +25,13 @@ function listUsableRanges(range: TrackRange, unusableRanges: TrackRange[]): Trac
 
 /** Both driven lines within `range`, without their unusable stretches. */
 export function createDrivenLines({ traces }: Comparison, range: TrackRange): MapPolyline[] {
-  return DRAWING_ORDER.flatMap((side) =>
+  return LAP_SIDES.flatMap((side) =>
     listUsableRanges(range, traces[side].unusableRanges).map((usableRange, index) => ({
       id: `line:${side}:${index}`,
       points: getTracePath(traces[side], usableRange),
       color: LAP_MAP_COLORS[side],
-      widthPt: LINE_WIDTHS_PT[side],
+      widthPt: LINE_WIDTH_PT,
+      dashPatternPt: DASH_PATTERNS_PT[side],
     })),
   );
 }
