@@ -75,3 +75,7 @@ it('names a slightly longer line when that accounts for the loss', () => {
   // 1.2 m of 300 m is 32 ms of 8 s.
   expect(describeLapB({ timeMs: 8040, pathLengthM: 301.2 })).toEqual(['pathLength loss']);
 });
+
+it('does not explain a loss of under 30 ms with a gain', () => {
+  expect(describeLapB({ timeMs: 8020, exitKmh: 123 })).toEqual([]);
+});

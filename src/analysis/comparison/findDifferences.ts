@@ -115,6 +115,8 @@ export function findDifferences(measurements: LapPair<RangeMeasurement>): Drivin
 
   const cause =
     findLargest(candidates.filter((item) => item.isCause)) ?? findOverallCause(measurements);
+  // An opposing difference alone would contradict the sign of the delta.
+  if (!cause) return [];
   const other = findLargest(candidates.filter((item) => item.difference !== cause));
   return DIFFERENCE_KINDS.flatMap(
     (kind) => [cause, other].find((item) => item?.kind === kind) ?? [],
