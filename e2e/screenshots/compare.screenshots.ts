@@ -2,7 +2,7 @@ import { ASHDOWN_PARK, FOXHOLLOW_KART_TRACK } from '@dev/simulator/circuits';
 import { simulateRecording, type RecordingScript } from '@dev/simulator/simulateRecording';
 import { createRealisticScript } from '@dev/simulator/trackDay';
 
-import type { OpenOptions } from '../support/AppDriver';
+import type { AppDriver, OpenOptions } from '../support/AppDriver';
 import { CompareDriver } from '../support/compareSteps';
 import { expect, test } from '../support/fixtures';
 import { BIKE, CAR, createSeedSession, createTrackDaySeed } from '../support/seeds';
@@ -15,6 +15,13 @@ function createCarSeed(script: RecordingScript): OpenOptions {
   const recording = simulateRecording({ circuit: FOXHOLLOW_KART_TRACK, ...script });
   const session = createSeedSession(recording, { trackName: TRACK_NAME, vehicleId: CAR.id });
   return { vehicles: [BIKE, CAR], sessions: [session] };
+}
+
+async function captureBothOrientations(app: AppDriver, stateName: string) {
+  await app.captureScreen(`compare-${stateName}`);
+  await app.rotateScreen();
+  await app.captureScreen(`compare-landscape-${stateName}`);
+  await app.rotateScreen();
 }
 
 test('whole lap, focus, picker and playback', async ({ app, page, t }) => {
@@ -82,7 +89,7 @@ test('pit stop and GPS gap in imperial units', async ({ app, t }) => {
   await app.open({ ...seed, settings: { unitSystem: 'imperial' } });
   await compare.openFromSession(TRACK_NAME);
   await compare.scrubTo(0.37);
-  await app.captureScreen('compare-gps-gap');
+  await captureBothOrientations(app, 'gps-gap');
 
   await compare.chooseLap('b', 3);
   await expect(app.getText(t('compare.summary.mostInUnusable'))).toBeVisible();
@@ -125,7 +132,7 @@ test('one lap', async ({ app, t }) => {
   await app.open(createCarSeed({ laps: [{}] }));
   await new CompareDriver(app, t).openFromSession(TRACK_NAME);
   await expect(app.getText(t('compare.empty.title'))).toBeVisible();
-  await app.captureScreen('compare-one-lap');
+  await captureBothOrientations(app, 'one-lap');
 });
 
 test('missing recording', async ({ app, page, t }) => {
@@ -136,7 +143,7 @@ test('missing recording', async ({ app, page, t }) => {
   await deleteStoredFiles(page);
   await compare.chooseLap('b', 3);
   await expect(app.getButton(t('compare.unreadable.action'))).toBeVisible();
-  await app.captureScreen('compare-missing-recording');
+  await captureBothOrientations(app, 'missing-recording');
 });
 
 function scrollToMiddle(element: Element): void {

@@ -56,6 +56,15 @@ test('replay of laps', async ({ app, page, t }) => {
   await app.captureScreen('replay-file-missing');
 });
 
+test('replay of a lap in imperial units', async ({ app, page, t }) => {
+  const session = createSeedSession(simulateRecording(SCRIPT), { trackName: ASHDOWN_PARK.name });
+  await app.open({ settings: { unitSystem: 'imperial' }, vehicles: [BIKE], sessions: [session] });
+  await openSessionCard(app, BIKE.name);
+  await app.getButton(t('sessions.detail.replay')).click();
+  await page.getByRole('slider').click();
+  await app.captureScreen('replay-imperial');
+});
+
 test('replay of a received route with speed only, in imperial units', async ({ app, page, t }) => {
   const route = simulateRoute([
     [0, 0, 0],

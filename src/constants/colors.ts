@@ -23,11 +23,11 @@ export const LIGHT_COLORS = {
   successBackground: '#ecfdf3',
   warning: '#b45309',
   warningBackground: '#fffaeb',
-  danger: '#dc2626',
+  danger: '#d32020',
   dangerBackground: '#fff5f5',
   personalBest: '#7e22ce',
   personalBestBackground: '#f3e8ff',
-  lapA: '#0284c7',
+  lapA: '#0277b6',
   lapB: '#c026d3',
 };
 

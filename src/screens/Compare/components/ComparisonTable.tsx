@@ -116,7 +116,7 @@ const useStyles = createStyleHook((colors) => ({
     gap: 2,
     minHeight: MIN_TOUCH_TARGET,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: SPACING.xs },
   name: { flex: 1 },
   cell: { minWidth: '21%', paddingLeft: 6 },
 }));

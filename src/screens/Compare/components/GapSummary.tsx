@@ -18,67 +18,75 @@ interface GapSummaryProps {
   onFocus: (segment: SegmentId) => void;
 }
 
-function GapSourceLink({ comparison, onFocus }: GapSummaryProps): ReactElement | null {
+function GapSentence({ gapMs }: Pick<Comparison, 'gapMs'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatSeconds } = useFormatters();
+  return (
+    <Text role="heading" variant="bodyStrong">
+      {gapMs === 0 ? (
+        t('compare.summary.equal')
+      ) : (
+        <Trans
+          i18nKey={gapMs > 0 ? 'compare.summary.slower' : 'compare.summary.faster'}
+          values={{ gap: formatSeconds(Math.abs(gapMs), 3) }}
+          components={{
+            gap: <Text variant="measurementSmall" color={getLossColorName(gapMs)} />,
+          }}
+        />
+      )}
+    </Text>
+  );
+}
+
+/** The gap's source stands beside the gap, or under it where the two do not fit on one line. */
+export function GapSummary({ comparison, onFocus }: GapSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { gapMs } = comparison;
   const source = findGapSource(comparison);
-  if (!source) return null;
-  if (source.kind === 'unusableRange') {
+
+  if (!source || source.kind === 'unusableRange') {
     return (
-      <Text variant="footnote" color="secondaryText" align="right" style={styles.flexible}>
-        {t('compare.summary.mostInUnusable')}
-      </Text>
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <GapSentence gapMs={gapMs} />
+          {source && (
+            <Text variant="footnote" color="secondaryText">
+              {t('compare.summary.mostInUnusable')}
+            </Text>
+          )}
+        </View>
+      </View>
     );
   }
-  const minorityKey = comparison.gapMs > 0 ? 'biggestLoss' : 'biggestGain';
+  const minorityKey = gapMs > 0 ? 'biggestLoss' : 'biggestGain';
   const key = source.isMajority ? 'mostInTurn' : minorityKey;
   return (
-    <Touchable
-      testID="gapSource"
-      onPress={() => onFocus(source.corner)}
-      style={[styles.flexible, styles.link]}
-    >
-      <Text variant="footnoteStrong" color="accent" align="right" style={styles.linkText}>
-        {t(`compare.summary.${key}`, { number: source.corner.index + 1 })}
-      </Text>
+    <Touchable onPress={() => onFocus(source.corner)} style={styles.row}>
+      <View style={styles.texts}>
+        <GapSentence gapMs={gapMs} />
+        <Text testID="gapSource" variant="footnoteStrong" color="accent">
+          {t(`compare.summary.${key}`, { number: source.corner.index + 1 })}
+        </Text>
+      </View>
       <ChevronRight size={16} color={colors.accent} />
     </Touchable>
   );
 }
 
-export function GapSummary({ comparison, onFocus }: GapSummaryProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatSeconds } = useFormatters();
-  const { gapMs } = comparison;
-  return (
-    <View style={styles.row}>
-      <Text role="heading" variant="bodyStrong" style={styles.sentence}>
-        {gapMs === 0 ? (
-          t('compare.summary.equal')
-        ) : (
-          <Trans
-            i18nKey={gapMs > 0 ? 'compare.summary.slower' : 'compare.summary.faster'}
-            values={{ gap: formatSeconds(Math.abs(gapMs), 3) }}
-            components={{
-              gap: <Text variant="measurementSmall" color={getLossColorName(gapMs)} />,
-            }}
-          />
-        )}
-      </Text>
-      <GapSourceLink comparison={comparison} onFocus={onFocus} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: MIN_TOUCH_TARGET },
-  sentence: { maxWidth: '62%' },
-  flexible: { flex: 1 },
-  link: {
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: SPACING.xs,
   },
-  linkText: { flexShrink: 1 },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 });

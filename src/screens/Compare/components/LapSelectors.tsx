@@ -65,7 +65,13 @@ export function LapSelectors({ pair, onPress }: LapSelectorsProps): ReactElement
           >
             <View style={styles.timeRow}>
               <SideBadge side={side} />
-              <Text variant="measurement" maxFontSizeMultiplier={1.1} style={styles.time}>
+              <Text
+                variant="measurement"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.1}
+                style={styles.time}
+              >
                 {time}
               </Text>
               <ChevronDown size={14} color={colors.secondaryText} />
@@ -73,7 +79,7 @@ export function LapSelectors({ pair, onPress }: LapSelectorsProps): ReactElement
             <Text
               variant="footnote"
               color="secondaryText"
-              numberOfLines={1}
+              numberOfLines={2}
               maxFontSizeMultiplier={1.2}
               style={styles.details}
             >
@@ -88,7 +94,7 @@ export function LapSelectors({ pair, onPress }: LapSelectorsProps): ReactElement
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  card: { flex: 1, padding: 0, paddingHorizontal: 10, paddingVertical: SPACING.sm },
+  card: { flex: 1, padding: 0, paddingLeft: 10, paddingRight: 6, paddingVertical: SPACING.sm },
   timeRow: { flexDirection: 'row', alignItems: 'center' },
   time: { flex: 1, marginLeft: 6 },
   details: { fontSize: 12 },

@@ -55,10 +55,10 @@ export function LapOptionRow({
         currentSide === side && rowStyles.selectedRow,
       ]}
     >
-      <Text variant="footnote" color="secondaryText" style={styles.number}>
+      <Text variant="footnote" color="neutral" style={styles.number}>
         {t('sessions.lap', { number })}
       </Text>
-      <Text variant="measurementSmall" color={invalidReason ? 'secondaryText' : 'text'}>
+      <Text variant="measurementSmall" color={invalidReason ? 'neutral' : 'text'}>
         {formatLapTime(timeMs)}
       </Text>
       <View style={styles.badges}>
@@ -71,7 +71,7 @@ export function LapOptionRow({
       {id !== otherLap.id && (
         <Text
           variant="measurementSmall"
-          color={invalidReason ? 'secondaryText' : getLossColorName(gapMs)}
+          color={invalidReason ? 'neutral' : getLossColorName(gapMs)}
         >
           {formatDelta(gapMs)}
         </Text>

@@ -1,16 +1,17 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
+import { useListRowStyles } from '@/components/common/listRowStyles';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/layout';
+import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSessionLabels } from '@/hooks/useSessionLabels';
-import { createStyleHook, useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/useTheme';
 import type { SessionScoring } from '@/services/sessions/sessionScoring';
 import type { Lap } from '@/types/session';
 
@@ -32,7 +33,7 @@ export function LapPickerSheet({
 }: LapPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const styles = useStyles();
+  const rowStyles = useListRowStyles();
   const { formatLapTime, formatDuration } = useFormatters();
   const { getInvalidReasonLabel } = useSessionLabels();
 
@@ -43,7 +44,13 @@ export function LapPickerSheet({
       <Touchable
         role="radio"
         aria-checked={isSelected}
-        style={[styles.row, isSelected && styles.selectedRow]}
+        style={[
+          styles.row,
+          rowStyles.row,
+          !lap && rowStyles.firstRow,
+          lap === laps.at(-1) && rowStyles.lastRow,
+          isSelected && rowStyles.selectedRow,
+        ]}
         onPress={() => {
           onClose();
           onSelect(lapId);
@@ -58,7 +65,7 @@ export function LapPickerSheet({
             <Badge tone="personalBest" label={t('sessions.laps.best')} />
           )}
         </View>
-        <Text variant="measurementSmall" color={lap?.invalidReason ? 'secondaryText' : 'text'}>
+        <Text variant="measurementSmall" color={lap?.invalidReason ? 'neutral' : 'text'}>
           {lap ? formatLapTime(lap.timeMs) : formatDuration(session.durationS)}
         </Text>
         <View style={styles.check}>{isSelected && <Check size={20} color={colors.accent} />}</View>
@@ -84,8 +91,8 @@ export function LapPickerSheet({
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
-  list: { gap: SPACING.xs, padding: SCREEN_MARGIN, paddingTop: SPACING.xs },
+const styles = StyleSheet.create({
+  list: { padding: SCREEN_MARGIN, paddingTop: SPACING.xs },
   row: {
     minHeight: 48,
     flexDirection: 'row',
@@ -93,12 +100,7 @@ const useStyles = createStyleHook((colors) => ({
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS.md,
-    backgroundColor: colors.card,
   },
-  selectedRow: { borderColor: colors.accent, backgroundColor: colors.accentBackground },
   labels: {
     flex: 1,
     flexDirection: 'row',
@@ -107,4 +109,4 @@ const useStyles = createStyleHook((colors) => ({
     columnGap: SPACING.sm,
   },
   check: { width: 20 },
-}));
+});
