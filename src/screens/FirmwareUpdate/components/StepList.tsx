@@ -39,17 +39,26 @@ export function StepList({ update }: { update: FirmwareUpdate }): ReactElement {
   const { formatBytes, formatPercent } = useFormatters();
   const { sentBytes, batteryPct } = update;
   const sizeBytes = update.step === 'send' ? update.image?.bytes.length : undefined;
-  const sentSize = sizeBytes && { sent: formatBytes(sentBytes), total: formatBytes(sizeBytes) };
   return (
     <ListCard>
       <StepRow state="done" label={t('firmware.step.check')} detail={formatPercent(batteryPct)} />
-      <StepRow
-        state={getStepState('send', update)}
-        label={t('firmware.step.send')}
-        detail={sentSize ? t('firmware.sentSize', sentSize) : undefined}
-      >
+      <StepRow state={getStepState('send', update)} label={t('firmware.step.send')}>
         {sizeBytes ? (
-          <ProgressBar progress={sentBytes / sizeBytes} label={t('firmware.step.send')} />
+          <View style={[styles.line, styles.transfer]}>
+            <View style={styles.stretch}>
+              <ProgressBar
+                progress={sentBytes / sizeBytes}
+                label={t('firmware.step.send')}
+                color={update.outcome === 'failed' ? 'danger' : 'accent'}
+              />
+            </View>
+            <Text variant="footnote" color="secondaryText" style={styles.detail}>
+              {t('firmware.sentSize', {
+                sent: formatBytes(sentBytes),
+                total: formatBytes(sizeBytes),
+              })}
+            </Text>
+          </View>
         ) : null}
       </StepRow>
       <StepRow state={getStepState('install', update)} label={t('firmware.step.install')} />
@@ -76,7 +85,7 @@ function StepRow({ state, label, detail, children }: StepRowProps): ReactElement
         ) : (
           <ActivityIndicator color={colors.accent} />
         )}
-        <Text variant="bodyMedium" style={styles.label}>
+        <Text variant="bodyMedium" style={styles.stretch}>
           {label}
         </Text>
         <Text variant="footnote" color="secondaryText" style={styles.detail}>
@@ -89,8 +98,9 @@ function StepRow({ state, label, detail, children }: StepRowProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  label: { flex: 1 },
+  transfer: { marginLeft: ICON_SIZE + SPACING.sm },
+  stretch: { flex: 1 },
   detail: { fontVariant: ['tabular-nums'] },
 });

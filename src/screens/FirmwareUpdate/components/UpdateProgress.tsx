@@ -36,11 +36,12 @@ export function UpdateProgress({ update, installation }: UpdateProgressProps): R
     return t('firmware.keepCloseWithTime', { duration: formatDuration(Math.ceil(remainingS)) });
   }
 
+  const hasButtons = outcome !== null || step === 'send';
   const safetyKey = step === 'send' ? 'firmware.safetyWhileSending' : 'firmware.safety';
   return (
     <StackScreen
       title={t('firmware.title')}
-      footer={<UpdateButtons update={update} installation={installation} />}
+      footer={hasButtons && <UpdateButtons update={update} installation={installation} />}
     >
       <View style={styles.headline}>
         <ProgressRing update={update} />
@@ -57,11 +58,11 @@ export function UpdateProgress({ update, installation }: UpdateProgressProps): R
   );
 }
 
-function UpdateButtons({ update, installation }: UpdateProgressProps): ReactElement | null {
+function UpdateButtons({ update, installation }: UpdateProgressProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { updater } = useAppRuntime().firmware;
-  const { step, outcome, image } = update;
+  const { outcome, image } = update;
 
   if (outcome === 'succeeded') {
     return <Button label={t('firmware.done')} onPress={navigation.goBack} />;
@@ -78,7 +79,6 @@ function UpdateButtons({ update, installation }: UpdateProgressProps): ReactElem
       </>
     );
   }
-  if (step !== 'send') return null;
   return (
     <Button
       variant="secondary"

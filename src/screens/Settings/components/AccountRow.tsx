@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/common/IconTile';
 import { SettingsRow } from '@/components/common/SettingsRow';
+import { Avatar } from '@/components/sharing/Avatar';
 import { useAccount } from '@/hooks/useAccount';
+import { formatHandle } from '@/utils/handle';
 
 export function AccountRow(): ReactElement {
   const { t } = useTranslation();
@@ -13,8 +15,14 @@ export function AccountRow(): ReactElement {
   const account = useAccount();
   return (
     <SettingsRow
-      leading={<IconTile icon={UserRound} size={46} />}
-      label={account ? `@${account.handle}` : t('settings.signIn')}
+      leading={
+        account ? (
+          <Avatar handle={account.handle} size={46} />
+        ) : (
+          <IconTile icon={UserRound} size={46} />
+        )
+      }
+      label={account ? formatHandle(account.handle) : t('settings.signIn')}
       description={account ? account.email : t('settings.signInDescription')}
       onPress={() => navigation.navigate(account ? 'Account' : 'SignIn')}
     />

@@ -27,14 +27,18 @@ export function RunRow({ run, isBest, onPress }: RunRowProps): ReactElement {
   return (
     <Card onPress={onPress} style={styles.row}>
       <View style={styles.texts}>
-        <Text>{formatDateTime(run.createdAtMs)}</Text>
+        <View style={styles.dateRow}>
+          <Text>{formatDateTime(run.createdAtMs)}</Text>
+          {run.invalidReason && (
+            <Badge label={t(`acceleration.invalidReason.${run.invalidReason}`)} />
+          )}
+        </View>
         {run.note !== '' && (
           <Text variant="footnote" color="secondaryText" numberOfLines={2}>
             {run.note}
           </Text>
         )}
       </View>
-      {run.invalidReason && <Badge label={t(`acceleration.invalidReason.${run.invalidReason}`)} />}
       {isBest && <Trophy size={16} color={colors.personalBest} />}
       <Text variant="measurement" color={run.invalidReason ? 'secondaryText' : validColor}>
         {formatSeconds(run.resultMs)}
@@ -51,5 +55,12 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: 2 },
+  dateRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: 2,
+  },
 });
