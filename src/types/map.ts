@@ -35,6 +35,8 @@ export interface MapLabel {
   id: string;
   /** The label is placed near this point, clear of lines, controls and the labels before it. */
   anchor: GeoPoint;
+  /** One of these replaces `anchor` if it has free space nearer to it. */
+  alternativeAnchors?: GeoPoint[];
   text: string;
   color: string;
   /** A `pill` is filled with `color`. A `caption` is bare text, omitted where it does not fit. */

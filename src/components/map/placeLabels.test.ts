@@ -72,3 +72,13 @@ it('omits a caption that has no room, but not a pill', () => {
 
   expect(placeRects(labels, [{ x: 0, y: 0, ...MAP_SIZE }])).toHaveLength(1);
 });
+
+it('uses an alternative anchor when the first has no free space near it', () => {
+  const westAnchor = createPosition(-50, 0);
+  const eastHalf = { x: 150, y: 0, width: 150, height: 200 };
+  const environment = { camera: UNIT_CAMERA, size: MAP_SIZE, strokes: [], obstacles: [eastHalf] };
+
+  const [placed] = placeLabels([createLabel({ alternativeAnchors: [westAnchor] })], environment);
+
+  expect(placed!.label.anchor).toBe(westAnchor);
+});

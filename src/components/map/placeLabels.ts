@@ -33,6 +33,18 @@ export interface PlacedLabel {
   size: ViewSize;
 }
 
+interface ViewAnchor extends ViewPoint {
+  position: GeoPoint;
+  /** The direction away from the view's centre. */
+  outwardRad: number;
+}
+
+interface Placement {
+  anchor: ViewAnchor;
+  center: ViewPoint;
+  cost: number;
+}
+
 interface LabelEnvironment {
   camera: MapCamera;
   size: ViewSize;
@@ -51,27 +63,38 @@ export function createCenteredRect(center: ViewPoint, { width, height }: ViewSiz
   return { x: center.x - width / 2, y: center.y - height / 2, width, height };
 }
 
-function findCheapestCenter(
-  grid: OccupancyGrid,
+/** Returns the centre of a `footprint` whose edge lies `gapPt` from `anchor` at `angleRad`. */
+function computeCenter(
   anchor: ViewPoint,
-  outwardRad: number,
+  angleRad: number,
+  footprint: ViewSize,
+  gapPt: number,
+): ViewPoint {
+  const cosine = Math.cos(angleRad);
+  const sine = Math.sin(angleRad);
+  const centerToEdgePt = Math.min(
+    footprint.width / 2 / Math.abs(cosine),
+    footprint.height / 2 / Math.abs(sine),
+  );
+  const distancePt = centerToEdgePt + gapPt;
+  return { x: anchor.x + cosine * distancePt, y: anchor.y + sine * distancePt };
+}
+
+function findCheapestPlacement(
+  grid: OccupancyGrid,
+  anchors: ViewAnchor[],
   footprint: ViewSize,
   gapsPt: number[],
-): { center: ViewPoint; cost: number } {
-  let cheapest = { center: anchor, cost: Infinity };
+): Placement {
+  let cheapest: Placement = { anchor: anchors[0]!, center: anchors[0]!, cost: Infinity };
   for (const gapPt of gapsPt) {
-    for (const angleOffsetRad of ANGLE_OFFSETS_RAD) {
-      const cosine = Math.cos(outwardRad + angleOffsetRad);
-      const sine = Math.sin(outwardRad + angleOffsetRad);
-      const centerToEdgePt = Math.min(
-        footprint.width / 2 / Math.abs(cosine),
-        footprint.height / 2 / Math.abs(sine),
-      );
-      const distancePt = centerToEdgePt + gapPt;
-      const center = { x: anchor.x + cosine * distancePt, y: anchor.y + sine * distancePt };
-      const cost = grid.sumCosts(createCenteredRect(center, footprint));
-      if (cost === 0) return { center, cost };
-      if (cost < cheapest.cost) cheapest = { center, cost };
+    for (const anchor of anchors) {
+      for (const angleOffsetRad of ANGLE_OFFSETS_RAD) {
+        const center = computeCenter(anchor, anchor.outwardRad + angleOffsetRad, footprint, gapPt);
+        const cost = grid.sumCosts(createCenteredRect(center, footprint));
+        if (cost === 0) return { anchor, center, cost };
+        if (cost < cheapest.cost) cheapest = { anchor, center, cost };
+      }
     }
   }
   return cheapest;
@@ -94,19 +117,30 @@ export function placeLabels(
   }
   for (const obstacle of obstacles) grid.markRect(obstacle, OBSTACLE_COST);
 
+  function projectAnchor(position: GeoPoint): ViewAnchor[] {
+    const { x, y } = projectPosition(position);
+    if (x < 0 || y < 0 || x > size.width || y > size.height) return [];
+    return [{ x, y, position, outwardRad: Math.atan2(y - size.height / 2, x - size.width / 2) }];
+  }
+
   return labels.flatMap((label) => {
-    const anchor = projectPosition(label.anchor);
-    if (anchor.x < 0 || anchor.y < 0 || anchor.x > size.width || anchor.y > size.height) return [];
+    const anchors = [label.anchor, ...(label.alternativeAnchors ?? [])].flatMap(projectAnchor);
+    if (anchors.length === 0) return [];
     const { marginPt, gapsPt } = SPACING_BY_KIND[label.kind ?? 'pill'];
     const labelSize = estimateLabelSize(label);
     const footprint = {
       width: labelSize.width + 2 * marginPt,
       height: labelSize.height + 2 * marginPt,
     };
-    const outwardRad = Math.atan2(anchor.y - size.height / 2, anchor.x - size.width / 2);
-    const { center, cost } = findCheapestCenter(grid, anchor, outwardRad, footprint, gapsPt);
+    const { anchor, center, cost } = findCheapestPlacement(grid, anchors, footprint, gapsPt);
     if (label.kind === 'caption' && cost > 0) return [];
     grid.markRect(createCenteredRect(center, footprint), OBSTACLE_COST);
-    return [{ label, position: unprojectPoint(center), size: labelSize }];
+    return [
+      {
+        label: { ...label, anchor: anchor.position },
+        position: unprojectPoint(center),
+        size: labelSize,
+      },
+    ];
   });
 }
