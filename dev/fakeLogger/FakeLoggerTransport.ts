@@ -47,9 +47,11 @@ export class FakeLoggerTransport implements LoggerTransport {
     return this.checkPermission();
   }
 
-  startScan({ onDiscover }: ScanHandlers): () => void {
+  startScan({ onDiscover, onError }: ScanHandlers): () => void {
     const timer = setInterval(() => {
-      if (this.isReachable()) ADVERTISEMENTS.forEach((advertisement) => onDiscover(advertisement));
+      if (this.logger.settings.getState().failsScans) onError(new Error('failsScans is set'));
+      else if (this.isReachable())
+        ADVERTISEMENTS.forEach((advertisement) => onDiscover(advertisement));
     }, ADVERTISING_INTERVAL_MS);
     return () => clearInterval(timer);
   }
@@ -97,7 +99,9 @@ export class FakeLoggerTransport implements LoggerTransport {
   }
 
   private getBluetoothState(): BluetoothState {
-    const { isPermissionGranted, isBluetoothOn } = this.logger.settings.getState();
+    const { isBluetoothSupported, isPermissionGranted, isBluetoothOn } =
+      this.logger.settings.getState();
+    if (!isBluetoothSupported) return 'unsupported';
     if (!isPermissionGranted) return 'unauthorized';
     return isBluetoothOn ? 'poweredOn' : 'poweredOff';
   }

@@ -26,7 +26,9 @@ export interface TransferFault {
 /** Everything that a test or the dev panel can change while the logger runs. */
 export interface FakeLoggerSettings {
   isPermissionGranted: boolean;
+  isBluetoothSupported: boolean;
   isBluetoothOn: boolean;
+  failsScans: boolean;
   isInRange: boolean;
   acceptsConnections: boolean;
   connectDelayMs: number;
@@ -34,6 +36,8 @@ export interface FakeLoggerSettings {
   roundTripMs: number;
   mtuBytes: number;
 
+  /** Unless 'supported', the logger has only the fixed messages and keys, and `getStatus`. */
+  protocolExtensions: 'supported' | 'refused' | 'ignored';
   batteryPct: number;
   gpsFix: LoggerStatus['gpsFix'];
   /** Storage that counts as used in addition to the stored sessions. */
@@ -53,13 +57,16 @@ export type SettingsStore = StoreApi<FakeLoggerSettings>;
 
 export const DEFAULT_SETTINGS: FakeLoggerSettings = {
   isPermissionGranted: true,
+  isBluetoothSupported: true,
   isBluetoothOn: true,
+  failsScans: false,
   isInRange: true,
   acceptsConnections: true,
   connectDelayMs: 600,
   bandwidthBytesPerS: 60_000,
   roundTripMs: 60,
   mtuBytes: 247,
+  protocolExtensions: 'supported',
   batteryPct: 82,
   gpsFix: '3d',
   reservedStoragePct: 0,

@@ -32,7 +32,9 @@ const FAULT_SEQS = [1, 8, 20, 40, 60];
 
 const SWITCHES = [
   'isPermissionGranted',
+  'isBluetoothSupported',
   'isBluetoothOn',
+  'failsScans',
   'isInRange',
   'acceptsConnections',
   'recordsAutomatically',

@@ -3,7 +3,13 @@ import type { FakeLoggerSettings } from '@dev/fakeLogger/fakeLoggerSettings';
 
 import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
-import { assignVehicle, callLogger, pairLogger, pickVehicle } from '../support/loggerSteps';
+import {
+  assignVehicle,
+  callLogger,
+  pairLogger,
+  pickVehicle,
+  startScan,
+} from '../support/loggerSteps';
 import { BIKE, CAR } from '../support/seeds';
 
 async function captureWithText(app: AppDriver, name: string, text: string) {
@@ -33,6 +39,14 @@ test('pairing', async ({ app, t }) => {
   await app.getText(FAKE_SERIAL).click();
   await captureWithText(app, 'pairing', t('device.pairing.connectingMessage'));
   await captureWithText(app, 'pairing-failed', t('device.pairing.failedMessage'));
+});
+
+test('pairing on a phone that cannot scan', async ({ app, t }) => {
+  await app.open({ logger: { storedSessions: [], failsScans: true } });
+  await startScan(app, t);
+  await captureWithText(app, 'scan-failed', t('device.pairing.scanFailedTitle'));
+  await configureLogger(app, { isBluetoothSupported: false });
+  await captureWithText(app, 'unsupported', t('device.bluetooth.unsupported.title'));
 });
 
 test('status', async ({ app, t }) => {
@@ -117,16 +131,30 @@ test('a sync with a failed and a skipped session', async ({ app, t }) => {
   await captureWithText(app, 'banner-stopped', t('device.sync.phase.stopped'));
 });
 
-test("a sync that fills the phone's disk", async ({ app, t }) => {
-  const storedSessions = [{ name: 'bikeSession' as const, vehicleId: BIKE.id }];
-  await app.open({ vehicles: [BIKE], logger: { storedSessions, bandwidthBytesPerS: 12_000 } });
+for (const [stateName, problem, errorMessage] of [
+  ['sync-disk-full', 'storageFull', 'database or disk is full'],
+  ['sync-unexpected', 'unexpected', 'I/O error'],
+] as const) {
+  test(`a sync whose write fails with "${errorMessage}"`, async ({ app, t }) => {
+    const storedSessions = [{ name: 'bikeSession' as const, vehicleId: BIKE.id }];
+    await app.open({ vehicles: [BIKE], logger: { storedSessions, bandwidthBytesPerS: 12_000 } });
+    await pairLogger(app, t);
+    await assignVehicle(app, t, BIKE.name);
+    // The browser's file store writes through this method.
+    await app.page.evaluate((message) => {
+      IDBObjectStore.prototype.put = () => {
+        throw new Error(message);
+      };
+    }, errorMessage);
+    await captureWithText(app, stateName, t(`device.sync.problem.${problem}`));
+  });
+}
+
+test('a sync that the logger does not answer', async ({ app, t }) => {
+  await app.open({ vehicles: [BIKE], logger: { storedSessions: [] } });
   await pairLogger(app, t);
   await assignVehicle(app, t, BIKE.name);
-  // The browser's file store writes through this method.
-  await app.page.evaluate(() => {
-    IDBObjectStore.prototype.put = () => {
-      throw new Error('database or disk is full');
-    };
-  });
-  await captureWithText(app, 'sync-disk-full', t('device.sync.problem.storageFull'));
+  await configureLogger(app, { roundTripMs: 60_000 });
+  await app.getButton(t('device.sync.syncNow')).click();
+  await captureWithText(app, 'sync-no-response', t('device.sync.problem.noResponse'));
 });

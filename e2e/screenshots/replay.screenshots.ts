@@ -81,7 +81,7 @@ test('replay of a received route with speed only, in imperial units', async ({ a
       createSeedSession({ ...route, channels }, { vehicleId: CAR.id, senderHandle: 'rider_22' }),
     ],
   });
-  await openSessionCard(app, CAR.name);
+  await openSessionCard(app, 'rider_22');
   await app.getButton(t('sessions.detail.replay')).click();
   await page.getByRole('slider').click();
   await app.captureScreen('replay-route');

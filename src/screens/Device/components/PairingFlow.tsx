@@ -48,12 +48,14 @@ export function PairingFlow(): ReactElement {
     const retryAction = { label: t('common.tryAgain'), onPress: startScan };
     return <EmptyState {...bluetoothProblem} tone="warning" secondaryAction={retryAction} />;
   }
+  // A non-breaking hyphen keeps the serial on one line of a title.
+  const serial = selectedLogger?.serial.replace('-', '\u2011') ?? '';
   if (selectedLogger && phase === 'pairing') {
     return (
       <EmptyState
         icon={BluetoothSearching}
         illustration={<PairingIllustration isActive />}
-        title={t('device.pairing.connectingTitle', { serial: selectedLogger.serial })}
+        title={t('device.pairing.connectingTitle', { serial })}
         message={t('device.pairing.connectingMessage')}
         secondaryAction={{ label: t('common.cancel'), onPress: cancelPairing }}
       />
@@ -64,7 +66,7 @@ export function PairingFlow(): ReactElement {
       <EmptyState
         icon={Unlink}
         tone="danger"
-        title={t('device.pairing.failedTitle', { serial: selectedLogger.serial })}
+        title={t('device.pairing.failedTitle', { serial })}
         message={t('device.pairing.failedMessage')}
         action={{ label: t('common.tryAgain'), onPress: () => void pairLogger(selectedLogger) }}
         secondaryAction={{ label: t('device.pairing.chooseAnother'), onPress: startScan }}

@@ -1,5 +1,4 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Router from 'lucide-react-native/icons/router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -81,31 +80,30 @@ function LoggerRow({ logger, onPress }: LoggerRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const strength = classifySignal(logger.rssiDbm);
-  const accessory = (
-    <>
-      <View style={styles.bars}>
-        {Object.values(SIGNAL_BAR_COUNTS).map((barNumber) => (
-          <View
-            key={barNumber}
-            style={[
-              styles.bar,
-              { height: 2 + 5 * barNumber },
-              barNumber <= SIGNAL_BAR_COUNTS[strength] && styles.filledBar,
-            ]}
-          />
-        ))}
-      </View>
-      <Text variant="bodyStrong" color="accent">
-        {t('device.pairing.pair')}
-      </Text>
-    </>
+  const signalBars = (
+    <View style={styles.bars}>
+      {Object.values(SIGNAL_BAR_COUNTS).map((barNumber) => (
+        <View
+          key={barNumber}
+          style={[
+            styles.bar,
+            { height: 2 + 5 * barNumber },
+            barNumber <= SIGNAL_BAR_COUNTS[strength] && styles.filledBar,
+          ]}
+        />
+      ))}
+    </View>
   );
   return (
     <SettingsRow
-      icon={Router}
+      leading={signalBars}
       label={logger.serial}
       description={t(`device.pairing.signal.${strength}`)}
-      accessory={accessory}
+      accessory={
+        <Text variant="bodyStrong" color="accent">
+          {t('device.pairing.pair')}
+        </Text>
+      }
       hasChevron={false}
       onPress={onPress}
     />
@@ -122,6 +120,6 @@ const useStyles = createStyleHook((colors) => ({
   title: { marginTop: SPACING.md },
   spinner: { padding: SPACING.md },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
-  bar: { width: 4, borderRadius: 1, backgroundColor: colors.border },
-  filledBar: { backgroundColor: colors.secondaryText },
+  bar: { width: 5, borderRadius: 1, backgroundColor: colors.border },
+  filledBar: { backgroundColor: colors.accent },
 }));
