@@ -71,7 +71,7 @@ const useStyles = createStyleHook((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 6,
     borderRadius: RADIUS.sm,
   },
   selectedSegment: {

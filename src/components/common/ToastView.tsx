@@ -79,6 +79,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     alignItems: 'center',
+    borderWidth: 1,
+    borderColor: DARK_COLORS.raisedFill,
     borderRadius: RADIUS.md,
     backgroundColor: DARK_COLORS.fill,
     boxShadow: `0 6px 20px ${DARK_COLORS.shadow}`,

@@ -42,7 +42,7 @@ export function VehicleCard({ record, onPress }: VehicleCardProps): ReactElement
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.header}>
-        <IconTile icon={VEHICLE_ICONS[vehicle.type]} size={46} />
+        <IconTile icon={VEHICLE_ICONS[vehicle.type]} size={44} />
         <View style={styles.titles}>
           <View style={styles.nameRow}>
             <Text variant="headline" style={styles.name}>
@@ -54,7 +54,7 @@ export function VehicleCard({ record, onPress }: VehicleCardProps): ReactElement
             {description}
           </Text>
         </View>
-        {onPress && <ChevronRight size={18} color={colors.secondaryText} />}
+        {onPress && <ChevronRight size={18} color={colors.secondaryText} style={styles.chevron} />}
       </View>
       <Divider />
       <StatRow>
@@ -76,4 +76,5 @@ const styles = StyleSheet.create({
   titles: { flex: 1, gap: 2 },
   nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   name: { flexShrink: 1 },
+  chevron: { marginLeft: -SPACING.md, marginRight: -SPACING.xs },
 });

@@ -64,8 +64,10 @@ export function validateVehicleForm(
   return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]));
 }
 
+/** A converted value is rounded to a whole number, as on the vehicle's screen. */
 function formatFieldNumber(value: number | null | undefined, unitSize = 1): string {
-  return value ? String(Math.round((value / unitSize) * 100) / 100) : '';
+  if (!value) return '';
+  return String(unitSize === 1 ? Math.round(value * 100) / 100 : Math.round(value / unitSize));
 }
 
 export function createFormValues(

@@ -19,6 +19,7 @@ import type { ImportPreview } from '@/services/files/importSession';
 
 /** In a lower window, a small drawing keeps the vehicle row in view. */
 const MIN_TALL_WINDOW_HEIGHT = 740;
+const MIN_WIDTH_FOR_LARGE_STATS = 360;
 
 interface PreviewCardProps {
   preview: ImportPreview;
@@ -31,6 +32,8 @@ export function PreviewCard({ preview }: PreviewCardProps): ReactElement {
   const { track, trackName, startedAtMs, analysis } = preview;
   const { durationS, peaks } = analysis.fields;
   const bestLapMs = min(analysis.laps, (lap) => (lap.detectedInvalidReason ? null : lap.timeMs));
+  const { width, fontScale } = useWindowDimensions();
+  const statVariant = width / fontScale < MIN_WIDTH_FOR_LARGE_STATS ? 'measurement' : undefined;
   const dateTexts =
     startedAtMs === null
       ? [t('import.noDate')]
@@ -52,12 +55,18 @@ export function PreviewCard({ preview }: PreviewCardProps): ReactElement {
           </Text>
         </View>
         <StatRow>
-          <Stat label={t('import.laps')} value={formatters.formatNumber(analysis.laps.length)} />
           <Stat
+            variant={statVariant}
+            label={t('import.laps')}
+            value={formatters.formatNumber(analysis.laps.length)}
+          />
+          <Stat
+            variant={statVariant}
             label={t('import.bestLap')}
             value={bestLapMs === undefined ? NO_VALUE : formatters.formatLapTime(bestLapMs)}
           />
           <Stat
+            variant={statVariant}
             label={t('import.topSpeed')}
             value={formatters.formatSpeedValue(peaks.topSpeedKmh)}
             unit={formatters.speedUnit}

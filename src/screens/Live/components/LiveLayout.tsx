@@ -24,7 +24,7 @@ export function LiveLayout({
   return (
     <View style={styles.layout}>
       <View style={[styles.bar, isLandscape && styles.landscapeBar]}>
-        <View style={isLandscape && styles.landscapeSelector}>{modeSelector}</View>
+        {modeSelector}
         {status && <View style={isLandscape && styles.landscapeStatus}>{status}</View>}
         {isLandscape && action}
       </View>
@@ -48,7 +48,6 @@ const styles = StyleSheet.create({
   layout: { flex: 1 },
   bar: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
   landscapeBar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  landscapeSelector: { width: '30%' },
   landscapeStatus: { flex: 1 },
   // Covers the content's bottom padding, so that the gap is the same whether or not it scrolls.
   footer: {

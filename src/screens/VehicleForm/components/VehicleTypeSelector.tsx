@@ -33,7 +33,7 @@ export function VehicleTypeSelector({ value, onChange }: VehicleTypeSelectorProp
             style={[styles.option, isSelected && styles.selectedOption]}
           >
             <Icon size={28} color={colors[color]} />
-            <Text variant="footnoteStrong" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
               {t(`garage.type.${vehicleType}`)}
             </Text>
           </Touchable>
@@ -49,6 +49,7 @@ const useStyles = createStyleHook((colors) => ({
     flex: 1,
     alignItems: 'center',
     gap: SPACING.xs,
+    paddingHorizontal: 2,
     paddingVertical: SPACING.md,
     borderWidth: 1,
     borderColor: colors.border,

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
 import { VehiclePickerSheet } from '@/components/common/VehiclePickerSheet';
+import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { listAccelerationRuns } from '@/database/accelerationRunRepository';
 import { useAction } from '@/hooks/useAction';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
@@ -67,6 +68,9 @@ export function AccelerationMode({
     setOpenRunId(null);
   }
 
+  const resultActions = result && (
+    <ResultActions isSaved={!result.hasSaveFailed} onEditNote={() => setOpenRunId(result.run.id)} />
+  );
   const testPanel = (
     <>
       {result?.hasSaveFailed && <SaveFailureNotice />}
@@ -84,14 +88,7 @@ export function AccelerationMode({
     <LiveLayout
       modeSelector={modeSelector}
       status={<VehicleStatus vehicle={vehicle} onChooseVehicle={openVehiclePicker} />}
-      action={
-        result && (
-          <ResultActions
-            isSaved={!result.hasSaveFailed}
-            onEditNote={() => setOpenRunId(result.run.id)}
-          />
-        )
-      }
+      action={!isLandscape && resultActions}
     >
       <TestSelector test={test} onChange={selectTest} />
       {isLandscape ? (
@@ -104,6 +101,7 @@ export function AccelerationMode({
           </ScrollView>
           <View style={styles.column}>
             <RunHistory query={historyQuery} onOpenRun={setOpenRunId} />
+            {resultActions && <View style={styles.columnFooter}>{resultActions}</View>}
           </View>
         </View>
       ) : (
@@ -135,5 +133,6 @@ export function AccelerationMode({
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   column: { flex: 1 },
+  columnFooter: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
   leftContent: { paddingRight: 0 },
 });
