@@ -1,22 +1,13 @@
-import type {
-  DetectedLap,
-  GpsOffset,
-  KnownTrack,
-  MeasuredLap,
-  SessionAnalysis,
-  TrackLayout,
-} from '@/types/analysis';
+import type { KnownTrack, MeasuredLap, SessionAnalysis, TrackLayout } from '@/types/analysis';
 import type { Recording } from '@/types/recording';
-import { sliceRecording } from '@/utils/recording';
 import { scaleProgress } from '@/utils/scaleProgress';
 import type { Steps } from '@/utils/steps';
 
 import { detectLaps, timeLaps, type LapDetection } from './laps/detectLaps';
+import { measureLap } from './laps/measureLap';
 import { cleanRecording, getDurationMs, type CleanRecording } from './samples/cleanRecording';
 import { toSampleRateHz } from './samples/sampleRate';
-import { buildLapTrace } from './trace/buildLapTrace';
 import { measurePeaks } from './trace/measurePeaks';
-import { measureRange } from './trace/measureRange';
 import { detectCleanTrackLayout } from './track/detectTrackLayout';
 import { ZERO_GPS_OFFSET } from './track/gpsOffset';
 import {
@@ -26,7 +17,6 @@ import {
   timeOnNearbyTracks,
   type TrackMatch,
 } from './track/matchTrack';
-import { getSectorRanges } from './track/trackGeometry';
 
 /** Raise it when a change alters stored results: older sessions are then analysed again. */
 export const ANALYSIS_VERSION = 1;
@@ -61,22 +51,6 @@ function* findTrackTiming(
 
   const detection = yield* scaleProgress(timeLaps(recording, layout, ZERO_GPS_OFFSET), 0.9, 1);
   return detection.laps.length > 0 ? { ...detection, matchedTrackId: null, layout } : NO_TRACK;
-}
-
-function measureLap(
-  recording: Recording,
-  lap: DetectedLap,
-  layout: TrackLayout,
-  gpsOffset: GpsOffset,
-): MeasuredLap {
-  const lapRecording = sliceRecording(recording, lap.startIndex, lap.endIndex + 1);
-  const trace = buildLapTrace(lapRecording, lap, layout, gpsOffset);
-  const measurements = {
-    sectors: getSectorRanges(layout).map((range) => measureRange(trace, range)),
-    corners: layout.corners.map((corner) => measureRange(trace, corner)),
-    peaks: measurePeaks(trace),
-  };
-  return { ...lap, measurements };
 }
 
 function* measureSession(

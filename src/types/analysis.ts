@@ -47,7 +47,7 @@ export interface RangeMeasurement {
   entryKmh: number;
   minKmh: number;
   exitKmh: number;
-  /** Track distance of the start of the main braking zone; null without one. */
+  /** Track distance of the start of the main braking zone: negative before the line, null without one. */
   brakePointM: number | null;
   /** Track distance of the minimum speed. */
   apexM: number;
@@ -82,6 +82,8 @@ export interface LapMeasurements {
   /** One entry per corner of the layout; null where the lap has no data for the range. */
   corners: (RangeMeasurement | null)[];
   peaks: Peaks;
+  /** Elapsed time at evenly spaced track distances, from 0 to the track's length. */
+  splitTimesMs: number[];
 }
 
 export interface MeasuredLap extends DetectedLap {

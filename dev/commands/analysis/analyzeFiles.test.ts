@@ -41,6 +41,12 @@ describe('the analyze command', () => {
     expect(sessions[0]!.laps.map(({ timeMs }) => timeMs)).toEqual(THREE_LAP_TIMES_MS);
   });
 
+  it('fails if the circuit does not cross the given line', async () => {
+    await expect(runAnalyze('--start-line=10,10,10,10.0003', threeLaps)).rejects.toThrow(
+      'laps.jsonl: its circuit does not cross --start-line',
+    );
+  });
+
   it('reads an imported format, and lists its tips', async () => {
     const { sessions } = await runAnalyze(earlyBraking);
 

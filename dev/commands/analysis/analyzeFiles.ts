@@ -98,8 +98,9 @@ function readSelectedLap(
 ): Promise<LapTrace> {
   const scoring = scorings[fileIndex];
   const lap = scoring?.laps.find(({ number }) => number === lapNumber);
-  if (!scoring?.track || !lap)
+  if (!scoring?.track || !lap) {
     throw new Error(`--compare: file ${fileIndex} has no lap ${lapNumber}`);
+  }
   return readLapTrace(context, scoring.session, lap, scoring.track.layout);
 }
 
@@ -122,20 +123,18 @@ async function createComparison(
   };
 }
 
-/** Names each file that `--start-line` did not time, so that its lap times are not misread. */
-function warnOfUnusedLine(scorings: readonly SessionScoring[], options: AnalyzeOptions): void {
-  scorings.forEach(({ track }, index) => {
-    if (
-      !options.startLine ||
-      !track ||
-      isDeepStrictEqual(track.layout.startLine, options.startLine)
-    ) {
-      return;
-    }
-    console.warn(
-      `${options.filePaths[index]}: no circuit crosses --start-line; used a detected line`,
-    );
-  });
+/** The app falls back to a detected line, whose lap times would pass for those of `--start-line`. */
+function assertStartLineUsed(
+  scorings: readonly SessionScoring[],
+  { startLine, filePaths }: AnalyzeOptions,
+): void {
+  if (!startLine) return;
+  const fileIndex = scorings.findIndex(
+    ({ track }) => track && !isDeepStrictEqual(track.layout.startLine, startLine),
+  );
+  if (fileIndex >= 0) {
+    throw new Error(`${filePaths[fileIndex]}: its circuit does not cross --start-line`);
+  }
 }
 
 /** Runs the app's own services on an in-memory database. */
@@ -145,7 +144,7 @@ export async function analyzeFiles(options: AnalyzeOptions): Promise<AnalyzeRepo
   const scorings = await Promise.all(
     sessionIds.map(async (sessionId) => (await loadSessionScoring(context, sessionId))!),
   );
-  warnOfUnusedLine(scorings, options);
+  assertStartLineUsed(scorings, options);
   const sessions = await Promise.all(
     scorings.map((scoring) => createSessionReport(context, scoring, options.accelerationTest)),
   );

@@ -17,7 +17,7 @@ const FALSE_LAUNCH_DURATION_MS = 500;
 const MAX_ARMED_GAP_MS = 2000;
 const CREEP_SPEED_KMH = 8;
 const CREEP_DURATION_MS = 2000;
-/** A gear change loses less; a larger loss means that the driver gave up. */
+/** A gear change loses less; a larger loss means that the driver aborted the run. */
 const MAX_SPEED_LOSS_KMH = 15;
 const MAX_RUN_DURATION_MS = 60_000;
 /** About 4 g. */
@@ -58,7 +58,7 @@ export class AccelerationDetector {
   addSample(sample: Sample): AccelerationResult | null {
     const intervalMs = sample.t - this.lastTimeMs;
     this.lastTimeMs = sample.t;
-    if (!this.screenSample(sample)) return null;
+    if (!this.filterSample(sample)) return null;
 
     if (!this.run && this.isLaunch(sample, intervalMs)) {
       this.run = new RunRecorder(this.definition, this.previous!);
@@ -70,7 +70,7 @@ export class AccelerationDetector {
   }
 
   /** Rejects a brief outlier. When time or speed stays discontinuous, starts again from `sample`. */
-  private screenSample(sample: Sample): boolean {
+  private filterSample(sample: Sample): boolean {
     const { previous } = this;
     if (!previous) return true;
     const intervalMs = sample.t - previous.t;

@@ -43,7 +43,7 @@ export class IncidentLog {
 
   /**
    * A stop extends over the whole time spent beside the path before and after it, so that a pit
-   * lane that crosses the start line spoils the laps on both sides of the line.
+   * lane that crosses the start line invalidates the laps on both sides of the line.
    */
   addMovingPoint(timeMs: number, isBesidePath: boolean): void {
     this.stationarySinceMs = null;

@@ -136,7 +136,7 @@ export class LapDetector {
   }
 
   private isOnOtherSection(stepM: number): boolean {
-    if (this.cursor.state !== 'onTrack') return false;
+    if (this.cursor.state !== 'onTrack' || this.cursor.missCount > 0) return false;
     const { lengthM } = this.path;
     const fromLineM = wrapValue(this.cursor.progressM + lengthM / 2, lengthM) - lengthM / 2;
     return Math.abs(fromLineM) > MAX_CROSSING_DISTANCE_M + stepM;

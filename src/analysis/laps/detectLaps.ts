@@ -3,10 +3,12 @@ import type { DetectedLap, GpsOffset, TrackLayout } from '@/types/analysis';
 import { scaleProgress } from '@/utils/scaleProgress';
 import type { Steps } from '@/utils/steps';
 
+import { shiftFrame, toLocalPoint, type LocalFrame } from '../geo/localFrame';
 import { runInChunks } from '../runInChunks';
-import { shiftFrame, type LocalFrame } from '../geo/localFrame';
 import { toSourceIndex, type CleanRecording } from '../samples/cleanRecording';
+import { extrapolateEnds } from '../samples/extrapolateEnds';
 import { MIN_STOP_DURATION_MS, STATIONARY_SPEED_KMH } from '../samples/motion';
+import type { Fix } from '../samples/SampleFilter';
 import { getGapThresholdMs, MIN_GAP_THRESHOLD_MS } from '../samples/sampleRate';
 import { fitGpsOffset, selectFitPoints } from '../track/gpsOffset';
 import { getTrackTolerance } from '../track/PathCursor';
@@ -85,9 +87,9 @@ function listLaps(detector: LapDetector, recording: CleanRecording): DetectedLap
       timeMs,
       sectorTimesMs: toSectorTimesMs(end.boundaryTimesMs, start.timeMs, timeMs),
       detectedInvalidReason: findInvalidReason(detector, lapIndex, medians),
-      startTimeMs: Math.round(start.timeMs - recording.t[0]!),
+      startTimeMs: Math.max(0, Math.round(start.timeMs - recording.t[0]!)),
       startIndex: toSourceIndex(recording, start.index),
-      endIndex: toSourceIndex(recording, end.index + 1),
+      endIndex: toSourceIndex(recording, Math.min(end.index + 1, recording.sampleCount - 1)),
     };
   });
 }
@@ -100,9 +102,17 @@ export function* timeLaps(
 ): Steps<LapDetection> {
   const detector = new LapDetector(layout, getTrackTolerance(recording.sampleIntervalMs));
   const frame = shiftFrame(detector.path.frame, gpsOffset);
+  const addExtrapolatedFix = (fix: Fix, index: number): void =>
+    detector.addPoint(
+      { ...toLocalPoint(frame, fix), index, timeMs: fix.t, speedKmh: fix.speedKmh },
+      false,
+    );
+  const { before, after } = extrapolateEnds(recording);
+  if (before) addExtrapolatedFix(before, 0);
   yield* runInChunks(recording.sampleCount, (start, end) =>
     addSamples(detector, recording, frame, { start, end }),
   );
+  if (after) addExtrapolatedFix(after, recording.sampleCount - 1);
   return { gpsOffset, laps: listLaps(detector, recording) };
 }
 

@@ -23,7 +23,7 @@ const NO_TIMING: LiveTiming = {
 const PROXIMITY_CHECK_INTERVAL_MS = 2000;
 /** A known track is recognised after this distance along it. */
 const RECOGNITION_DISTANCE_M = 100;
-/** Another layout takes over once it explains this much more of the distance driven. */
+/** Another layout becomes active once this much more distance has been driven on it. */
 const SWITCH_MARGIN_M = 50;
 
 /**
@@ -77,7 +77,7 @@ export class LiveLapTimer {
     // A loop that holds an earlier one is two circuits, as where the lap before took a shortcut.
     if (!loop || loop.start.index < this.latestLoopStartIndex) return;
     this.latestLoopStartIndex = loop.start.index;
-    if (this.isUnexplained(loop)) this.discoverTrack(this.loopFinder, loop);
+    if (this.isOffActiveTrack(loop)) this.discoverTrack(this.loopFinder, loop);
   }
 
   private startNearbyTimers(sample: Sample): void {
@@ -97,11 +97,11 @@ export class LiveLapTimer {
     return timer.onTrackDistanceM > activeDistanceM + SWITCH_MARGIN_M;
   }
 
-  private isUnexplained(loop: Loop): boolean {
-    const explainedDistanceM = this.activeTimer?.continuousDistanceM ?? 0;
+  private isOffActiveTrack(loop: Loop): boolean {
+    const onTrackDistanceM = this.activeTimer?.continuousDistanceM ?? 0;
     return (
       loop.end.odometerM >= this.nextDiscoveryOdometerM &&
-      explainedDistanceM < loop.lengthM - SWITCH_MARGIN_M &&
+      onTrackDistanceM < loop.lengthM - SWITCH_MARGIN_M &&
       isCircuit(loop)
     );
   }

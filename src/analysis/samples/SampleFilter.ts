@@ -2,9 +2,12 @@ import { KMH_PER_METRE_PER_SECOND, STANDARD_GRAVITY } from '@/constants/units';
 import type { Sample } from '@/types/recording';
 
 import { computeDistanceM } from '../geo/localFrame';
+import { MIN_GAP_THRESHOLD_MS } from './sampleRate';
 
 export type Fix = Pick<Sample, 't' | 'lat' | 'lon' | 'speedKmh'>;
 
+/** `t` is an unsigned 32-bit counter, and wraps to 0. */
+export const CLOCK_PERIOD_MS = 2 ** 32;
 export const MAX_SPEED_KMH = 550;
 /** A step within both tolerances is plausible at any speed and interval. */
 export const POSITION_TOLERANCE_M = 6;
@@ -53,6 +56,11 @@ export class SampleFilter {
     if (previous === null) return this.acceptSample(fix);
 
     const intervalMs = fix.t - previous.t;
+    const isClockWrap = intervalMs + CLOCK_PERIOD_MS <= MIN_GAP_THRESHOLD_MS;
+    if (isClockWrap) {
+      this.timeShiftMs += CLOCK_PERIOD_MS;
+      return this.acceptSample(fix);
+    }
     const isRestart = intervalMs < -RESTART_THRESHOLD_MS;
     const isClockJump = isRestart || intervalMs > MAX_UNCONFIRMED_PAUSE_MS;
     if (!isClockJump && intervalMs <= 0) return null;

@@ -54,6 +54,12 @@ describe('cleanRecording', () => {
     expect(times).toEqual([6000, 6050, 11_050, 11_100]);
   });
 
+  it('continues without a gap where t wraps at 32 bits', () => {
+    expect(listCleanTimes(setTimes([2 ** 32 - 80, 2 ** 32 - 30, 20, 70]))).toEqual([
+      0, 50, 100, 150,
+    ]);
+  });
+
   it('takes a fall of t by 5 s as stale samples', () => {
     expect(listCleanTimes(setTimes([6000, 6050, 1050, 1100, 6100]))).toEqual([6000, 6050, 6100]);
   });

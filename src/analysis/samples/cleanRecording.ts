@@ -4,6 +4,7 @@ import type { Recording } from '@/types/recording';
 import { allocateRecording, sliceRecording } from '@/utils/recording';
 
 import {
+  CLOCK_PERIOD_MS,
   isPlausibleStep,
   isValidFix,
   MAX_SPEED_KMH,
@@ -45,7 +46,7 @@ const COPIED_CHANNELS = [
 
 const runBisector = bisector((run: SampleRun) => run.cleanStart);
 
-function getFix(recording: Recording, index: number): Fix {
+export function getFix(recording: Recording, index: number): Fix {
   return {
     t: recording.t[index]!,
     lat: recording.lat[index]!,
@@ -115,23 +116,33 @@ function findAcceptedRuns(recording: Recording, firstIndex: number): SampleRun[]
     if (index > sourceStart) filter.acceptSample(getFix(recording, index));
 
     const lastRun = runs[runs.length - 1];
-    if (lastRun?.sourceEnd === sourceStart) lastRun.sourceEnd = index + 1;
+    const isContinued = lastRun?.sourceEnd === sourceStart && lastRun.timeShiftMs === timeShiftMs;
+    if (isContinued) lastRun.sourceEnd = index + 1;
     else runs.push({ sourceStart, sourceEnd: index + 1, cleanStart: cleanCount, timeShiftMs });
     cleanCount += index + 1 - sourceStart;
   }
   return runs;
 }
 
+/** The clean clock starts at 0 where it would otherwise overflow its 32 bits. */
+function chooseClockOriginMs({ t }: Recording, runs: readonly SampleRun[]): number {
+  const lastRun = runs[runs.length - 1];
+  const hasOverflow = lastRun && t[lastRun.sourceEnd - 1]! + lastRun.timeShiftMs >= CLOCK_PERIOD_MS;
+  return hasOverflow ? t[runs[0]!.sourceStart]! : 0;
+}
+
 function copyRuns(recording: Recording, runs: readonly SampleRun[]): Recording {
   const sampleCount = runs.reduce((sum, run) => sum + run.sourceEnd - run.sourceStart, 0);
   const copy = allocateRecording(sampleCount, recording.channels);
+  const clockOriginMs = chooseClockOriginMs(recording, runs);
   for (const { sourceStart, sourceEnd, cleanStart, timeShiftMs } of runs) {
     for (const channel of COPIED_CHANNELS) {
       copy[channel].set(recording[channel].subarray(sourceStart, sourceEnd), cleanStart);
     }
-    if (timeShiftMs === 0) continue;
+    const shiftMs = timeShiftMs - clockOriginMs;
+    if (shiftMs === 0) continue;
     const cleanEnd = cleanStart + sourceEnd - sourceStart;
-    for (let index = cleanStart; index < cleanEnd; index++) copy.t[index]! += timeShiftMs;
+    for (let index = cleanStart; index < cleanEnd; index++) copy.t[index]! += shiftMs;
   }
   return copy;
 }

@@ -12,6 +12,7 @@ import type {
 } from '@/types/analysis';
 
 import { hasDetailedSampleRate } from '../samples/sampleRate';
+import { computeCornerLossMs } from './cornerLoss';
 import { findBestLap, selectRepresentativeLaps } from './lapStatistics';
 import { computeCornerTags, computeShortfall, findTagSectorIndex, TIP_KINDS } from './tags';
 
@@ -30,11 +31,12 @@ interface CornerPass {
   lapNumber: number;
   measurement: RangeMeasurement;
   causes: TipKind[];
+  lossMs: number;
 }
 
 const MAX_TIP_COUNT = 5;
-/** A smaller loss is within the accuracy of the timing. */
-const MIN_GAIN_MS = 10;
+/** A smaller loss is within the accuracy of GPS timing, and too small to act on. */
+const MIN_GAIN_MS = 30;
 const OFF_PACE_PERCENT = 107;
 /** A corner adds nothing to a speed deficit of which this share was there at its entry. */
 const INHERITED_DEFICIT_FRACTION = 0.8;
@@ -50,17 +52,21 @@ function isInherited(kind: TipKind, lap: RangeMeasurement, reference: RangeMeasu
 }
 
 function listCornerPasses(
-  laps: readonly ScoredLap[],
+  layout: TrackLayout,
   cornerIndex: number,
-  reference: RangeMeasurement,
+  laps: readonly ScoredLap[],
+  referenceLap: ReferenceLap,
 ): CornerPass[] {
+  const reference = referenceLap.measurements.corners[cornerIndex]!;
   return laps.flatMap(({ number, measurements }) => {
     const measurement = measurements.corners[cornerIndex];
     if (!measurement) return [];
     const causes = computeCornerTags(measurement, reference).filter(
       (kind) => !isInherited(kind, measurement, reference),
     );
-    return [{ lapNumber: number, measurement, causes }];
+    const pair = { layout, lap: measurements, reference: referenceLap.measurements };
+    const lossMs = computeCornerLossMs(pair, cornerIndex);
+    return [{ lapNumber: number, measurement, causes, lossMs }];
   });
 }
 
@@ -73,12 +79,11 @@ function computeCornerTip(
 ): Tip | null {
   const reference = referenceLap.measurements.corners[cornerIndex];
   if (!reference) return null;
-  const passes = listCornerPasses(laps, cornerIndex, reference);
-  const getLossMs = (pass: CornerPass): number => pass.measurement.timeMs - reference.timeMs;
+  const passes = listCornerPasses(layout, cornerIndex, laps, referenceLap);
 
   for (const kind of TIP_KINDS) {
     const taggedPasses = passes.filter(({ causes }) => causes.includes(kind));
-    const gainMs = Math.round(mean(taggedPasses, getLossMs) ?? 0);
+    const gainMs = Math.round(mean(taggedPasses, (pass) => pass.lossMs) ?? 0);
     if (gainMs < MIN_GAIN_MS) continue;
     return {
       kind,
@@ -90,7 +95,7 @@ function computeCornerTip(
       )!,
       affectedLapCount: taggedPasses.length,
       consideredLapCount: laps.length,
-      exampleLapNumber: greatest(taggedPasses, getLossMs)!.lapNumber,
+      exampleLapNumber: greatest(taggedPasses, (pass) => pass.lossMs)!.lapNumber,
     };
   }
   return null;

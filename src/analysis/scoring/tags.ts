@@ -25,6 +25,10 @@ function isLowSpeed(speedKmh: number, referenceKmh: number): boolean {
   return speedKmh * 100 < referenceKmh * LOW_SPEED_PERCENT;
 }
 
+export function hasLowExit(lap: RangeMeasurement, reference: RangeMeasurement): boolean {
+  return isLowSpeed(lap.exitKmh, reference.exitKmh);
+}
+
 /** How far `lap` falls short of `reference`: metres for `earlyBraking`, otherwise km/h. */
 export function computeShortfall(
   kind: TipKind,
@@ -45,7 +49,7 @@ export function computeCornerTags(lap: RangeMeasurement, reference: RangeMeasure
     earlyBraking: computeShortfall('earlyBraking', lap, reference) > EARLY_BRAKING_THRESHOLD_M,
     tightLine: hasLowMinimum && hasShorterPath,
     lowMinSpeed: hasLowMinimum && !hasShorterPath,
-    lowExit: isLowSpeed(lap.exitKmh, reference.exitKmh),
+    lowExit: hasLowExit(lap, reference),
   };
   return TIP_KINDS.filter((kind) => isTagged[kind]);
 }

@@ -15,6 +15,8 @@ const MIN_DECELERATION_G = 0.1;
 /** Tyre scrub and drag slow a vehicle by up to about this much without the brakes. */
 const MIN_PEAK_DECELERATION_G = 0.2;
 const MIN_SPEED_DROP_KMH = 5;
+/** A drop this large is deliberate, however low the deceleration. */
+const MIN_LIGHT_BRAKING_DROP_KMH = 15;
 /** A shorter release of the brake does not end a zone. */
 const MAX_RELEASE_MS = 200;
 const G_PER_KMH_PER_MS = 1000 / KMH_PER_METRE_PER_SECOND / STANDARD_GRAVITY;
@@ -61,14 +63,15 @@ function createZone(
   decelerationG: readonly number[],
   { first, last }: IndexRange,
 ): BrakingZone | null {
-  if (trace.speedKmh[first]! - trace.speedKmh[last]! < MIN_SPEED_DROP_KMH) return null;
+  const dropKmh = trace.speedKmh[first]! - trace.speedKmh[last]!;
+  if (dropKmh < MIN_SPEED_DROP_KMH) return null;
   let peakG = 0;
   for (let index = first; index <= last; index++) {
     if (decelerationG[index]! > peakG) peakG = decelerationG[index]!;
   }
-  if (peakG < MIN_PEAK_DECELERATION_G) return null;
+  if (peakG < MIN_PEAK_DECELERATION_G && dropKmh < MIN_LIGHT_BRAKING_DROP_KMH) return null;
 
-  const onsetG = peakG / 2;
+  const onsetG = Math.max(peakG / 2, MIN_DECELERATION_G);
   let index = first;
   while (decelerationG[index]! < onsetG) index++;
   if (index === 0) return { first, last, brakePointM: null };
@@ -86,6 +89,10 @@ function getBrakingZones(trace: Trace): BrakingZone[] {
   );
   zonesByTrace.set(trace, zones);
   return zones;
+}
+
+export function findBrakingZoneAtIndex(trace: Trace, index: number): BrakingZone | undefined {
+  return getBrakingZones(trace).find(({ first, last }) => first <= index && index <= last);
 }
 
 /**

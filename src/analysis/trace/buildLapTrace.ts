@@ -1,12 +1,16 @@
+import { KMH_PER_METRE_PER_SECOND } from '@/constants/units';
 import type { GpsOffset, LapTrace, TrackLayout, UnusableRange } from '@/types/analysis';
 import type { Recording } from '@/types/recording';
-import { interpolateLinear } from '@/utils/math';
+import { clampValue, interpolateLinear } from '@/utils/math';
 import { sliceRecording } from '@/utils/recording';
 
-import { shiftFrame, toLocalPoint } from '../geo/localFrame';
+import { shiftFrame, toLocalPoint, type Point } from '../geo/localFrame';
 import { findCrossingFraction } from '../geo/localLine';
-import { cleanRecording, type CleanRecording } from '../samples/cleanRecording';
-import { getTrackPath } from '../track/trackPath';
+import { measureAhead } from '../geo/vector';
+import { cleanRecording, getFix, type CleanRecording } from '../samples/cleanRecording';
+import { EXTRAPOLATION_MS } from '../samples/extrapolateEnds';
+import { STATIONARY_SPEED_KMH } from '../samples/motion';
+import { getTrackPath, type TrackPath } from '../track/trackPath';
 import { createTrace, toUnusableRanges } from './createTrace';
 import { findFractionalIndex, getTracePointAtTime } from './interpolateTrace';
 import { projectSamples } from './projectSamples';
@@ -67,19 +71,31 @@ export function buildTraceFromTime(
   return trace;
 }
 
-/** Returns the time at which the segment that starts at `index` crosses the start line. */
-function findCrossingTimeMs(
-  { t, lat, lon }: Recording,
-  index: number,
-  layout: TrackLayout,
+/**
+ * Returns the time of the lap's opening crossing. A crossing inside a GPS gap or outside the
+ * recording does not meet the line: the closing one then fixes the clock, or else the first speed.
+ */
+function findStartTimeMs(
+  recording: CleanRecording,
+  lapTimeMs: number,
+  { frame, startLine }: TrackPath,
   gpsOffset: GpsOffset,
-): number | null {
-  const path = getTrackPath(layout);
-  const frame = shiftFrame(path.frame, gpsOffset);
-  const from = toLocalPoint(frame, { lat: lat[index]!, lon: lon[index]! });
-  const to = toLocalPoint(frame, { lat: lat[index + 1]!, lon: lon[index + 1]! });
-  const fraction = findCrossingFraction(path.startLine, from, to);
-  return fraction === null ? null : interpolateLinear(t[index]!, t[index + 1]!, fraction);
+): number {
+  const { t, sampleCount, speedKmh } = recording;
+  const shiftedFrame = shiftFrame(frame, gpsOffset);
+  const getPoint = (index: number): Point => toLocalPoint(shiftedFrame, getFix(recording, index));
+  const findCrossingTimeMs = (index: number): number | null => {
+    const fraction = findCrossingFraction(startLine, getPoint(index), getPoint(index + 1));
+    return fraction === null ? null : interpolateLinear(t[index]!, t[index + 1]!, fraction);
+  };
+
+  const openingTimeMs = findCrossingTimeMs(0);
+  if (openingTimeMs !== null) return openingTimeMs;
+  const closingTimeMs = findCrossingTimeMs(sampleCount - 2);
+  if (closingTimeMs !== null) return closingTimeMs - lapTimeMs;
+  const aheadM = measureAhead(startLine.center, startLine.direction, getPoint(0));
+  const speed = Math.max(speedKmh[0]!, STATIONARY_SPEED_KMH) / KMH_PER_METRE_PER_SECOND;
+  return t[0]! - clampValue((1000 * aheadM) / speed, t[0]! - t[1]!, EXTRAPOLATION_MS);
 }
 
 /** `lapRecording` holds the raw samples from the lap's `startIndex` to its `endIndex`, inclusive. */
@@ -90,14 +106,9 @@ export function buildLapTrace(
   gpsOffset: GpsOffset,
 ): LapTrace {
   const recording = cleanRecording(lapRecording, 0);
-  const lastIndex = recording.sampleCount - 1;
-  if (lastIndex < 1) {
+  if (recording.sampleCount < 2) {
     throw new RangeError(`Expected at least 2 usable lap samples, found ${recording.sampleCount}`);
   }
-  // A crossing inside a GPS gap need not meet the line; the lap's other end then fixes the clock.
-  const startTimeMs =
-    findCrossingTimeMs(recording, 0, layout, gpsOffset) ??
-    (findCrossingTimeMs(recording, lastIndex - 1, layout, gpsOffset) ?? recording.t[lastIndex]!) -
-      timeMs;
+  const startTimeMs = findStartTimeMs(recording, timeMs, getTrackPath(layout), gpsOffset);
   return buildTraceFromTime(recording, { startTimeMs, timeMs }, layout, gpsOffset);
 }

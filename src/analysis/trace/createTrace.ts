@@ -1,13 +1,13 @@
-import type { GpsOffset, Trace } from '@/types/analysis';
+import type { GpsOffset, Trace, UnusableRange } from '@/types/analysis';
 import type { Recording } from '@/types/recording';
 
 import { createLocalFrame } from '../geo/localFrame';
-import type { Projection } from './projectSamples';
+import type { UnusableSpan } from './projectSamples';
 
 /** Copies the samples, with `gpsOffset` subtracted and times counted from `startTimeMs`. */
 export function createTrace(
   samples: Recording,
-  distanceM: Projection['distanceM'],
+  distanceM: Float64Array,
   gpsOffset: GpsOffset,
   startTimeMs: number,
 ): Trace {
@@ -46,10 +46,7 @@ function copyChannel(values: Float32Array): Float32Array {
   return copy;
 }
 
-export function toUnusableRanges(
-  trace: Trace,
-  spans: Projection['spans'],
-): Trace['unusableRanges'] {
+export function toUnusableRanges(trace: Trace, spans: readonly UnusableSpan[]): UnusableRange[] {
   return spans.map(({ reason, first, last }) => ({
     reason,
     startM: trace.distanceM[first]!,

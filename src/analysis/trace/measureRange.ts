@@ -46,8 +46,13 @@ function findSlowestPoint(
 /**
  * Measures a sector, a corner or any other range; null if part of it has no usable data. A corner's
  * minimum speed is sought after its braking begins, since its range may open at a slower corner.
+ * `brakePointBeforeLineM` is the brake point of a braking zone in which the lap begins.
  */
-export function measureRange(trace: Trace, range: TrackRange | Corner): RangeMeasurement | null {
+export function measureRange(
+  trace: Trace,
+  range: TrackRange | Corner,
+  brakePointBeforeLineM: number | null = null,
+): RangeMeasurement | null {
   const { startM, endM } = range;
   if (trace.unusableRanges.some((unusable) => unusable.startM < endM && unusable.endM >= startM)) {
     return null;
@@ -67,7 +72,7 @@ export function measureRange(trace: Trace, range: TrackRange | Corner): RangeMea
     entryKmh: entry.speedKmh,
     minKmh: slowest.speedKmh,
     exitKmh: exit.speedKmh,
-    brakePointM: zone?.brakePointM ?? null,
+    brakePointM: zone && (zone.brakePointM ?? brakePointBeforeLineM),
     apexM: slowest.distanceM,
     pathLengthM: measurePathLengthM(trace, indices, entry, exit),
     maxLeanDeg: measureMaxLeanDeg(trace, indices),

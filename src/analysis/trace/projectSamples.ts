@@ -14,7 +14,7 @@ export interface UnusableSpan {
   last: number;
 }
 
-export interface Projection {
+interface Projection {
   distanceM: Float64Array;
   spans: UnusableSpan[];
 }

@@ -36,9 +36,10 @@ export interface Loop {
 const WAYPOINT_SPACING_M = 4;
 /** Smaller than the distance between two parallel sections, larger than that between two lines. */
 const CLOSURE_RADIUS_M = 8;
+/** A phone's fixes on two passes of one straight lie this far apart. */
+const LOW_RATE_CLOSURE_RADIUS_M = 16;
 const MIN_CLOSURE_COSINE = 0.8;
 const MIN_LOOP_LENGTH_M = 150;
-const CELL_SIZE_M = 2 * CLOSURE_RADIUS_M;
 const CELL_KEY_STRIDE = 2 ** 20;
 /** Bounds the cost of a look-up, however often a cell has been visited. */
 const MAX_WAYPOINTS_PER_CELL = 32;
@@ -47,12 +48,17 @@ const MAX_WAYPOINTS_PER_CELL = 32;
 export class LoopFinder {
   readonly waypoints: Waypoint[] = [];
   readonly frame: LocalFrame;
+  readonly closureRadiusM: number;
 
   private readonly cells = new Map<number, Waypoint[]>();
   private stationarySampleCount = 0;
   private hasPendingGap = false;
 
-  constructor(origin: GeoPoint) {
+  constructor(
+    origin: GeoPoint,
+    readonly hasLowSampleRate = false,
+  ) {
+    this.closureRadiusM = hasLowSampleRate ? LOW_RATE_CLOSURE_RADIUS_M : CLOSURE_RADIUS_M;
     this.frame = createLocalFrame(origin);
   }
 
@@ -102,7 +108,7 @@ export class LoopFinder {
   private addWaypoint(end: Waypoint): Loop | null {
     const start = this.findPreviousPass(end);
     this.waypoints.push(end);
-    const key = getCellKey(end.x, end.y);
+    const key = getCellKey(end.x, end.y, this.closureRadiusM);
     const cell = this.cells.get(key) ?? [];
     if (cell.push(end) > MAX_WAYPOINTS_PER_CELL) cell.shift();
     this.cells.set(key, cell);
@@ -112,33 +118,35 @@ export class LoopFinder {
     return { start, end, lengthM, closureErrorM: measureLeft(start, start.heading, end) };
   }
 
-  /** Returns the latest waypoint of an earlier pass that `waypoint` has just drawn level with. */
+  /** Returns the latest waypoint of an earlier pass that `waypoint` has just passed. */
   private findPreviousPass(waypoint: Waypoint): Waypoint | null {
+    const radiusM = this.closureRadiusM;
     let latest: Waypoint | null = null;
     for (let corner = 0; corner < 4; corner++) {
-      const x = waypoint.x + (corner % 2 === 0 ? -CLOSURE_RADIUS_M : CLOSURE_RADIUS_M);
-      const y = waypoint.y + (corner < 2 ? -CLOSURE_RADIUS_M : CLOSURE_RADIUS_M);
-      const cell = this.cells.get(getCellKey(x, y)) ?? [];
+      const x = waypoint.x + (corner % 2 === 0 ? -radiusM : radiusM);
+      const y = waypoint.y + (corner < 2 ? -radiusM : radiusM);
+      const cell = this.cells.get(getCellKey(x, y, radiusM)) ?? [];
       for (let index = cell.length - 1; index >= 0; index--) {
         const candidate = cell[index]!;
         if (latest && candidate.index < latest.index) break;
-        if (isClosure(candidate, waypoint)) latest = candidate;
+        if (isClosure(candidate, waypoint, radiusM)) latest = candidate;
       }
     }
     return latest;
   }
 }
 
-function getCellKey(x: number, y: number): number {
-  return Math.floor(x / CELL_SIZE_M) * CELL_KEY_STRIDE + Math.floor(y / CELL_SIZE_M);
+/** A cell is two radii wide, so that four cells cover the circle around any point. */
+function getCellKey(x: number, y: number, radiusM: number): number {
+  return Math.floor(x / (2 * radiusM)) * CELL_KEY_STRIDE + Math.floor(y / (2 * radiusM));
 }
 
-function isClosure(start: Waypoint, end: Waypoint): boolean {
+function isClosure(start: Waypoint, end: Waypoint, radiusM: number): boolean {
   return (
     end.odometerM - start.odometerM >= MIN_LOOP_LENGTH_M &&
     computeDotProduct(start.heading, end.heading) >= MIN_CLOSURE_COSINE &&
     measureAhead(start, start.heading, end) >= 0 &&
-    measureDistance(start, end) <= CLOSURE_RADIUS_M
+    measureDistance(start, end) <= radiusM
   );
 }
 

@@ -16,7 +16,7 @@ export interface TrackTolerance {
 
 const LOGGER_TOLERANCE: TrackTolerance = { maxOffsetM: 16, maxMissCount: 0 };
 /** A recording under 5 Hz comes from a phone, whose fixes miss a corner by 20 m or more. */
-const PHONE_TOLERANCE: TrackTolerance = { maxOffsetM: 40, maxMissCount: 1 };
+const PHONE_TOLERANCE: TrackTolerance = { maxOffsetM: 40, maxMissCount: 3 };
 
 const MIN_HEADING_BASELINE_M = 2;
 /** A search result this far ahead continues the line; a vehicle can turn inside a hairpin. */
@@ -40,9 +40,10 @@ export class PathCursor {
   lateralM = 0;
   /** The last vertex that the position has passed. */
   vertex: PathVertex;
+  /** Consecutive fixes beyond the tolerance; while it is above 0, the fields above are stale. */
+  missCount = 0;
 
   private circuitStartM = 0;
-  private missCount = 0;
   /** The last position that was on the track, or that the path was searched from. */
   private lastX = NaN;
   private lastY = NaN;
@@ -95,7 +96,7 @@ export class PathCursor {
       lateralM * lateralM > this.maxOffsetSquared ||
       eastM * eastM + northM * northM > this.maxVertexDistanceSquared
     ) {
-      return this.searchJustAhead({ x, y });
+      return this.searchNearProgress({ x, y });
     }
 
     const pastVertexM = eastM * vertex.axisX + northM * vertex.axisY;
@@ -106,8 +107,8 @@ export class PathCursor {
     if (vertex !== startVertex) {
       if (vertex.distanceM < startVertex.distanceM) this.circuitStartM += this.path.lengthM;
       this.vertex = vertex;
-      this.missCount = 0;
     }
+    this.missCount = 0;
     this.progressM = this.circuitStartM + vertex.distanceM + alongM;
     this.lateralM = lateralM;
     this.lastX = x;
@@ -115,7 +116,7 @@ export class PathCursor {
     return true;
   }
 
-  private searchJustAhead(point: Point): boolean {
+  private searchNearProgress(point: Point): boolean {
     const lastPoint = { x: this.lastX, y: this.lastY };
     const maxJumpM = MAX_CONTINUOUS_JUMP_M + measureDistance(lastPoint, point);
     if (this.searchPath(lastPoint, point, maxJumpM)) return true;

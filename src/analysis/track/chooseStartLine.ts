@@ -8,6 +8,7 @@ import { measureDistance } from '../geo/vector';
 import { computeCurvature, getCornerThreshold } from './curvature';
 import type { LoopFinder, Waypoint } from './LoopFinder';
 import { reframePoint, type LoopPath } from './loopPath';
+import { MAX_PIT_LANE_SPEED_KMH } from './pitLanes';
 import { findNearestVertex, getVertexAxis } from './trackPath';
 
 /** A run of vertices. `end` is exclusive, and may exceed the vertex count. */
@@ -19,7 +20,6 @@ export interface VertexRange {
 const MIN_STRAIGHT_LENGTH_M = 30;
 /** Of straights that are about equally long, the first one driven is chosen. */
 const EQUAL_LENGTH_FRACTION = 0.9;
-const PIT_LANE_SEARCH_LENGTH_M = 800;
 const MIN_PIT_LANE_OFFSET_M = 5;
 const MAX_PIT_LANE_OFFSET_M = 60;
 const MIN_PIT_LANE_WAYPOINT_COUNT = 6;
@@ -35,22 +35,6 @@ function findStraights(path: LoopPath, curvature: readonly number[]): VertexRang
   ).filter(({ start, end }) => (end - start) * path.spacingM >= MIN_STRAIGHT_LENGTH_M);
 }
 
-/** Returns the waypoints just before the recording joins a loop at `join`. */
-export function listApproach({ waypoints }: LoopFinder, join: Waypoint): Waypoint[] {
-  let index = join.index;
-  while (index > 0 && join.odometerM - waypoints[index]!.odometerM < PIT_LANE_SEARCH_LENGTH_M) {
-    index--;
-  }
-  return waypoints.slice(index, join.index);
-}
-
-/** Returns the waypoints just after the recording leaves a loop at `exit`. */
-export function listDeparture({ waypoints }: LoopFinder, exit: Waypoint): Waypoint[] {
-  return waypoints
-    .slice(exit.index)
-    .filter(({ odometerM }) => odometerM - exit.odometerM < PIT_LANE_SEARCH_LENGTH_M);
-}
-
 /** Returns the straight that most of `pitWaypoints` run beside, in the same direction. */
 function findPitStraight(
   finder: LoopFinder,
@@ -58,7 +42,8 @@ function findPitStraight(
   straights: readonly VertexRange[],
   pitWaypoints: readonly Waypoint[],
 ): VertexRange | undefined {
-  const besideIndices = pitWaypoints.flatMap((waypoint) => {
+  const slowWaypoints = pitWaypoints.filter(({ speedKmh }) => speedKmh <= MAX_PIT_LANE_SPEED_KMH);
+  const besideIndices = slowWaypoints.flatMap((waypoint) => {
     const point = reframePoint(finder, waypoint, path.frame);
     const index = findNearestVertex(path, point, MAX_PIT_LANE_OFFSET_M, waypoint.heading);
     const isBeside =

@@ -74,6 +74,6 @@ export function createLayout(path: LoopPath, startM: number, startLine: TimingLi
     centroid: toGeoPoint(frame, center),
     startLine,
     sectorBoundariesM: listEqualBoundariesM(lengthM, sectorCount),
-    corners: detectCorners(createClosedPath(points, lengthM)),
+    corners: detectCorners(createClosedPath(points, lengthM), sectorCount),
   };
 }

@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import type { Corner } from '@/types/analysis';
 
 import { findPeriodicRuns, getWrapped, wrapValue } from '../geo/closedCurve';
@@ -10,6 +12,13 @@ interface Bend {
   end: number;
 }
 
+/** A bend in track distance, with its change of heading. */
+interface MeasuredBend extends Omit<Corner, 'number'> {
+  turnRad: number;
+}
+
+/** A circuit turns through at least 2π. If its bends make up under half of that, it is a ring. */
+const MIN_TOTAL_TURN_RAD = Math.PI;
 const MIN_TURN_RAD = (25 * Math.PI) / 180;
 /** A bend splits in two where its curvature falls to this fraction of the peaks on both sides. */
 const SPLIT_CURVATURE_FRACTION = 0.35;
@@ -19,9 +28,9 @@ const MAX_EXIT_LENGTH_M = 60;
 const MAX_APPROACH_LENGTH_M = 350;
 
 function sumCurvature(curvature: readonly number[], { start, end }: Bend): number {
-  let sum = 0;
-  for (let index = start; index < end; index++) sum += getWrapped(curvature, index);
-  return sum;
+  let total = 0;
+  for (let index = start; index < end; index++) total += getWrapped(curvature, index);
+  return total;
 }
 
 function splitBend(curvature: readonly number[], bend: Bend): Bend[] {
@@ -58,7 +67,7 @@ function findBends(
   path: ClosedPath,
   leftCurvature: readonly number[],
   direction: Corner['direction'],
-): Omit<Corner, 'number'>[] {
+): MeasuredBend[] {
   const { spacingM, lengthM } = path;
   const curvature = leftCurvature.map((value) => (direction === 'left' ? value : -value));
   const threshold = getCornerThreshold(path);
@@ -69,7 +78,8 @@ function findBends(
       const apexIndex = findApexIndex(curvature, bend);
       const apexM = wrapValue(apexIndex * spacingM, lengthM);
       const startM = apexM - (apexIndex - bend.start) * spacingM;
-      return { direction, startM, apexM, endM: apexM + (bend.end - apexIndex) * spacingM };
+      const endM = apexM + (bend.end - apexIndex) * spacingM;
+      return { direction, startM, apexM, endM, turnRad: sumCurvature(curvature, bend) * spacingM };
     });
 }
 
@@ -77,11 +87,27 @@ function getExitM(bendEndM: number, nextBendStartM: number): number {
   return bendEndM + Math.min(MAX_EXIT_LENGTH_M, EXIT_FRACTION * (nextBendStartM - bendEndM));
 }
 
-/** Returns disjoint corners in driving order. A range that spans the start line is cut there. */
-export function detectCorners(path: ClosedPath): Corner[] {
+function splitRing(lengthM: number, direction: Corner['direction'], count: number): Corner[] {
+  return Array.from({ length: count }, (_, index) => ({
+    number: index + 1,
+    direction,
+    startM: lengthM * (index / count),
+    apexM: lengthM * ((index + 0.5) / count),
+    endM: lengthM * ((index + 1) / count),
+  }));
+}
+
+/**
+ * Returns disjoint corners in driving order. A range that spans the start line is cut there. A ring,
+ * which has no distinct bends, is split into `ringCornerCount` equal corners.
+ */
+export function detectCorners(path: ClosedPath, ringCornerCount: number): Corner[] {
   const { lengthM } = path;
   const curvature = computeCurvature(path);
   const bends = [...findBends(path, curvature, 'left'), ...findBends(path, curvature, 'right')];
+  if (sum(bends, (bend) => bend.turnRad) < MIN_TOTAL_TURN_RAD) {
+    return splitRing(lengthM, sum(curvature) > 0 ? 'left' : 'right', ringCornerCount);
+  }
   bends.sort((first, second) => first.apexM - second.apexM);
 
   const exitsM = bends.map((bend, index) =>

@@ -6,7 +6,6 @@ import type { Recording } from '@/types/recording';
 import { scaleProgress } from '@/utils/scaleProgress';
 import { runToCompletion, type Steps } from '@/utils/steps';
 
-import { wrapValue } from '../geo/closedCurve';
 import { toLocalPoint } from '../geo/localFrame';
 import {
   DEFAULT_LINE_HALF_WIDTH_M,
@@ -17,72 +16,17 @@ import {
 } from '../geo/localLine';
 import { measureDistance } from '../geo/vector';
 import { cleanRecording, type CleanRecording } from '../samples/cleanRecording';
-import { isLowSampleRate } from '../samples/sampleRate';
-import {
-  chooseStartLine,
-  createLineInRange,
-  listApproach,
-  listDeparture,
-  type VertexRange,
-} from './chooseStartLine';
+import { chooseSessionLine, findCutLine } from './chooseSessionLine';
+import { chooseStartLine } from './chooseStartLine';
 import { createLayout, findPathCrossing } from './createLayout';
 import { fitStartLine, type LineFit } from './fitStartLine';
-import type { Loop, LoopFinder, Waypoint } from './LoopFinder';
-import {
-  buildLoopPath,
-  hasEnoughSamples,
-  isCircuit,
-  reframePoint,
-  type LoopPath,
-} from './loopPath';
+import type { Loop, LoopFinder } from './LoopFinder';
+import { buildLoopPath, hasEnoughSamples, isCircuit, type LoopPath } from './loopPath';
+import { listApproach, listDeparture } from './pitLanes';
 import { findLoops, selectDominantLoops, selectReferencePath } from './selectLoop';
-import { findNearestVertex } from './trackPath';
 
-const MAX_OVERLAP_FRACTION = 0.25;
-/** A recording starts or ends on the circuit if it is this close to the path, or is at speed. */
-const ON_CIRCUIT_RADIUS_M = 4;
-const AT_SPEED_RADIUS_M = 12;
-const AT_SPEED_KMH = 40;
-const OVERLAP_MARGIN_VERTICES = 2;
 /** A phone's fixes scatter too widely for the default line. */
 const LOW_RATE_LINE_HALF_WIDTH_M = 30;
-
-/** Returns the stretch that a recording which starts and ends on the circuit drives once more. */
-function findOverlap(finder: LoopFinder, path: LoopPath): VertexRange | null {
-  const findVertex = (waypoint: Waypoint): number => {
-    const radiusM = waypoint.speedKmh > AT_SPEED_KMH ? AT_SPEED_RADIUS_M : ON_CIRCUIT_RADIUS_M;
-    const point = reframePoint(finder, waypoint, path.frame);
-    return findNearestVertex(path, point, radiusM, waypoint.heading);
-  };
-  const start = findVertex(finder.waypoints[0]!);
-  const end = findVertex(finder.waypoints[finder.waypoints.length - 1]!);
-  const count = wrapValue(end - start, path.vertices.length);
-  const isOverlap = start >= 0 && end >= 0 && count <= MAX_OVERLAP_FRACTION * path.vertices.length;
-  return isOverlap ? { start, end: start + count } : null;
-}
-
-function crossesRange(path: LoopPath, line: TimingLine, { start, end }: VertexRange): boolean {
-  const crossing = findPathCrossing(path, line);
-  if (!crossing) return false;
-  const offset = wrapValue(crossing.distanceM / path.spacingM - start, path.vertices.length);
-  return offset > OVERLAP_MARGIN_VERTICES && offset < end - start - OVERLAP_MARGIN_VERTICES;
-}
-
-/**
- * The line is chosen on the first loop, as live timing does, so that both give the same lap times.
- * It moves only where the recording's two ends show that it would lose a lap.
- */
-function chooseSessionLine(
-  finder: LoopFinder,
-  firstLoop: Loop,
-  path: LoopPath,
-  pitLanes: readonly Waypoint[][],
-): TimingLine {
-  const line = chooseStartLine(finder, buildLoopPath(finder, firstLoop), pitLanes);
-  const overlap = findOverlap(finder, path);
-  if (overlap && !crossesRange(path, line, overlap)) return createLineInRange(path, overlap);
-  return findPathCrossing(path, line) ? line : chooseStartLine(finder, path, pitLanes);
-}
 
 function createFittedLayout(
   finder: LoopFinder,
@@ -100,7 +44,7 @@ function createFittedLayout(
 /** Returns the layout of one loop, from what the recording has shown up to its end. */
 export function createLayoutFromLoop(finder: LoopFinder, loop: Loop): TrackLayout | null {
   const path = buildLoopPath(finder, loop);
-  const pitLanes = [listApproach(finder, loop.start)];
+  const pitLanes = [listApproach(finder, path, loop.start)];
   const line = chooseStartLine(finder, path, pitLanes);
   return createFittedLayout(finder, path, line, {
     halfWidthM: DEFAULT_LINE_HALF_WIDTH_M,
@@ -115,12 +59,12 @@ export function* detectCleanTrackLayout(recording: CleanRecording): Steps<TrackL
   if (!firstLoop) return null;
   const path = yield* scaleProgress(selectReferencePath(recording, finder, circuits), 0.6, 0.95);
   const pitLanes = [
-    listApproach(finder, firstLoop.start),
+    listApproach(finder, path, firstLoop.start),
     listDeparture(finder, circuits[circuits.length - 1]!.end),
   ];
-  const line = chooseSessionLine(finder, firstLoop, path, pitLanes);
+  const line = findCutLine(recording, path) ?? chooseSessionLine(finder, firstLoop, path, pitLanes);
   yield 1;
-  const halfWidthM = isLowSampleRate(recording.sampleIntervalMs)
+  const halfWidthM = finder.hasLowSampleRate
     ? LOW_RATE_LINE_HALF_WIDTH_M
     : DEFAULT_LINE_HALF_WIDTH_M;
   return createFittedLayout(finder, path, line, { halfWidthM, pitLanes });
@@ -147,8 +91,8 @@ function selectCrossingLoops(finder: LoopFinder, loops: readonly Loop[], line: T
 }
 
 /**
- * Returns the layout whose start line is exactly `line`; null if no loop crosses it. The line
- * vouches for the circuit, so loops with a stop serve where there is no other.
+ * Returns the layout whose start line is exactly `line`; null if no loop crosses it. A given line
+ * implies a circuit, so loops with a stop are used where there is no other.
  */
 export function* createLayoutFromLine(
   recording: Recording,

@@ -5,6 +5,7 @@ import { findCrossingFraction, toLocalLine, toTimingLine, type LocalLine } from 
 import { interpolatePoint, measureLeft, moveLeft } from '../geo/vector';
 import type { LoopFinder, Waypoint } from './LoopFinder';
 import { reframePoint, type LoopPath } from './loopPath';
+import { MAX_PIT_LANE_SPEED_KMH } from './pitLanes';
 
 export interface LineFit {
   /** Where the path crosses the line. */
@@ -17,7 +18,6 @@ export interface LineFit {
 /** Nearer to the path than this, a pit lane cannot be told from a wide line on the track. */
 const MIN_PIT_LANE_OFFSET_M = 10;
 const PIT_LANE_MARGIN_M = 3;
-const MAX_PIT_LANE_SPEED_KMH = 65;
 
 /** Returns how far to the left of the line's centre each slow pass of `points` crosses it. */
 function listCrossingOffsetsM(

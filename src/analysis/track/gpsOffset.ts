@@ -3,8 +3,8 @@ import { clampValue } from '@/utils/math';
 import { scaleProgress } from '@/utils/scaleProgress';
 import type { Steps } from '@/utils/steps';
 
-import { runInChunks } from '../runInChunks';
 import { toLocalPoint, type LocalFrame, type Point } from '../geo/localFrame';
+import { runInChunks } from '../runInChunks';
 import { getDurationMs, type CleanRecording } from '../samples/cleanRecording';
 import { STATIONARY_SPEED_KMH } from '../samples/motion';
 import { PathCursor } from './PathCursor';
@@ -72,7 +72,7 @@ export function* measureLateralErrors(
  * One step of reweighted least squares. Residuals against `offset` that are large next to `scaleM`
  * weigh less (Cauchy), so that a different line in one corner does not move the result.
  */
-function solveWeighted(
+function solveWeightedOffset(
   errors: readonly LateralError[],
   { eastM, northM }: GpsOffset,
   scaleM: number,
@@ -103,11 +103,11 @@ function solveWeighted(
   return { offset, meanResidualM: sumResidualM / (errors.length || 1) };
 }
 
-function solveRobustly(errors: readonly LateralError[], priorWeight: number): GpsOffset {
-  let solution = solveWeighted(errors, ZERO_GPS_OFFSET, Infinity, priorWeight);
+function solveRobustOffset(errors: readonly LateralError[], priorWeight: number): GpsOffset {
+  let solution = solveWeightedOffset(errors, ZERO_GPS_OFFSET, Infinity, priorWeight);
   let scaleM = INITIAL_ERROR_SCALE_M;
   for (let iteration = 0; iteration < REWEIGHTING_COUNT; iteration++) {
-    solution = solveWeighted(errors, solution.offset, scaleM, priorWeight);
+    solution = solveWeightedOffset(errors, solution.offset, scaleM, priorWeight);
     scaleM = Math.max(MIN_ERROR_SCALE_M, solution.meanResidualM);
   }
   return solution.offset;
@@ -130,7 +130,7 @@ export function* fitGpsOffset(
       (pass + 1) / MAX_PROJECTION_COUNT,
     );
     const previous = offset;
-    offset = solveRobustly(errors, priorWeight);
+    offset = solveRobustOffset(errors, priorWeight);
     const changeM = Math.hypot(offset.eastM - previous.eastM, offset.northM - previous.northM);
     if (changeM < CONVERGENCE_M) break;
   }

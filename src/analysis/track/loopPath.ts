@@ -21,8 +21,10 @@ const TARGET_VERTEX_COUNT = 1000;
 const MIN_VERTEX_SPACING_M = 2;
 const MAX_VERTEX_SPACING_M = 5;
 const MIN_SMOOTHING_SIGMA_VERTICES = 2;
-/** Keeps the scatter of sparse fixes from turning into corners. */
-const SMOOTHING_SIGMA_SAMPLES = 0.8;
+/** Smoothing rises with the scatter of the fixes, which would otherwise turn into corners. */
+const MIN_SMOOTHING_SIGMA_SAMPLES = 0.8;
+const MAX_SMOOTHING_SIGMA_SAMPLES = 1.4;
+const SMOOTHING_SIGMA_SAMPLES_PER_M = 0.35;
 const SEAM_BLEND_LENGTH_M = 100;
 const SEAM_SEARCH_LENGTH_M = 30;
 const MIN_SEAM_STEP_M = 2;
@@ -60,7 +62,8 @@ function closeSeam(finder: LoopFinder, { start, end, closureErrorM }: Loop): Poi
     });
 }
 
-export function buildLoopPath(finder: LoopFinder, loop: Loop): LoopPath {
+/** `scatterM` is the mean distance of the recording's fixes from the loop. */
+export function buildLoopPath(finder: LoopFinder, loop: Loop, scatterM = 0): LoopPath {
   const frame = createLocalFrame(toGeoPoint(finder.frame, loop.start));
   const samples = closeSeam(finder, loop).map((point) => reframePoint(finder, point, frame));
   const spacingM = clampValue(
@@ -70,10 +73,12 @@ export function buildLoopPath(finder: LoopFinder, loop: Loop): LoopPath {
   );
   const count = Math.round(loop.lengthM / spacingM);
   const sampleSpacingVertices = count / samples.length;
-  const sigma = Math.max(
-    MIN_SMOOTHING_SIGMA_VERTICES,
-    SMOOTHING_SIGMA_SAMPLES * sampleSpacingVertices,
+  const sigmaSamples = clampValue(
+    SMOOTHING_SIGMA_SAMPLES_PER_M * scatterM,
+    MIN_SMOOTHING_SIGMA_SAMPLES,
+    MAX_SMOOTHING_SIGMA_SAMPLES,
   );
+  const sigma = Math.max(MIN_SMOOTHING_SIGMA_VERTICES, sigmaSamples * sampleSpacingVertices);
   const smoothed = smoothClosedCurve(resampleClosedCurve(samples, count), sigma);
   const points = resampleClosedCurve(smoothed, count);
   return { ...createClosedPath(points, measurePerimeter(points)), frame };

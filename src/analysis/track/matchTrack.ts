@@ -5,7 +5,7 @@ import type { GeoPoint } from '@/types/geo';
 import { scaleProgress } from '@/utils/scaleProgress';
 import { runToCompletion, type Steps } from '@/utils/steps';
 
-import { computeDistanceM, shiftFrame, toLocalPoint, type Point } from '../geo/localFrame';
+import { computeDistanceM, shiftFrame, toLocalPoint } from '../geo/localFrame';
 import { detectLaps, type LapDetection } from '../laps/detectLaps';
 import type { CleanRecording } from '../samples/cleanRecording';
 import { fitGpsOffset, selectFitPoints } from './gpsOffset';
@@ -97,7 +97,7 @@ function measureCoverage(
   const cursor = new PathCursor(path);
   const coveredBins = new Set<number>();
   let previousBin: number | null = null;
-  selectFitPoints(recording, shiftFrame(path.frame, offset)).forEach(({ x, y }: Point) => {
+  selectFitPoints(recording, shiftFrame(path.frame, offset)).forEach(({ x, y }) => {
     if (!cursor.moveTo(x, y)) {
       previousBin = null;
       return;

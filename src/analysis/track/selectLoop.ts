@@ -1,12 +1,14 @@
-import { least, sum } from 'd3-array';
+import { bisectLeft, bisectRight, least, sum } from 'd3-array';
 
+import { sliceRecording } from '@/utils/recording';
 import { scaleProgress } from '@/utils/scaleProgress';
 import type { Steps } from '@/utils/steps';
 
-import { runInChunks } from '../runInChunks';
 import { shiftFrame } from '../geo/localFrame';
+import { runInChunks } from '../runInChunks';
 import type { CleanRecording } from '../samples/cleanRecording';
-import { getGapThresholdMs } from '../samples/sampleRate';
+import { extrapolateEnds } from '../samples/extrapolateEnds';
+import { getGapThresholdMs, isLowSampleRate } from '../samples/sampleRate';
 import {
   fitGpsOffset,
   MAX_FIT_ERROR_M,
@@ -18,6 +20,9 @@ import { getGapDistanceM, LoopFinder, type Loop } from './LoopFinder';
 import { buildLoopPath, type LoopPath } from './loopPath';
 
 const LENGTH_TOLERANCE_FRACTION = 0.025;
+/** Bounds on the length of a full circuit, as a multiple of that of a lap with a shortcut. */
+const MIN_FULL_CIRCUIT_FACTOR = 1.1;
+const MAX_FULL_CIRCUIT_FACTOR = 1.6;
 const MAX_CANDIDATE_COUNT = 4;
 /** In circuits: candidates that start closer together are the same lap. */
 const MIN_CANDIDATE_SEPARATION = 0.9;
@@ -29,9 +34,14 @@ export function* findLoops(
   recording: CleanRecording,
 ): Steps<{ finder: LoopFinder; loops: Loop[] }> {
   const { t, lat, lon, speedKmh } = recording;
-  const finder = new LoopFinder({ lat: lat[0] ?? 0, lon: lon[0] ?? 0 });
+  const finder = new LoopFinder(
+    { lat: lat[0] ?? 0, lon: lon[0] ?? 0 },
+    isLowSampleRate(recording.sampleIntervalMs),
+  );
   const gapThresholdMs = getGapThresholdMs(recording.sampleIntervalMs);
   const loops: Loop[] = [];
+  const { before, after } = extrapolateEnds(recording);
+  if (before) finder.addSample(before, before.t, before.speedKmh, false);
   yield* runInChunks(recording.sampleCount, (start, end) => {
     for (let index = start; index < end; index++) {
       const isAfterGap = index > 0 && t[index]! - t[index - 1]! > gapThresholdMs;
@@ -40,6 +50,8 @@ export function* findLoops(
       if (loop) loops.push(loop);
     }
   });
+  const lastLoop = after && finder.addSample(after, after.t, after.speedKmh, false);
+  if (lastLoop) loops.push(lastLoop);
   return { finder, loops };
 }
 
@@ -47,7 +59,7 @@ export function* findLoops(
  * Returns, in driving order, the largest group of loops of one length. A loop closes every few
  * metres, so that group is the circuit on which most of the distance was driven.
  */
-export function selectDominantLoops(loops: readonly Loop[]): Loop[] {
+function selectLargestGroup(loops: readonly Loop[]): Loop[] {
   const lengthsM = Float64Array.from(loops, (loop) => loop.lengthM).sort();
   let best = { start: 0, end: 0 };
   let start = 0;
@@ -65,6 +77,24 @@ export function selectDominantLoops(loops: readonly Loop[]): Loop[] {
   // Where consecutive laps take lines far apart, most loops close only after two circuits.
   const halfLoops = selectLoops(2);
   return halfLoops.length > 0 ? halfLoops : selectLoops(1);
+}
+
+/**
+ * Returns the loops of the session's circuit, in driving order. A route that was driven only once
+ * is taken for a shortcut if the recording also holds a longer circuit.
+ */
+export function selectDominantLoops(loops: readonly Loop[]): Loop[] {
+  const group = selectLargestGroup(loops);
+  const [first] = group;
+  if (!first) return [];
+  const closedDistanceM = group[group.length - 1]!.end.odometerM - first.end.odometerM;
+  if (closedDistanceM > first.lengthM) return group;
+  const longerLoops = loops.filter(
+    ({ lengthM }) =>
+      lengthM > MIN_FULL_CIRCUIT_FACTOR * first.lengthM &&
+      lengthM < MAX_FULL_CIRCUIT_FACTOR * first.lengthM,
+  );
+  return longerLoops.length > 0 ? selectLargestGroup(longerLoops) : group;
 }
 
 function computeCostMs({ start, end, closureErrorM }: Loop): number {
@@ -89,6 +119,22 @@ function selectCandidates(loops: readonly Loop[]): Loop[] {
   return candidates;
 }
 
+/** The mean distance from `path` of the fixes during `loops`, each limited to `MAX_FIT_ERROR_M`. */
+function* measureScatterM(
+  path: LoopPath,
+  recording: CleanRecording,
+  loops: readonly Loop[],
+): Steps<number> {
+  const startIndex = bisectLeft(recording.t, loops[0]!.start.timeMs);
+  const endIndex = bisectRight(recording.t, loops[loops.length - 1]!.end.timeMs);
+  const samples = { ...recording, ...sliceRecording(recording, startIndex, endIndex) };
+  const points = selectFitPoints(samples, path.frame);
+  const errors = yield* measureLateralErrors(path, points, ZERO_GPS_OFFSET);
+  const outlierCount = points.length - errors.length;
+  const totalM = sum(errors, ({ errorM }) => Math.abs(errorM)) + outlierCount * MAX_FIT_ERROR_M;
+  return totalM / (points.length || 1);
+}
+
 /**
  * Returns the fast circuit that lies closest to the rest of the recording, since the very fastest
  * may have cut a chicane. It is moved by the recording's fit, which makes the GPS offset zero.
@@ -100,16 +146,17 @@ export function* selectReferencePath(
 ): Steps<LoopPath> {
   const candidates = selectCandidates(loops);
   const partCount = candidates.length + 1;
-  const scoredPaths: { path: LoopPath; closenessM: number }[] = [];
+  const scoredPaths: { loop: Loop; path: LoopPath; scatterM: number }[] = [];
   for (const [index, loop] of candidates.entries()) {
     const path = buildLoopPath(finder, loop);
-    const points = selectFitPoints(recording, path.frame);
-    const errorSteps = measureLateralErrors(path, points, ZERO_GPS_OFFSET);
-    const errors = yield* scaleProgress(errorSteps, index / partCount, (index + 1) / partCount);
-    const closenessM = sum(errors, ({ errorM }) => MAX_FIT_ERROR_M - Math.abs(errorM));
-    scoredPaths.push({ path, closenessM });
+    const scatterSteps = measureScatterM(path, recording, loops);
+    const scatterM = yield* scaleProgress(scatterSteps, index / partCount, (index + 1) / partCount);
+    scoredPaths.push({ loop, path, scatterM });
   }
-  const { path } = least(scoredPaths, ({ closenessM }) => -closenessM)!;
+  const closest = least(scoredPaths, ({ scatterM }) => scatterM)!;
+  const path = finder.hasLowSampleRate
+    ? buildLoopPath(finder, closest.loop, closest.scatterM)
+    : closest.path;
   const fitSteps = fitGpsOffset(path, selectFitPoints(recording, path.frame));
   const offset = yield* scaleProgress(fitSteps, candidates.length / partCount, 1);
   return { ...path, frame: shiftFrame(path.frame, offset) };

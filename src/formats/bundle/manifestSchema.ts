@@ -115,6 +115,7 @@ const lapSchema: z.ZodType<BundledLap> = z.object({
     sectors: z.array(rangeSchema.nullable()),
     corners: z.array(rangeSchema.nullable()),
     peaks: peaksSchema,
+    splitTimesMs: z.array(timeSchema).min(2),
   }),
 });
 
