@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 import de from './src/i18n/locales/de.json';
-import enIos from './src/i18n/locales/en/ios.json';
+import en from './src/i18n/locales/en.json';
 import es from './src/i18n/locales/es.json';
 import it from './src/i18n/locales/it.json';
 import pl from './src/i18n/locales/pl.json';
@@ -11,7 +11,7 @@ const APPLICATION_ID = 'com.kerbline.app';
 
 /** The `ios` key keeps the permission texts out of Android's resources. */
 const LOCALES = {
-  en: { ios: enIos },
+  en: { ios: en.ios },
   pl: { ios: pl.ios },
   de: { ios: de.ios },
   it: { ios: it.ios },
@@ -62,7 +62,7 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: enIos.NSPhotoLibraryUsageDescription,
+        photosPermission: en.ios.NSPhotoLibraryUsageDescription,
         cameraPermission: false,
         microphonePermission: false,
       },
@@ -70,7 +70,7 @@ const config: ExpoConfig = {
     [
       'react-native-ble-plx',
       {
-        bluetoothAlwaysPermission: enIos.NSBluetoothAlwaysUsageDescription,
+        bluetoothAlwaysPermission: en.ios.NSBluetoothAlwaysUsageDescription,
         neverForLocation: true,
         modes: ['central'],
       },

@@ -5,8 +5,8 @@ import { createInstance, type i18n as I18n, type ResourceLanguage } from 'i18nex
 
 import type { Language } from '@/types/settings';
 
-import { en } from './en';
 import de from './locales/de.json';
+import en from './locales/en.json';
 import es from './locales/es.json';
 import it from './locales/it.json';
 import pl from './locales/pl.json';
