@@ -17,14 +17,17 @@ interface RecordButtonProps {
 /** Renders nothing while the logger records by itself. */
 export function RecordButton({ control }: RecordButtonProps): ReactElement | null {
   const { t } = useTranslation();
-  const size = useIsLandscape() ? 'small' : 'regular';
+  // In landscape the button shares one bar with the mode selector and the status.
+  const isCompact = useIsLandscape();
+  const size = isCompact ? 'small' : 'regular';
   const recordingKind = useRecordingKind();
   const canStart = useLoggerConnection(({ state }) => state === 'connected' || state === 'syncing');
 
   if (recordingKind === 'manual' || control.isSaving) {
+    const fullLabel = control.isSaving ? t('live.analysing') : t('live.stop');
     return (
       <Button
-        label={control.isSaving ? t('live.analysing') : t('live.stop')}
+        label={isCompact ? t('live.stopShort') : fullLabel}
         variant="secondary"
         size={size}
         icon={CircleStop}
@@ -36,7 +39,7 @@ export function RecordButton({ control }: RecordButtonProps): ReactElement | nul
   if (recordingKind === 'automatic') return null;
   return (
     <Button
-      label={t('live.start')}
+      label={isCompact ? t('live.startShort') : t('live.start')}
       size={size}
       icon={CircleDot}
       isDisabled={!canStart}

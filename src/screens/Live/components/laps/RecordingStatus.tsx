@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/common/Badge';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useRecordingKind, useTelemetry } from '@/hooks/useLive';
 import { joinDetails } from '@/i18n/formatters';
 
@@ -14,9 +13,7 @@ export function RecordingStatus(): ReactElement {
   const recordingKind = useRecordingKind();
   const lapNumber = useTelemetry(({ timing }) => timing?.lapNumber ?? null);
   const lap = recordingKind && lapNumber !== null && t('live.status.lap', { number: lapNumber });
-  // In landscape the Stop button stands beside the badge and takes its room.
-  const isLapOnly = useIsLandscape() && recordingKind === 'manual' && lap;
-  const label = isLapOnly ? lap : joinDetails([t(`live.status.${recordingKind ?? 'idle'}`), lap]);
+  const label = joinDetails([t(`live.status.${recordingKind ?? 'idle'}`), lap]);
   return (
     <StatusRow>
       <Badge
