@@ -5,6 +5,9 @@ import { text } from 'node:stream/consumers';
 import { SERVER_MANIFEST_PATH } from './paths';
 import { stopOnAbort, waitForExit } from './processes';
 
+/** Allows for a first build, which compiles every dependency. */
+export const SERVER_BUILD_TIMEOUT_MS = 20 * 60_000;
+
 interface CargoOptions {
   environment?: Record<string, string>;
   signal?: AbortSignal;

@@ -16,8 +16,11 @@ export async function waitForExit(child: ChildProcess): Promise<number> {
   return child.exitCode ?? 1;
 }
 
-export async function stopProcess(child: ChildProcess): Promise<void> {
-  child.kill('SIGTERM');
+export async function stopProcess(
+  child: ChildProcess,
+  signal: NodeJS.Signals = 'SIGTERM',
+): Promise<void> {
+  child.kill(signal);
   await waitForExit(child);
 }
 

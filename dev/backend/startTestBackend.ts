@@ -6,17 +6,22 @@ import { join } from 'node:path';
 
 import { buildServer } from './cargo';
 import { createTemporaryDatabase } from './database';
-import { startMailDev } from './mailDev';
+import { readSignInCode, startMailDev } from './mailDev';
 import { hasExited, stopOnExit, stopProcess } from './processes';
 import { createServerEnvironment, generateSecretKey } from './serverEnvironment';
 import { waitUntil } from './waitUntil';
 
-export { readSignInCode } from './mailDev';
+export { readSignInCode };
 
 export interface TestBackend {
   apiUrl: string;
   /** MailDev's HTTP API, for `readSignInCode`. */
   mailUrl: string;
+  readSignInCode: (email: string) => Promise<string>;
+  /** Ends the server without a graceful shutdown. */
+  killServer: () => Promise<void>;
+  /** Starts the server again after `killServer`, with the same address and data. */
+  restartServer: () => Promise<void>;
   /** Stops both processes and removes the database and the files. */
   stop: () => Promise<void>;
 }
@@ -52,9 +57,21 @@ export async function startTestBackend(): Promise<TestBackend> {
       corsOrigins: '*',
     });
     const logPath = join(directory, 'server.log');
-    const server = spawnServer(executablePath, environment, logPath);
+    let server = spawnServer(executablePath, environment, logPath);
     cleanupSteps.push(() => stopProcess(server));
-    return { apiUrl: await waitForApiUrl(server, logPath), mailUrl: mailDev.url, stop };
+    const apiUrl = await waitForApiUrl(server, logPath);
+    return {
+      apiUrl,
+      mailUrl: mailDev.url,
+      readSignInCode: (email) => readSignInCode(mailDev.url, email),
+      killServer: () => stopProcess(server, 'SIGKILL'),
+      async restartServer() {
+        const LISTEN_ADDRESS = new URL(apiUrl).host;
+        server = spawnServer(executablePath, { ...environment, LISTEN_ADDRESS }, logPath);
+        await waitForApiUrl(server, logPath);
+      },
+      stop,
+    };
   } catch (error) {
     await stop();
     throw error;

@@ -30,8 +30,12 @@ export const ACCOUNT_ROUTES: FakeRoutes = {
 
   'GET /users/{}'(request) {
     authenticateUser(request);
-    return { status: 200, body: describeUser(getUserByHandle(request.state, request.parameter)) };
+    const user = request.state.findUserByHandle(request.parameter);
+    if (!user) throw new FakeApiRefusal(404, 'userNotFound');
+    return { status: 200, body: describeUser(user) };
   },
+
+  'GET /me': (request) => ({ status: 200, body: describeUser(authenticateUser(request)) }),
 
   'PATCH /me'(request) {
     const user = authenticateUser(request);
@@ -40,6 +44,7 @@ export const ACCOUNT_ROUTES: FakeRoutes = {
     const owner = request.state.findUserByHandle(handle);
     if (owner && owner !== user) throw new FakeApiRefusal(409, 'handleTaken');
     user.handle = handle;
+    request.state.publishMessage(user, { type: 'accountUpdated' });
     return { status: 200, body: describeUser(user) };
   },
 
@@ -55,12 +60,6 @@ export const ACCOUNT_ROUTES: FakeRoutes = {
     return NO_CONTENT;
   },
 };
-
-export function getUserByHandle(state: FakeApiState, handle: string): FakeUser {
-  const user = state.findUserByHandle(handle);
-  if (!user) throw new FakeApiRefusal(404, 'userNotFound');
-  return user;
-}
 
 function normalizeEmail(text: string): string {
   const email = text.trim().toLowerCase();

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import type { ApiSchemas, InboxItem, InboxPage } from '@/api/schemas';
 
-import { getUserByHandle } from './accountRoutes';
 import {
   FakeApiRefusal,
   type FakeApiState,
@@ -21,7 +20,7 @@ import {
 
 const PAGE_SIZE = 20;
 const MAX_PENDING_ITEMS_PER_PAIR = 20;
-const MAX_OUTLINE_POINTS = 64;
+const OUTLINE_PATTERN = /^([0-9a-f]{4}){0,64}$/;
 
 type SendSessionRequest = ApiSchemas['SendSessionRequest'];
 
@@ -30,19 +29,22 @@ export const INBOX_ROUTES: FakeRoutes = {
     const { state } = request;
     const sender = authenticateUser(request);
     const body = readJsonBody<SendSessionRequest>(request);
-    if (body.summary.trackOutline.length > MAX_OUTLINE_POINTS) {
+    if (!OUTLINE_PATTERN.test(body.summary.trackOutline)) {
       throw new FakeApiRefusal(400, 'invalidRequest');
     }
-    const recipient = getUserByHandle(state, body.recipientHandle);
+    const recipient = body.recipientId
+      ? [...state.users].find((user) => user.userId === body.recipientId)
+      : state.findUserByHandle(body.recipientHandle);
+    if (!recipient) throw new FakeApiRefusal(404, 'userNotFound');
     const pairItems = state.items.filter(
       (item) => item.sender === sender && item.recipient === recipient,
     );
     const earlierItem = pairItems.find((item) => item.mediaId === body.mediaId);
-    if (earlierItem) return { status: 200, body: { itemId: earlierItem.id } };
-    if (pairItems.filter(isPending).length >= MAX_PENDING_ITEMS_PER_PAIR) {
+    if (!earlierItem && pairItems.filter(isPending).length >= MAX_PENDING_ITEMS_PER_PAIR) {
       throw new FakeApiRefusal(429, 'tooManyPendingItems');
     }
-    return { status: 200, body: { itemId: addItem(state, sender, recipient, body) } };
+    const itemId = earlierItem?.id ?? addItem(state, sender, recipient, body);
+    return { status: 200, body: { itemId, recipientHandle: recipient.handle } };
   },
 
   'GET /inbox'(request) {

@@ -25,7 +25,7 @@ export const TEST_SUMMARY: SessionSummary = {
   startedAt: '2026-06-14T09:30:00Z',
   lapCount: 3,
   bestLapMs: 60_000,
-  trackOutline: [{ lat: 52.1, lon: 21.2 }],
+  trackOutline: '0000ff80',
 };
 
 export function createTestEmail(): string {
@@ -73,5 +73,6 @@ export async function sendTestBytes(
   recipientHandle: string,
   bytes?: Uint8Array,
 ): Promise<string> {
-  return deliverSession(sender.client, await uploadTestBytes(sender, recipientHandle, bytes));
+  const request = await uploadTestBytes(sender, recipientHandle, bytes);
+  return (await deliverSession(sender.client, request)).itemId;
 }

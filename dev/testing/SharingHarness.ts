@@ -14,14 +14,14 @@ import type { Recording } from '@/types/recording';
 
 import { waitUntil } from '../backend/waitUntil';
 import { FakeApi } from '../fakeApi/FakeApi';
-import { createTestEmail } from '../fakeApi/testUsers';
+import { type ApiUnderTest, createTestEmail } from '../fakeApi/testUsers';
 import { createTestContext, insertTestVehicle, type TestContext } from './createTestContext';
 
 export const SESSION_START_MS = Date.UTC(2026, 5, 14, 9);
 
 const VEHICLE_ID = 'test-vehicle';
 
-/** One installation's sharing runtime on real SQLite, talking to the fake API. */
+/** One installation's sharing runtime on real SQLite, talking to the fake or the real server. */
 export class SharingHarness {
   runtime!: SharingRuntime;
   token: string | null = null;
@@ -31,13 +31,13 @@ export class SharingHarness {
   private onlineListener: (isOnline: boolean) => void = () => undefined;
 
   private constructor(
-    private readonly fakeApi: FakeApi,
+    private readonly api: ApiUnderTest,
     readonly context: TestContext,
   ) {}
 
   /** Launches an installation that is signed in as `handle`. */
-  static async create(fakeApi: FakeApi, handle: string): Promise<SharingHarness> {
-    const harness = new SharingHarness(fakeApi, await createTestContext());
+  static async create(api: ApiUnderTest, handle: string): Promise<SharingHarness> {
+    const harness = new SharingHarness(api, await createTestContext());
     await insertTestVehicle(harness.context, { id: VEHICLE_ID });
     await harness.launch();
     await harness.signIn();
@@ -59,7 +59,7 @@ export class SharingHarness {
     };
     this.runtime = await createSharingRuntime(
       this.context,
-      { apiUrl: this.fakeApi.apiUrl, tokenStore, networkState: { subscribeToOnlineState } },
+      { apiUrl: this.api.apiUrl, tokenStore, networkState: { subscribeToOnlineState } },
       this.queryClient,
     );
     this.runtime.events.on('*', (type, payload) => this.events.push({ type, payload }));
@@ -67,11 +67,11 @@ export class SharingHarness {
 
   async signIn(email = this.email): Promise<void> {
     await this.runtime.accounts.requestCode(email, 'en');
-    await this.runtime.accounts.signIn(email, await this.fakeApi.readSignInCode(email));
+    await this.runtime.accounts.signIn(email, await this.api.readSignInCode(email));
   }
 
   setOnline(isOnline: boolean): void {
-    this.fakeApi.isReachable = isOnline;
+    if (this.api instanceof FakeApi) this.api.isReachable = isOnline;
     this.onlineListener(isOnline);
   }
 

@@ -62,12 +62,12 @@ CREATE TABLE inbox_items (
     file_id uuid REFERENCES media (file_id) ON DELETE SET NULL,
     size_bytes bigint NOT NULL,
     sha256 text NOT NULL,
-    -- json, not jsonb: the text is validated on insert and copied into responses unchanged.
+    -- json, not jsonb: it is only ever read whole, and jsonb would be converted to text each time.
     summary json NOT NULL,
     status inbox_item_status NOT NULL DEFAULT 'pending',
     sent_at timestamptz NOT NULL DEFAULT now(),
     answered_at timestamptz,
     UNIQUE (sender_id, recipient_id, media_id)
-) WITH (toast_tuple_target = 8160); -- Keeps the summary inline and uncompressed.
+);
 CREATE INDEX inbox_items_recipient_idx ON inbox_items (recipient_id, status, sequence_number);
 CREATE INDEX inbox_items_file_idx ON inbox_items (file_id);

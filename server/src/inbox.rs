@@ -16,7 +16,6 @@ use crate::{
     events::{ServerMessage, publish_event},
     sessions::SessionSummary,
     state::AppState,
-    stored_json::StoredJson,
 };
 
 const DEFAULT_PAGE_SIZE: u16 = 20;
@@ -73,7 +72,7 @@ struct InboxItem {
     /// The bundle's digest, in lower-case hexadecimal.
     sha256: String,
     #[schema(value_type = SessionSummary)]
-    summary: StoredJson,
+    summary: sqlx::types::Json<SessionSummary>,
 }
 
 /// Lists the unanswered items, newest first.

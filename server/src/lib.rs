@@ -5,6 +5,7 @@ pub mod jobs;
 pub mod openapi;
 pub mod server;
 
+mod account;
 mod auth;
 mod database;
 mod error;
@@ -19,5 +20,4 @@ mod media;
 mod router;
 mod sessions;
 mod state;
-mod stored_json;
 mod users;

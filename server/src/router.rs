@@ -15,7 +15,7 @@ use tracing::{Level, Span};
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::{
-    auth,
+    account, auth,
     config::Config,
     error::convert_framework_error,
     events, firmware, health, inbox,
@@ -32,6 +32,7 @@ const PREFLIGHT_MAX_AGE: Duration = Duration::from_secs(3600);
 pub fn create_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(auth::create_routes())
+        .merge(account::create_routes())
         .merge(users::create_routes())
         .merge(sessions::create_routes())
         .merge(inbox::create_routes())

@@ -24,10 +24,19 @@ export async function verifySignInCode(
 }
 
 /** Resolves to null for an unknown handle. */
-export async function findUser(client: HttpClient, handle: string): Promise<User | null> {
-  const request = client.get(`/users/${encodeURIComponent(handle)}`);
+export async function findUser(
+  client: HttpClient,
+  handle: string,
+  signal?: AbortSignal,
+): Promise<User | null> {
+  const request = client.get(`/users/${encodeURIComponent(handle)}`, { signal });
   const response = await ignoreApiError(request, 'userNotFound');
   return response && parseReply(userSchema, response.data);
+}
+
+export async function fetchOwnUser(client: HttpClient): Promise<User> {
+  const { data } = await client.get('/me');
+  return parseReply(userSchema, data);
 }
 
 export async function updateOwnUser(

@@ -3,17 +3,18 @@ import {
   type ApiSchemas,
   type InboxPage,
   inboxPageSchema,
+  type SendSessionResponse,
   sendSessionResponseSchema,
 } from './schemas';
 
-/** Puts an uploaded bundle into the recipient's inbox, and resolves to the item's id. Idempotent. */
+/** Puts an uploaded bundle into the recipient's inbox. Idempotent. */
 export async function deliverSession(
   client: HttpClient,
   request: ApiSchemas['SendSessionRequest'],
   signal?: AbortSignal,
-): Promise<string> {
+): Promise<SendSessionResponse> {
   const { data } = await client.post('/sessions/send', request, { signal });
-  return parseReply(sendSessionResponseSchema, data).itemId;
+  return parseReply(sendSessionResponseSchema, data);
 }
 
 /** `cursor` is the previous page's `nextCursor`, or null for the newest items. */

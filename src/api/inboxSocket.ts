@@ -9,7 +9,7 @@ const IDLE_TIMEOUT_MS = 60_000;
 const INITIAL_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 60_000;
 
-/** `ready` follows every connection. Each event means that the inbox may have changed. */
+/** `ready` follows every connection. Each event means that the inbox or account may have changed. */
 export type InboxEvent = Exclude<ServerMessage, { type: 'heartbeat' }>;
 
 /** Receives inbox events, and reconnects with exponential backoff until `disconnect` is called. */

@@ -10,6 +10,7 @@ export type ApiSchemas = components['schemas'];
 export type FirmwareRelease = ApiSchemas['FirmwareRelease'];
 export type InboxItem = ApiSchemas['InboxItem'];
 export type InboxPage = ApiSchemas['InboxPage'];
+export type SendSessionResponse = ApiSchemas['SendSessionResponse'];
 export type ServerMessage = ApiSchemas['ServerMessage'];
 export type SessionSummary = ApiSchemas['SessionSummary'];
 export type SignInResponse = ApiSchemas['SignInResponse'];
@@ -64,8 +65,9 @@ export const signInResponseSchema: z.ZodType<SignInResponse> = z.object({
   isNewAccount: z.boolean(),
 });
 
-export const sendSessionResponseSchema: z.ZodType<ApiSchemas['SendSessionResponse']> = z.object({
+export const sendSessionResponseSchema: z.ZodType<SendSessionResponse> = z.object({
   itemId: z.uuid(),
+  recipientHandle: z.string().min(1),
 });
 
 /** The sender writes the summary, and one odd item must not fail a whole page. */
@@ -77,7 +79,7 @@ const sessionSummarySchema: z.ZodType<SessionSummary> = z.object({
   startedAt: timestampSchema.catch(new Date(0).toISOString()),
   lapCount: z.int().nonnegative(),
   bestLapMs: z.int().nonnegative().nullable(),
-  trackOutline: z.array(z.object({ lat: z.number(), lon: z.number() })),
+  trackOutline: z.string().regex(/^([0-9a-f]{4})*$/),
 });
 
 export const inboxPageSchema: z.ZodType<InboxPage> = z.object({
@@ -97,7 +99,7 @@ export const inboxPageSchema: z.ZodType<InboxPage> = z.object({
 });
 
 export const serverMessageSchema: z.ZodType<ServerMessage> = z.discriminatedUnion('type', [
-  z.object({ type: z.literal(['ready', 'resync', 'heartbeat']) }),
+  z.object({ type: z.literal(['ready', 'resync', 'accountUpdated', 'heartbeat']) }),
   z.object({ type: z.literal('inboxItemAdded'), itemId: z.uuid(), senderHandle: z.string() }),
   z.object({ type: z.literal('inboxItemRemoved'), itemId: z.uuid() }),
 ]);

@@ -1,4 +1,4 @@
-import type { SessionSummary } from '@/api/schemas';
+import type { SessionSummary, User } from '@/api/schemas';
 import type { RecentRecipient, SharingFailure } from '@/types/sharing';
 
 import { getFirstRow, type SqlExecutor } from './database';
@@ -17,6 +17,8 @@ export interface PendingSend {
   userId: string;
   sessionId: string;
   recipientHandle: string;
+  /** Null until `recipientHandle` has been looked up. */
+  recipientId: string | null;
   /** Null until an attempt fails. */
   failure: SharingFailure | null;
   /** Null until the first attempt has built it. */
@@ -30,7 +32,7 @@ interface PendingSendRow extends Omit<PendingSend, 'bundle'> {
 const RECENT_RECIPIENT_COUNT = 5;
 
 const SEND_COLUMNS = `id, user_id AS userId, session_id AS sessionId,
-  recipient_handle AS recipientHandle, failure, bundle_json AS bundleJson`;
+  recipient_handle AS recipientHandle, recipient_id AS recipientId, failure, bundle_json AS bundleJson`;
 
 export async function findPendingSend(
   executor: SqlExecutor,
@@ -62,10 +64,12 @@ export async function upsertPendingSend(
   send: Omit<PendingSend, 'bundle' | 'failure'>,
 ): Promise<string> {
   const [row] = await transaction.getRows<{ id: string }>(
-    `INSERT INTO pending_sends (id, user_id, session_id, recipient_handle) VALUES (?, ?, ?, ?)
-    ON CONFLICT (session_id, user_id, recipient_handle) DO UPDATE SET failure = NULL
+    `INSERT INTO pending_sends (id, user_id, session_id, recipient_handle, recipient_id)
+    VALUES (?, ?, ?, ?, ?)
+    ON CONFLICT (session_id, user_id, recipient_handle)
+    DO UPDATE SET failure = NULL, recipient_id = coalesce(recipient_id, excluded.recipient_id)
     RETURNING id`,
-    [send.id, send.userId, send.sessionId, send.recipientHandle],
+    [send.id, send.userId, send.sessionId, send.recipientHandle, send.recipientId],
   );
   return row!.id;
 }
@@ -73,12 +77,12 @@ export async function upsertPendingSend(
 export function updateSendRecipient(
   executor: SqlExecutor,
   sendId: string,
-  handle: string,
+  recipient: User,
 ): Promise<void> {
-  return executor.runStatement('UPDATE pending_sends SET recipient_handle = ? WHERE id = ?', [
-    handle,
-    sendId,
-  ]);
+  return executor.runStatement(
+    'UPDATE pending_sends SET recipient_handle = ?, recipient_id = ? WHERE id = ?',
+    [recipient.handle, recipient.userId, sendId],
+  );
 }
 
 export function updateSendFailure(
@@ -112,8 +116,8 @@ export function listRecentRecipients(
   userId: string,
 ): Promise<RecentRecipient[]> {
   return executor.getRows(
-    `SELECT handle, last_sent_at_ms AS lastSentAtMs FROM recent_recipients
-    WHERE user_id = ? ORDER BY rowid DESC LIMIT ?`,
+    `SELECT recipient_id AS recipientId, handle, last_sent_at_ms AS lastSentAtMs
+    FROM recent_recipients WHERE user_id = ? ORDER BY rowid DESC LIMIT ?`,
     [userId, RECENT_RECIPIENT_COUNT],
   );
 }
@@ -124,9 +128,16 @@ export function replaceRecentRecipient(
   recipient: RecentRecipient,
 ): Promise<void> {
   return executor.runStatement(
-    'REPLACE INTO recent_recipients (user_id, handle, last_sent_at_ms) VALUES (?, ?, ?)',
-    [userId, recipient.handle, recipient.lastSentAtMs],
+    `REPLACE INTO recent_recipients (user_id, recipient_id, handle, last_sent_at_ms)
+    VALUES (?, ?, ?, ?)`,
+    [userId, recipient.recipientId, recipient.handle, recipient.lastSentAtMs],
   );
+}
+
+export function deleteRecentRecipient(executor: SqlExecutor, recipientId: string): Promise<void> {
+  return executor.runStatement('DELETE FROM recent_recipients WHERE recipient_id = ?', [
+    recipientId,
+  ]);
 }
 
 export async function deleteSendsAndRecipients(

@@ -7,6 +7,8 @@ export interface Account {
 }
 
 export interface RecentRecipient {
+  recipientId: string;
+  /** As it was at the last send. */
   handle: string;
   lastSentAtMs: number;
 }

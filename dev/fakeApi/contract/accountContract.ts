@@ -1,6 +1,12 @@
 import { randomBytes } from 'node:crypto';
 
-import { deleteOwnUser, findUser, updateOwnUser, verifySignInCode } from '@/api/accountApi';
+import {
+  deleteOwnUser,
+  fetchOwnUser,
+  findUser,
+  updateOwnUser,
+  verifySignInCode,
+} from '@/api/accountApi';
 import { createHttpClient } from '@/api/httpClient';
 import { fetchInboxPage } from '@/api/inboxApi';
 
@@ -53,6 +59,12 @@ export function defineAccountContract(getApi: () => ApiUnderTest): void {
     await updateOwnUser(client, { handle });
 
     expect(await findUser(client, handle.toUpperCase())).toEqual({ userId, handle });
+  });
+
+  it('returns the own account', async () => {
+    const { client, userId, handle } = await signInTestUser(getApi());
+
+    expect(await fetchOwnUser(client)).toEqual({ userId, handle });
   });
 
   it('finds no user for an unknown handle', async () => {

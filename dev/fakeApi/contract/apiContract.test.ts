@@ -2,14 +2,13 @@ import '../installWebSocket';
 
 import { randomBytes } from 'node:crypto';
 
-import { readSignInCode, startTestBackend } from '../../backend/startTestBackend';
+import { SERVER_BUILD_TIMEOUT_MS } from '../../backend/cargo';
+import { startTestBackend } from '../../backend/startTestBackend';
 import { FakeApi } from '../FakeApi';
 import type { ApiUnderTest } from '../testUsers';
 import { defineAccountContract } from './accountContract';
 import { defineFileContract } from './fileContract';
 import { defineInboxContract } from './inboxContract';
-
-const SERVER_BUILD_TIMEOUT_MS = 20 * 60_000;
 
 interface RunningApi extends ApiUnderTest {
   stop(): Promise<void>;
@@ -21,14 +20,9 @@ async function startFakeApi(): Promise<RunningApi> {
   return fakeApi;
 }
 
-async function startRealApi(): Promise<RunningApi> {
-  const backend = await startTestBackend();
-  return { ...backend, readSignInCode: (email) => readSignInCode(backend.mailUrl, email) };
-}
-
 describe.each([
   ['the fake', startFakeApi],
-  ['the real server', startRealApi],
+  ['the real server', startTestBackend],
 ])('API contract of %s', (_name, startApi) => {
   let api: RunningApi;
 

@@ -1,4 +1,4 @@
-import { deleteOwnUser } from '@/api/accountApi';
+import { deleteOwnUser, updateOwnUser } from '@/api/accountApi';
 import {
   deliverSession,
   fetchInboxPage,
@@ -16,6 +16,8 @@ import {
   type TestUser,
   uploadTestBytes,
 } from '../testUsers';
+
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
 export function defineInboxContract(getApi: () => ApiUnderTest): void {
   let sender: TestUser;
@@ -58,16 +60,31 @@ export function defineInboxContract(getApi: () => ApiUnderTest): void {
   it('delivers a repeated send once', async () => {
     const request = await uploadTestBytes(sender, recipient.handle);
 
-    const itemId = await deliverSession(sender.client, request);
+    const firstReply = await deliverSession(sender.client, request);
 
-    expect(await deliverSession(sender.client, request)).toBe(itemId);
+    expect(await deliverSession(sender.client, request)).toEqual(firstReply);
     expect((await fetchInboxPage(recipient.client)).pendingCount).toBe(1);
+  });
+
+  it('delivers to recipientId when recipientHandle belongs to another user', async () => {
+    const thirdUser = await signInTestUser(getApi());
+    const request = await uploadTestBytes(sender, thirdUser.handle);
+
+    const reply = await deliverSession(sender.client, {
+      ...request,
+      recipientId: recipient.userId,
+    });
+
+    expect(reply.recipientHandle).toBe(recipient.handle);
+    expect((await fetchInboxPage(recipient.client)).items).toMatchObject([{ id: reply.itemId }]);
   });
 
   it.each([
     ['userNotFound', { recipientHandle: 'unknown_handle' }],
+    ['userNotFound', { recipientId: UNKNOWN_ID }],
+    ['invalidRequest', { summary: { ...TEST_SUMMARY, trackOutline: '00ff'.repeat(65) } }],
     ['checksumMismatch', { sha256: '0'.repeat(64) }],
-    ['mediaNotFound', { mediaId: '00000000-0000-4000-8000-000000000000' }],
+    ['mediaNotFound', { mediaId: UNKNOWN_ID }],
   ])('refuses a send with %s', async (code, overrides) => {
     const request = { ...(await uploadTestBytes(sender, recipient.handle)), ...overrides };
 
@@ -126,6 +143,15 @@ export function defineInboxContract(getApi: () => ApiUnderTest): void {
       { type: 'inboxItemAdded', itemId, senderHandle: sender.handle },
       { type: 'inboxItemRemoved', itemId },
     ]);
+  });
+
+  it('pushes a change of the handle', async () => {
+    const { events } = connectSocket(recipient.token);
+    await waitUntil('the ready event', () => events[0]);
+
+    await updateOwnUser(recipient.client, { handle: `${recipient.handle}_new` });
+
+    expect(await waitUntil('another event', () => events[1])).toEqual({ type: 'accountUpdated' });
   });
 
   it('refuses a socket with an unknown token', async () => {

@@ -14,7 +14,7 @@ pub enum ClientMessage {
 #[derive(Clone, Deserialize, Serialize, ToSchema)]
 #[serde(tag = "type", rename_all = "camelCase")]
 pub enum ServerMessage {
-    /// The token is accepted and events follow. Fetch the inbox now.
+    /// The token is accepted and events follow. Fetch the inbox and the account now.
     Ready,
     /// A session has arrived.
     #[serde(rename_all = "camelCase")]
@@ -25,7 +25,9 @@ pub enum ServerMessage {
     /// An item was accepted or declined, or its sender's account was deleted.
     #[serde(rename_all = "camelCase")]
     InboxItemRemoved { item_id: Uuid },
-    /// Events may have been lost. Fetch the inbox again.
+    /// The handle has changed. Fetch the account again.
+    AccountUpdated,
+    /// Events may have been lost. Fetch the inbox and the account again.
     Resync,
     /// Sent every 25 s by default, and needs no reply. Reconnect when heartbeats stop.
     Heartbeat,

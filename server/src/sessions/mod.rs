@@ -16,10 +16,11 @@ use crate::{
     events::{ServerMessage, publish_event},
     media::{VerifiedMedia, verify_media},
     state::AppState,
-    users::{find_user_by_handle, lock_user},
+    users::{create_user_not_found_error, find_user_by_handle, find_user_by_id, lock_user},
 };
 
 const MAX_PENDING_ITEMS_PER_PAIR: i64 = 20;
+const SHA256_DIGIT_COUNT: usize = 64;
 
 pub fn create_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(send_session))
@@ -29,6 +30,10 @@ pub fn create_routes() -> OpenApiRouter<AppState> {
 #[serde(rename_all = "camelCase")]
 struct SendSessionRequest {
     recipient_handle: String,
+    /// The `userId` from an earlier lookup. It takes precedence over `recipientHandle`, which may
+    /// have passed to another user since.
+    #[schema(nullable = false)]
+    recipient_id: Option<Uuid>,
     /// The sender's complete upload.
     media_id: Uuid,
     /// The upload's digest.
@@ -41,6 +46,8 @@ struct SendSessionRequest {
 #[serde(rename_all = "camelCase")]
 struct SendSessionResponse {
     item_id: Uuid,
+    /// The recipient's current handle.
+    recipient_handle: String,
 }
 
 /// Puts an uploaded session into the recipient's inbox.
@@ -58,42 +65,64 @@ struct SendSessionResponse {
 async fn send_session(
     State(state): State<AppState>,
     user: AuthenticatedUser,
-    Json(mut request): Json<SendSessionRequest>,
+    Json(request): Json<SendSessionRequest>,
 ) -> ApiResult<Json<SendSessionResponse>> {
-    validate_sha256(&request.sha256)?;
+    if request.sha256.len() != SHA256_DIGIT_COUNT || !is_lowercase_hex(&request.sha256) {
+        let message = format!("sha256 must be {SHA256_DIGIT_COUNT} lower-case hexadecimal digits");
+        return Err(ErrorCode::InvalidRequest.with_message(message));
+    }
     request.summary.validate()?;
-    request.summary.round_coordinates();
 
-    let recipient_id = find_user_by_handle(&state.pool, &request.recipient_handle)
-        .await?
-        .user_id;
+    let recipient = match request.recipient_id {
+        Some(recipient_id) => find_user_by_id(&state.pool, recipient_id).await?,
+        None => find_user_by_handle(&state.pool, &request.recipient_handle).await?,
+    }
+    .ok_or_else(create_user_not_found_error)?;
     let delivery = Delivery {
         sender_id: user.id,
-        recipient_id,
+        recipient_id: recipient.user_id,
         media_id: request.media_id,
     };
+    Ok(Json(SendSessionResponse {
+        item_id: deliver_item(&state, &delivery, &request).await?,
+        recipient_handle: recipient.handle,
+    }))
+}
+
+/// Returns the id of the new inbox item, or of the one that an earlier `delivery` created.
+async fn deliver_item(
+    state: &AppState,
+    delivery: &Delivery,
+    request: &SendSessionRequest,
+) -> ApiResult<Uuid> {
     if let Some(item_id) = delivery.find_item_id(&state.pool).await? {
-        return Ok(Json(SendSessionResponse { item_id }));
+        return Ok(item_id);
     }
-    let media = verify_media(&state, user.id, request.media_id, &request.sha256).await?;
+    let media = verify_media(
+        state,
+        delivery.sender_id,
+        delivery.media_id,
+        &request.sha256,
+    )
+    .await?;
 
     let mut transaction = state.pool.begin().await?;
-    let sender = lock_user(&mut transaction, user.id).await?;
+    let sender = lock_user(&mut transaction, delivery.sender_id).await?;
     // A concurrent repeat may have committed while the file was being hashed.
     if let Some(item_id) = delivery.find_item_id(&mut *transaction).await? {
-        return Ok(Json(SendSessionResponse { item_id }));
+        return Ok(item_id);
     }
     delivery.check_pending_limit(&mut transaction).await?;
     let item_id = delivery
-        .insert_item(&mut transaction, &media, &request)
+        .insert_item(&mut transaction, &media, request)
         .await?;
     let message = ServerMessage::InboxItemAdded {
         item_id,
         sender_handle: sender.handle,
     };
-    publish_event(&mut transaction, recipient_id, message).await?;
+    publish_event(&mut transaction, delivery.recipient_id, message).await?;
     transaction.commit().await?;
-    Ok(Json(SendSessionResponse { item_id }))
+    Ok(item_id)
 }
 
 /// The idempotency key of a send.
@@ -154,14 +183,7 @@ impl Delivery {
     }
 }
 
-fn validate_sha256(text: &str) -> ApiResult<()> {
-    if text.len() != 64
-        || !text
-            .bytes()
-            .all(|byte| matches!(byte, b'0'..=b'9' | b'a'..=b'f'))
-    {
-        return Err(ErrorCode::InvalidRequest
-            .with_message("sha256 must be 64 lower-case hexadecimal digits"));
-    }
-    Ok(())
+fn is_lowercase_hex(text: &str) -> bool {
+    text.bytes()
+        .all(|byte| matches!(byte, b'0'..=b'9' | b'a'..=b'f'))
 }

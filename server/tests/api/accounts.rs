@@ -54,10 +54,10 @@ async fn token_signed_with_another_key_is_refused() {
 #[tokio::test]
 async fn deleted_accounts_token_is_refused_even_after_its_address_signs_in_again() {
     let app = TestApp::start().await;
-    let user = app.sign_in("marta@example.test").await;
+    let user = app.sign_in("rider@example.test").await;
 
     user.delete_account().await;
-    app.sign_in("marta@example.test").await;
+    app.sign_in("rider@example.test").await;
 
     assert_eq!(
         read_error(user.get("/inbox").await).await,
@@ -90,14 +90,25 @@ async fn deleting_an_account_withdraws_its_pending_items() {
 }
 
 #[tokio::test]
+async fn account_has_its_current_handle() {
+    let app = TestApp::start().await;
+    let [user] = app.create_users().await;
+    user.change_handle("new_handle").await;
+
+    let body = read_json(user.get("/me").await).await;
+
+    assert_eq!(body, json!({ "userId": user.id, "handle": "new_handle" }));
+}
+
+#[tokio::test]
 async fn lookup_ignores_case_and_returns_no_address() {
     let app = TestApp::start().await;
     let [user, other_user] = app.create_users().await;
-    user.change_handle("Marta_K").await;
+    user.change_handle("Rider_1").await;
 
-    let body = read_json(other_user.get("/users/mARTA_k").await).await;
+    let body = read_json(other_user.get("/users/rIDER_1").await).await;
 
-    assert_eq!(body, json!({ "userId": user.id, "handle": "Marta_K" }));
+    assert_eq!(body, json!({ "userId": user.id, "handle": "Rider_1" }));
 }
 
 #[tokio::test]
@@ -114,10 +125,10 @@ async fn lookup_of_an_unknown_handle_gives_404() {
 async fn handle_that_differs_only_in_case_is_taken() {
     let app = TestApp::start().await;
     let [user, other_user] = app.create_users().await;
-    user.change_handle("marta").await;
+    user.change_handle("rider").await;
 
     assert_eq!(
-        read_error(other_user.change_handle("MARTA").await).await,
+        read_error(other_user.change_handle("RIDER").await).await,
         "409 handleTaken"
     );
 }
@@ -164,5 +175,5 @@ async fn every_operation_documented_with_a_token_requires_one() {
         }
     }
 
-    assert_eq!(statuses, [401; 10]);
+    assert_eq!(statuses, [401; 11]);
 }

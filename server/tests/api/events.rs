@@ -39,6 +39,17 @@ async fn third_user_receives_no_event_of_another_inbox() {
 }
 
 #[tokio::test]
+async fn handle_change_is_pushed() {
+    let app = TestApp::start().await;
+    let [user] = app.create_users().await;
+    let mut socket = EventSocket::subscribe(&app.server.client, &user).await;
+
+    user.change_handle("new_handle").await;
+
+    assert_eq!(socket.receive_message().await["type"], "accountUpdated");
+}
+
+#[tokio::test]
 async fn answering_an_item_is_pushed() {
     let app = TestApp::start().await;
     let [sender, recipient] = app.create_users().await;

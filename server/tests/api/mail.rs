@@ -3,7 +3,7 @@ use serde_json::json;
 
 use crate::support::{SmtpMode, TestApp, wait_until};
 
-const EMAIL: &str = "marta@example.test";
+const EMAIL: &str = "rider@example.test";
 
 async fn request_code_and_wait_for_failure(app: &TestApp) {
     assert_eq!(app.server.client.request_code(EMAIL).await.status(), 204);
@@ -167,5 +167,5 @@ async fn smtp_rejection_is_logged_without_the_address() {
 
     let log = app.server.read_log();
     assert!(log.contains("status 550"));
-    assert!(!log.contains("marta"));
+    assert!(!log.contains("rider"));
 }

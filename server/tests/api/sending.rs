@@ -20,6 +20,36 @@ async fn unknown_recipient_gives_404() {
 }
 
 #[tokio::test]
+async fn recipient_id_takes_precedence_over_a_handle_that_changed_owner() {
+    let app = TestApp::start().await;
+    let [sender, recipient, third_user] = app.create_users().await;
+    let mut request = create_send_request(&recipient.handle, sender.upload(BYTES).await, BYTES);
+    request["recipientId"] = json!(recipient.id);
+    read_json(recipient.change_handle("new_handle").await).await;
+    read_json(third_user.change_handle(&recipient.handle).await).await;
+
+    let body = read_json(sender.post_send(&request).await).await;
+
+    assert_eq!(body["recipientHandle"], "new_handle");
+    assert_eq!(recipient.list_inbox_ids().await.len(), 1);
+    assert!(third_user.list_inbox_ids().await.is_empty());
+}
+
+#[tokio::test]
+async fn deleted_recipient_gives_404_even_if_the_handle_has_a_new_owner() {
+    let app = TestApp::start().await;
+    let [sender, recipient, third_user] = app.create_users().await;
+    let mut request = create_send_request(&recipient.handle, sender.upload(BYTES).await, BYTES);
+    request["recipientId"] = json!(recipient.id);
+    recipient.delete_account().await;
+    read_json(third_user.change_handle(&recipient.handle).await).await;
+
+    let response = sender.post_send(&request).await;
+
+    assert_eq!(read_error(response).await, "404 userNotFound");
+}
+
+#[tokio::test]
 async fn concurrent_repeats_deliver_one_item() {
     let app = TestApp::start().await;
     let [sender, recipient] = app.create_users().await;
@@ -184,12 +214,9 @@ async fn values_out_of_bounds_are_refused() {
         ("/summary/vehicleType", json!("boat")),
         ("/summary/startedAt", json!("+12026-05-02T09:30:00Z")),
         ("/summary/lapCount", json!(-1)),
-        (
-            "/summary/trackOutline",
-            json!(vec![json!({ "lat": 0, "lon": 0 }); 65]),
-        ),
-        ("/summary/trackOutline/0/lat", json!(90.1)),
-        ("/summary/trackOutline/0/lon", json!(-180.1)),
+        ("/summary/trackOutline", json!("00ff".repeat(65))),
+        ("/summary/trackOutline", json!("00ff00")),
+        ("/summary/trackOutline", json!("wxyz")),
     ] {
         let mut request = create_send_request(&recipient.handle, media_id, BYTES);
         *request.pointer_mut(pointer).unwrap() = value;
@@ -208,7 +235,7 @@ async fn session_without_a_track_or_a_lap_can_be_sent() {
     let mut request = create_send_request(&recipient.handle, sender.upload(BYTES).await, BYTES);
     request["summary"]["trackName"] = json!(null);
     request["summary"]["bestLapMs"] = json!(null);
-    request["summary"]["trackOutline"] = json!([]);
+    request["summary"]["trackOutline"] = json!("");
 
     sender.post_send(&request).await;
 

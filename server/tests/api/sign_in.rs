@@ -3,7 +3,7 @@ use serde_json::json;
 
 use crate::support::{TestApp, read_error, read_json, wait_until};
 
-const EMAIL: &str = "marta@example.test";
+const EMAIL: &str = "rider@example.test";
 
 #[tokio::test]
 async fn first_sign_in_creates_an_account_with_a_handle_unrelated_to_the_address() {
@@ -37,13 +37,13 @@ async fn second_sign_in_returns_the_same_account() {
 async fn address_is_trimmed_and_lower_cased() {
     let app = TestApp::start().await;
 
-    app.server.client.request_code(" Marta@Example.TEST ").await;
+    app.server.client.request_code(" Rider@Example.TEST ").await;
     let code = app.smtp.take_mail(EMAIL).await.get_code();
 
     assert_eq!(
         app.server
             .client
-            .verify_code("MARTA@example.test", &code)
+            .verify_code("RIDER@example.test", &code)
             .await
             .status(),
         200
@@ -68,8 +68,8 @@ async fn malformed_address_is_refused() {
 
     for email in [
         "",
-        "marta",
-        "marta@",
+        "rider",
+        "rider@",
         "a b@example.test",
         "a\0@example.test",
         "\"a\"@example.test",
@@ -176,7 +176,7 @@ async fn log_holds_no_code_token_or_address() {
 
     let log = app.server.read_log();
     assert!(log.contains("/auth/verify"));
-    assert!(!log.contains("marta") && !log.contains(&user.token));
+    assert!(!log.contains("rider") && !log.contains(&user.token));
     // The first word of a line is its timestamp, which has six digits too.
     assert!(
         log.lines()

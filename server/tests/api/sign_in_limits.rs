@@ -5,7 +5,7 @@ use uuid::Uuid;
 
 use crate::support::{TestApp, get_header, read_error};
 
-const EMAIL: &str = "marta@example.test";
+const EMAIL: &str = "rider@example.test";
 const ONE_CODE_PER_CLIENT: (&str, &str) = ("CODES_PER_CLIENT_PER_HOUR", "1");
 const TRUST_LOOPBACK: (&str, &str) = ("TRUSTED_PROXIES", "127.0.0.1");
 

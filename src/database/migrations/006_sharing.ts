@@ -12,6 +12,7 @@ export const CREATE_SHARING = `
     user_id TEXT NOT NULL,
     session_id TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
     recipient_handle TEXT NOT NULL COLLATE NOCASE,
+    recipient_id TEXT,
     failure TEXT,
     bundle_json TEXT,
     UNIQUE (session_id, user_id, recipient_handle)
@@ -19,9 +20,11 @@ export const CREATE_SHARING = `
 
   CREATE TABLE recent_recipients (
     user_id TEXT NOT NULL,
+    recipient_id TEXT NOT NULL,
     handle TEXT NOT NULL COLLATE NOCASE,
     last_sent_at_ms INTEGER NOT NULL,
-    PRIMARY KEY (user_id, handle)
+    PRIMARY KEY (user_id, recipient_id),
+    UNIQUE (user_id, handle)
   );
 
   CREATE TABLE imported_inbox_items (

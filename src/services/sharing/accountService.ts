@@ -3,12 +3,14 @@ import { createStore } from 'zustand/vanilla';
 import type { Adapters } from '@/adapters/adapters';
 import {
   deleteOwnUser,
+  fetchOwnUser,
   requestSignInCode,
   updateOwnUser,
   verifySignInCode,
 } from '@/api/accountApi';
 import { ApiError } from '@/api/apiError';
 import { createHttpClient, type Credentials, type HttpClient } from '@/api/httpClient';
+import type { User } from '@/api/schemas';
 import { deleteAccountRow, findAccount, replaceAccount } from '@/database/accountRepository';
 import { deleteSendsAndRecipients } from '@/database/sendRepository';
 import type { Language } from '@/types/settings';
@@ -42,6 +44,8 @@ const SIGNED_OUT: AccountState = { account: null, authorization: null };
 export class AccountService {
   readonly store = createStore<AccountState>(() => SIGNED_OUT);
   private readonly anonymousClient: HttpClient;
+  /** Identifies the latest refresh or change, so that a late reply cannot restore an old handle. */
+  private handleRevision = 0;
 
   constructor(
     private readonly context: ServiceContext,
@@ -78,11 +82,15 @@ export class AccountService {
 
   async changeHandle(handle: string): Promise<void> {
     const user = await updateOwnUser(this.requireAuthorization().client, { handle });
-    const { account } = this.store.getState();
-    if (account?.userId !== user.userId) return;
-    const changedAccount = { ...account, handle: user.handle };
-    this.store.setState({ account: changedAccount });
-    await replaceAccount(this.context.database, changedAccount);
+    this.handleRevision++;
+    await this.storeHandle(user);
+  }
+
+  /** Fetches the handle, which another phone may have changed. A failed request changes nothing. */
+  async refreshHandle(): Promise<void> {
+    const revision = ++this.handleRevision;
+    const user = await fetchOwnUser(this.requireAuthorization().client).catch(() => null);
+    if (user && revision === this.handleRevision) await this.storeHandle(user);
   }
 
   /** Pending sends stay, and resume when the same account signs in again. */
@@ -106,6 +114,14 @@ export class AccountService {
     const { authorization } = this.store.getState();
     if (!authorization) throw new ApiError('unauthorized', 'No account is signed in');
     return authorization;
+  }
+
+  private async storeHandle({ userId, handle }: User): Promise<void> {
+    const { account } = this.store.getState();
+    if (account?.userId !== userId || account.handle === handle) return;
+    const changedAccount = { ...account, handle };
+    this.store.setState({ account: changedAccount });
+    await replaceAccount(this.context.database, changedAccount);
   }
 
   private activateAccount(account: Account, token: string): void {

@@ -1,22 +1,17 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import { findUser } from '@/api/accountApi';
-import { ApiError, hasApiErrorCode } from '@/api/apiError';
-import type { User } from '@/api/schemas';
+import { hasApiErrorCode } from '@/api/apiError';
 import {
   deletePendingSend,
   findPendingSend,
   listPendingSends,
-  type PendingSend,
   updateSendFailure,
-  updateSendRecipient,
-  upsertPendingSend,
 } from '@/database/sendRepository';
 
 import type { ServiceContext } from '../serviceContext';
-import { requireOwnSession } from '../sessions/requiredRows';
 import type { AccountService } from './accountService';
+import { bindRecipient, type StoredSend, storeSend } from './sendRecipient';
 import { deleteUnusedBundles } from './outbox';
 import type { SharingEvents } from './sharingEvents';
 import { classifyFailure, isTransientFailure } from './sharingFailure';
@@ -50,29 +45,20 @@ export class SendQueue {
 
   /**
    * Stores the send, then looks its recipient up. An unknown handle removes the send and rejects;
-   * any other failure leaves it pending.
+   * any other failure leaves it pending. The handle of a listed recent recipient needs no lookup:
+   * it means that user, whoever has the handle now.
    */
   async sendSession(sessionId: string, recipientHandle: string): Promise<void> {
-    const { database } = this.context;
     const { userId, client } = this.accounts.requireAuthorization();
-    const sendId = await database.runTransaction(async (transaction) => {
-      await requireOwnSession(transaction, sessionId);
-      const id = this.context.createId();
-      return upsertPendingSend(transaction, { id, userId, sessionId, recipientHandle });
-    });
-
-    let recipient: User | null;
+    const send = await storeSend(this.context, { userId, sessionId, recipientHandle });
     try {
-      recipient = await findUser(client, recipientHandle);
+      if (send.recipientId === null) await bindRecipient(this.context, client, send);
     } catch (error) {
-      return this.recordFailure({ id: sendId, failure: null }, error);
+      if (!hasApiErrorCode(error, 'userNotFound')) return this.recordFailure(send, error);
+      await this.cancelSend(send.id);
+      throw error;
     }
-    if (!recipient) {
-      await this.cancelSend(sendId);
-      throw new ApiError('userNotFound', 'No user has recipientHandle');
-    }
-    await updateSendRecipient(database, sendId, recipient.handle);
-    this.scheduleAttempt(sendId);
+    this.scheduleAttempt(send.id);
   }
 
   async retrySend(sendId: string): Promise<void> {
@@ -128,9 +114,10 @@ export class SendQueue {
       this.store.setState({ activeSend: { sendId, progress } });
     };
     try {
-      await transmitSend(this.context, { client: authorization.client, send, signal, onProgress });
+      const transmission = { client: authorization.client, send, signal, onProgress };
+      const recipientHandle = await transmitSend(this.context, transmission);
       this.retryDelayMs = INITIAL_RETRY_DELAY_MS;
-      this.events.emit('sendDelivered', { recipientHandle: send.recipientHandle });
+      this.events.emit('sendDelivered', { recipientHandle });
     } catch (error) {
       if (!signal.aborted) await this.recordFailure(send, error);
     } finally {
@@ -138,12 +125,11 @@ export class SendQueue {
     }
   }
 
-  private async recordFailure(
-    send: Pick<PendingSend, 'id' | 'failure'>,
-    error: unknown,
-  ): Promise<void> {
-    // Neither is a fault of the send, which is gone or resumes at the next sign-in.
-    if (hasApiErrorCode(error, 'cancelled', 'unauthorized')) return;
+  private async recordFailure(send: StoredSend, error: unknown): Promise<void> {
+    // The send resumes at the next sign-in.
+    if (hasApiErrorCode(error, 'unauthorized')) return;
+    // The send was cancelled or deleted with its session.
+    if (!(await findPendingSend(this.context.database, send.id))) return;
     const failure = classifyFailure(error);
     if (failure === 'unexpected') this.context.reportError(error);
     await updateSendFailure(this.context.database, send.id, failure);

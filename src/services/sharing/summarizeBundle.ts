@@ -1,14 +1,9 @@
-import { range } from 'd3-array';
-
 import { findBestLap } from '@/analysis/scoring/lapStatistics';
 import type { SessionSummary } from '@/api/schemas';
 import type { SessionBundle } from '@/formats/bundle/sessionBundle';
-import type { GeoPoint } from '@/types/geo';
 
 import { createOutline, createRouteOutline } from '../sessions/outline';
-
-/** The server's limit. */
-const MAX_OUTLINE_POINTS = 64;
+import { encodeOutline } from './summaryOutline';
 
 /** Returns what the recipient's inbox shows before the bundle is downloaded. */
 export function summarizeBundle({ track, session }: SessionBundle): SessionSummary {
@@ -21,12 +16,6 @@ export function summarizeBundle({ track, session }: SessionBundle): SessionSumma
     startedAt: new Date(session.startedAtMs).toISOString(),
     lapCount: session.laps.length,
     bestLapMs: findBestLap(session.laps)?.timeMs ?? null,
-    trackOutline: limitPointCount(outline),
+    trackOutline: encodeOutline(outline),
   };
-}
-
-function limitPointCount(points: GeoPoint[]): GeoPoint[] {
-  if (points.length <= MAX_OUTLINE_POINTS) return points;
-  const stride = (points.length - 1) / (MAX_OUTLINE_POINTS - 1);
-  return range(MAX_OUTLINE_POINTS).map((index) => points[Math.round(index * stride)]!);
 }

@@ -4,6 +4,7 @@ import { deliverSession } from '@/api/inboxApi';
 import { uploadMedia } from '@/api/transfer';
 import {
   deletePendingSend,
+  deleteRecentRecipient,
   findPendingSend,
   type OutgoingBundle,
   type PendingSend,
@@ -13,6 +14,7 @@ import {
 
 import type { ServiceContext } from '../serviceContext';
 import { getBundlePath, prepareBundle } from './outbox';
+import { bindRecipient } from './sendRecipient';
 
 /** The part of the progress that building the bundle takes; the upload takes the rest. */
 const PREPARATION_SHARE = 0.1;
@@ -24,40 +26,60 @@ interface Transmission {
   onProgress(progress: number): void;
 }
 
-/** Makes one attempt to deliver a pending send, and removes its row on success. */
+/**
+ * Makes one attempt to deliver a pending send, and removes its row on success. Resolves to the
+ * recipient's current handle.
+ */
 export async function transmitSend(
   context: ServiceContext,
   transmission: Transmission,
-): Promise<void> {
-  const { send, onProgress } = transmission;
+): Promise<string> {
+  const { database } = context;
+  const { client, send, signal, onProgress } = transmission;
+  const recipientId = send.recipientId ?? (await bindRecipient(context, client, send, signal));
   const bundle = await prepareBundle(context, send, (progress) =>
     onProgress(progress * PREPARATION_SHARE),
   );
-  try {
-    await uploadAndDeliver(context, transmission, bundle);
-  } catch (error) {
-    if (!hasApiErrorCode(error, 'checksumMismatch', 'uploadLengthMismatch', 'mediaNotFound')) {
-      throw error;
-    }
-    // The server's copy or the local file is lost or damaged: the next attempt starts afresh.
-    await updateSendBundle(context.database, send.id, null);
-    throw new ApiError('uploadIncomplete', error.message);
-  }
-  await context.database.runTransaction(async (transaction) => {
-    const recipient = { handle: send.recipientHandle, lastSentAtMs: Date.now() };
+  const handle = await uploadAndDeliver(context, transmission, bundle, recipientId).catch(
+    async (error: unknown) => {
+      if (hasApiErrorCode(error, 'userNotFound'))
+        await deleteRecentRecipient(database, recipientId);
+      if (!hasApiErrorCode(error, 'checksumMismatch', 'uploadLengthMismatch', 'mediaNotFound')) {
+        throw error;
+      }
+      // The server's copy or the local file is lost or damaged: the next attempt starts afresh.
+      await updateSendBundle(database, send.id, null);
+      throw new ApiError('uploadIncomplete', error.message);
+    },
+  );
+  await database.runTransaction(async (transaction) => {
+    const recipient = { recipientId, handle, lastSentAtMs: Date.now() };
     await replaceRecentRecipient(transaction, send.userId, recipient);
     await deletePendingSend(transaction, send.id);
   });
+  return handle;
 }
 
 async function uploadAndDeliver(
   { database, fileStore }: ServiceContext,
   { client, send, signal, onProgress }: Transmission,
   bundle: OutgoingBundle,
-): Promise<void> {
+  recipientId: string,
+): Promise<string> {
   const { mediaId, sizeBytes, sha256, summary } = bundle;
-  const readRange = (offsetBytes: number, lengthBytes: number): Promise<Uint8Array> =>
-    fileStore.readRange(getBundlePath(bundle), offsetBytes, lengthBytes);
+
+  /** Deleting a session deletes its sends, and no more of it must then leave the phone. */
+  async function assertSendExists(): Promise<void> {
+    if (!(await findPendingSend(database, send.id))) {
+      throw new ApiError('cancelled', `Send ${send.id} was deleted during its upload`);
+    }
+  }
+
+  async function readRange(offsetBytes: number, lengthBytes: number): Promise<Uint8Array> {
+    await assertSendExists();
+    return fileStore.readRange(getBundlePath(bundle), offsetBytes, lengthBytes);
+  }
+
   await uploadMedia(
     client,
     { mediaId, sizeBytes, readRange },
@@ -66,10 +88,7 @@ async function uploadAndDeliver(
       onProgress: (progress) => onProgress(PREPARATION_SHARE + progress * (1 - PREPARATION_SHARE)),
     },
   );
-  // Deleting a session deletes its sends, which must then not arrive.
-  if (!(await findPendingSend(database, send.id))) {
-    throw new ApiError('cancelled', `Send ${send.id} was deleted during its upload`);
-  }
-  const { recipientHandle } = send;
-  await deliverSession(client, { recipientHandle, mediaId, sha256, summary }, signal);
+  await assertSendExists();
+  const request = { recipientHandle: send.recipientHandle, recipientId, mediaId, sha256, summary };
+  return (await deliverSession(client, request, signal)).recipientHandle;
 }

@@ -4,7 +4,8 @@ import { simulateRecording } from '@dev/simulator/simulateRecording';
 import { setUpSharingFixture } from '@dev/testing/SharingHarness';
 import { QueryObserver } from '@tanstack/react-query';
 
-import { deleteAccountRow } from '@/database/accountRepository';
+import { updateOwnUser } from '@/api/accountApi';
+import { deleteAccountRow, findAccount } from '@/database/accountRepository';
 import { findSession } from '@/database/sessionRepository';
 
 import { INBOX_QUERY_KEY } from './sharingRuntime';
@@ -55,6 +56,35 @@ describe('account', () => {
     credentials.onUnauthorized();
 
     expect(getSenderAccount()).not.toBeNull();
+  });
+
+  it('shows a handle that another phone sets', async () => {
+    const otherPhone = await signInTestUser(fixture.fakeApi, fixture.sender.email);
+
+    await updateOwnUser(otherPhone.client, { handle: 'new_handle' });
+
+    await waitUntil('the handle', () => getSenderAccount()?.handle === 'new_handle' || undefined);
+  });
+
+  it('stores a handle that was set while the app was closed', async () => {
+    const { sender, fakeApi } = fixture;
+    fakeApi.state.findUserByHandle('sender')!.handle = 'new_handle';
+
+    await sender.launch();
+
+    await waitUntil('the stored handle', async () => {
+      const account = await findAccount(sender.context.database);
+      return account?.handle === 'new_handle' || undefined;
+    });
+  });
+
+  it('forgets the fetched inbox at sign-out', async () => {
+    const { queryClient, runtime } = fixture.sender;
+    queryClient.setQueryData([INBOX_QUERY_KEY], []);
+
+    await runtime.accounts.signOut();
+
+    expect(queryClient.getQueryData([INBOX_QUERY_KEY])).toBeUndefined();
   });
 
   it('signs out when the account is deleted', async () => {

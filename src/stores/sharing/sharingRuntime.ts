@@ -41,7 +41,10 @@ export async function createSharingRuntime(
   }
 
   function handleInboxEvent(event: InboxEvent): void {
-    void refreshInbox();
+    if (event.type !== 'accountUpdated') void refreshInbox();
+    if (['ready', 'resync', 'accountUpdated'].includes(event.type)) {
+      accounts.refreshHandle().catch(context.reportError);
+    }
     if (event.type === 'inboxItemAdded') {
       events.emit('sessionArrived', { senderHandle: event.senderHandle });
     }
@@ -70,7 +73,9 @@ export async function createSharingRuntime(
   switchAuthorization(accounts.store.getState().authorization);
 
   const unsubscribeFromAccount = accounts.store.subscribe(({ authorization }, previousState) => {
-    if (authorization !== previousState.authorization) switchAuthorization(authorization);
+    if (authorization === previousState.authorization) return;
+    switchAuthorization(authorization);
+    if (!authorization) queryClient.removeQueries({ queryKey: [INBOX_QUERY_KEY] });
   });
   const unsubscribeFromNetwork = adapters.networkState.subscribeToOnlineState((isOnline) => {
     if (isOnline && !wasOnline) resumeWork();

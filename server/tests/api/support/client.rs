@@ -215,7 +215,7 @@ pub fn create_send_request(recipient_handle: &str, media_id: Uuid, bytes: &[u8])
             "startedAt": "2026-05-02T09:30:00Z",
             "lapCount": 12,
             "bestLapMs": 61234,
-            "trackOutline": [{ "lat": 52.41751, "lon": 16.80562 }, { "lat": 52.41903, "lon": 16.79844 }],
+            "trackOutline": "0000ff80",
         },
     })
 }

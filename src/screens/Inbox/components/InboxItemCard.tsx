@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +15,7 @@ import { TransferProgress } from '@/components/sharing/TransferProgress';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSessionLabels } from '@/hooks/useSessionLabels';
+import { decodeOutline } from '@/services/sharing/summaryOutline';
 import { formatHandle } from '@/utils/handle';
 
 import { useItemAnswers } from '../hooks/useItemAnswers';
@@ -27,6 +28,7 @@ export function InboxItemCard({ item }: { item: InboxItem }): ReactElement {
   const [isConfirmingRefusal, setIsConfirmingRefusal] = useState(false);
 
   const { senderHandle, summary } = item;
+  const outline = useMemo(() => decodeOutline(summary.trackOutline), [summary.trackOutline]);
   const hasTrack = summary.trackName !== null || summary.lapCount > 0;
   const errorMessage = acceptance.errorMessage ?? refusal.errorMessage;
 
@@ -56,7 +58,7 @@ export function InboxItemCard({ item }: { item: InboxItem }): ReactElement {
       </View>
       <SessionPreview
         trackName={getTrackName(hasTrack ? { name: summary.trackName ?? '', number: 0 } : null)}
-        outline={summary.trackOutline}
+        outline={outline}
         vehicleName={summary.vehicleName}
         startedAtMs={Date.parse(summary.startedAt)}
         lapCount={summary.lapCount}
