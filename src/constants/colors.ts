@@ -2,6 +2,7 @@ export const LIGHT_COLORS = {
   background: '#f8fafc',
   card: '#ffffff',
   border: '#e2e8f0',
+  inputBorder: '#cbd5e1',
   /** Inset surfaces: the track of a segmented control or a progress bar, a pressed row. */
   fill: '#eef2f7',
   /** The selected segment on `fill`. */
@@ -38,6 +39,7 @@ export const DARK_COLORS: Colors = {
   background: '#020617',
   card: '#0f172a',
   border: '#1e293b',
+  inputBorder: '#334155',
   fill: '#1e293b',
   raisedFill: '#3b4a61',
   scrim: 'rgba(0, 0, 0, 0.65)',

@@ -79,7 +79,7 @@ const useStyles = createStyleHook((colors) => ({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     borderRadius: RADIUS.md,
     backgroundColor: colors.card,
   },
