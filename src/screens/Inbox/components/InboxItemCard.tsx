@@ -46,11 +46,9 @@ export function InboxItemCard({ item }: { item: InboxItem }): ReactElement {
   return (
     <Card style={styles.card}>
       <View accessible style={styles.sender}>
-        <Avatar handle={senderHandle} size={28} />
+        <Avatar handle={senderHandle} size={36} />
         <View style={styles.senderTexts}>
-          <Text variant="bodyStrong" style={styles.handle}>
-            {formatHandle(senderHandle)}
-          </Text>
+          <Text variant="bodyStrong">{formatHandle(senderHandle)}</Text>
           <Text variant="footnote" color="secondaryText">
             {formatAge(Date.parse(item.sentAt))}
           </Text>
@@ -104,15 +102,8 @@ export function InboxItemCard({ item }: { item: InboxItem }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  sender: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  senderTexts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: SPACING.sm,
-  },
-  handle: { flexGrow: 1, flexShrink: 1 },
+  sender: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  senderTexts: { flex: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, minWidth: '45%' },
 });

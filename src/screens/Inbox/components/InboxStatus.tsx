@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Inbox from 'lucide-react-native/icons/inbox';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,11 +29,11 @@ export function InboxStatus({ query, ownHandle, hasItems }: InboxStatusProps): R
   if (query.isPending || (query.isError && query.isFetching && !hasItems)) return <LoadingState />;
   if (query.isError) {
     const failure = {
-      icon: isOnline ? CircleAlert : WifiOff,
+      icon: isOnline ? TriangleAlert : WifiOff,
       tone: isOnline ? ('danger' as const) : ('neutral' as const),
       title: isOnline ? t('inbox.loadFailedTitle') : t('inbox.offlineTitle'),
       message: isOnline ? getErrorMessage(query.error) : t('inbox.offlineMessage'),
-      action: { label: t('common.tryAgain'), onPress: () => void query.refetch() },
+      action: { label: t('common.tryAgain'), icon: RotateCw, onPress: () => void query.refetch() },
     };
     return hasItems ? <Notice {...failure} /> : <EmptyState {...failure} />;
   }

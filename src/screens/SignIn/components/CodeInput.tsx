@@ -67,7 +67,7 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     borderRadius: RADIUS.md,
     backgroundColor: colors.card,
   },
