@@ -24,7 +24,7 @@ export function LiveLayout({
   return (
     <View style={styles.layout}>
       <View style={[styles.bar, isLandscape && styles.landscapeBar]}>
-        {modeSelector}
+        <View style={isLandscape && styles.landscapeSelector}>{modeSelector}</View>
         {status && <View style={isLandscape && styles.landscapeStatus}>{status}</View>}
         {isLandscape && action}
       </View>
@@ -48,6 +48,8 @@ const styles = StyleSheet.create({
   layout: { flex: 1 },
   bar: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
   landscapeBar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  // Without a limit, a phone lets the selector's growing segments fill the whole bar.
+  landscapeSelector: { maxWidth: 210 },
   landscapeStatus: { flex: 1 },
   // Covers the content's bottom padding, so that the gap is the same whether or not it scrolls.
   footer: {
