@@ -35,7 +35,8 @@ export function listDrivingEvents(
   return (['brakes', 'apex'] as const).flatMap((kind) =>
     DRAWING_ORDER.flatMap((side) => {
       const distanceM = distancesM[kind][side];
-      if (distanceM === null) return [];
+      // A brake point before the start line is not on this lap.
+      if (distanceM === null || distanceM < 0) return [];
       const point = getTracePointAtDistance(comparison.traces[side], distanceM);
       return { id: `${kind}:${side}`, kind, side, point };
     }),
