@@ -5,6 +5,7 @@ import type { Locator } from '@playwright/test';
 
 import { CompareDriver } from './support/compareSteps';
 import { expect, test as baseTest } from './support/fixtures';
+import { getCenter } from './support/getCenter';
 import { BIKE, createSeedSession } from './support/seeds';
 import { matchSubstring } from './support/sessionSteps';
 
@@ -42,11 +43,6 @@ const test = baseTest.extend<{ compare: CompareDriver }>({
 async function readNumber(locator: Locator): Promise<number> {
   const text = (await locator.innerText()).replace('−', '-').replace(',', '');
   return Number(/-?[\d.]+/.exec(text)?.[0]);
-}
-
-async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
-  const { x, y, width, height } = (await locator.boundingBox())!;
-  return { x: x + width / 2, y: y + height / 2 };
 }
 
 async function measureDistance(locator: Locator, point: { x: number; y: number }): Promise<number> {

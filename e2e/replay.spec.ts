@@ -8,6 +8,7 @@ import type { TFunction } from 'i18next';
 
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
+import { getCenter } from './support/getCenter';
 import { BIKE, CAR, createSeedSession } from './support/seeds';
 import { deleteStoredFiles, openSessionCard } from './support/sessionSteps';
 
@@ -29,11 +30,6 @@ function getReadout(app: AppDriver, column: 'time' | 'speedKmh'): Locator {
 async function readElapsedS(app: AppDriver): Promise<number> {
   const [, minutes, seconds] = /(\d+):([\d.]+)/.exec(await getReadout(app, 'time').innerText())!;
   return Number(minutes) * 60 + Number(seconds);
-}
-
-async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
-  const { x, y, width, height } = (await locator.boundingBox())!;
-  return { x: x + width / 2, y: y + height / 2 };
 }
 
 /** The line spans the whole lap, so its middle is half of the lap time. */

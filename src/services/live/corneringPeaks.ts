@@ -1,6 +1,6 @@
 import { STATIONARY_SPEED_KMH } from '@/analysis/samples/motion';
+import { computeMedian } from '@/analysis/samples/sampleRate';
 import type { Sample } from '@/types/recording';
-import { clampValue } from '@/utils/math';
 
 /** The largest cornering values of an outing, each as a magnitude. */
 export interface CorneringPeaks {
@@ -17,15 +17,6 @@ export const NO_CORNERING_PEAKS: CorneringPeaks = {
   lateralRightG: 0,
 };
 
-function computeMedian(samples: readonly Sample[], channel: 'leanDeg' | 'gLat'): number {
-  const [first, second, third] = samples.map((sample) => sample[channel]) as [
-    number,
-    number,
-    number,
-  ];
-  return clampValue(third, Math.min(first, second), Math.max(first, second));
-}
-
 /** Uses the median of the last three samples, so that one bad sample or a parked bike sets no peak. */
 export function updateCorneringPeaks(
   peaks: CorneringPeaks,
@@ -35,8 +26,8 @@ export function updateCorneringPeaks(
   if (samples.length < 3 || samples.some((sample) => sample.speedKmh <= STATIONARY_SPEED_KMH)) {
     return peaks;
   }
-  const leanDeg = computeMedian(samples, 'leanDeg');
-  const gLat = computeMedian(samples, 'gLat');
+  const leanDeg = computeMedian(samples.map((sample) => sample.leanDeg));
+  const gLat = computeMedian(samples.map((sample) => sample.gLat));
   return {
     leanLeftDeg: Math.max(peaks.leanLeftDeg, -leanDeg),
     leanRightDeg: Math.max(peaks.leanRightDeg, leanDeg),

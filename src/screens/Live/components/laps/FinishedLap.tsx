@@ -30,7 +30,7 @@ export function FinishedLap({ lap }: FinishedLapProps): ReactElement {
   const { getInvalidReasonLabel } = useSessionLabels();
   const { deviceControls } = useAppRuntime().adapters;
   const tone = getLapTone(lap);
-  const verdict = lap.invalidReason
+  const statusLabel = lap.invalidReason
     ? getInvalidReasonLabel(lap.invalidReason)
     : lap.isNewBest && t('live.newBest');
   const captionAlign = lap.deltaMs === null ? 'center' : 'left';
@@ -47,9 +47,9 @@ export function FinishedLap({ lap }: FinishedLapProps): ReactElement {
           <Text variant="footnoteStrong" color={tone} align={captionAlign}>
             {t('live.status.lap', { number: lap.number })}
           </Text>
-          {verdict ? (
+          {statusLabel ? (
             <Text variant="footnoteStrong" color={tone} align={captionAlign}>
-              {verdict}
+              {statusLabel}
             </Text>
           ) : null}
         </View>
