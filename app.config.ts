@@ -18,11 +18,9 @@ const LOCALES = {
   es: { ios: es.ios },
 };
 
-const {
-  KERBLINE_API_URL: apiUrl = 'http://localhost:8787',
-  KERBLINE_ANDROID_MAP_KEY: androidMapKey,
-  KERBLINE_SENTRY_DSN: sentryDsn,
-} = process.env;
+const apiUrl = process.env.KERBLINE_API_URL ?? 'http://localhost:8787';
+const androidMapKey = process.env.KERBLINE_ANDROID_MAP_KEY;
+const sentryDsn = process.env.KERBLINE_SENTRY_DSN;
 
 const config: ExpoConfig = {
   name: 'Kerbline',
