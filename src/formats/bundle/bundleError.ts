@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 /** The server's limit for one upload. */
 export const MAX_BUNDLE_BYTES = 32 * 1024 * 1024;
 
@@ -19,4 +21,10 @@ export function assertSizeLimit(name: string, sizeBytes: number, maxBytes: numbe
   if (sizeBytes > maxBytes) {
     throw new BundleError('bundleTooLarge', `${name} has ${sizeBytes} bytes; limit ${maxBytes}`);
   }
+}
+
+export function parseBundlePart<Value>(schema: z.ZodType<Value>, json: unknown): Value {
+  const result = schema.safeParse(json);
+  if (!result.success) throw new BundleError('bundleDamaged', result.error.message);
+  return result.data;
 }

@@ -9,7 +9,7 @@ import { runToCompletion } from '@/utils/steps';
 import { encodeSampleFile } from '../sampleFile';
 import { BundleError } from './bundleError';
 import { decodeBundle, encodeBundle } from './bundleFile';
-import type { Manifest } from './manifestSchema';
+import type { BundledLap, Manifest } from './manifestSchema';
 
 const BUNDLE = createTestBundle(simulateRecording(THREE_LAP_SCRIPT));
 const BYTES = runToCompletion(encodeBundle(BUNDLE));
@@ -22,6 +22,12 @@ function editManifest(edit: (manifest: Manifest) => unknown): Uint8Array {
   const manifest: Manifest = JSON.parse(strFromU8(unzipSync(BYTES)['manifest.json']!));
   edit(manifest);
   return replaceEntry('manifest.json', strToU8(JSON.stringify(manifest)));
+}
+
+function editLaps(edit: (laps: BundledLap[]) => unknown): Uint8Array {
+  const laps = structuredClone(BUNDLE.session.laps);
+  edit(laps);
+  return replaceEntry('session.jsonl', strToU8(laps.map((lap) => JSON.stringify(lap)).join('\n')));
 }
 
 /** Returns null when `bytes` is accepted. */
@@ -46,11 +52,13 @@ describe('encoding', () => {
 
   it("leaves out the sender's note and ids", () => {
     const privateFields = { note: 'private note', id: 'private id', vehicleId: 'private vehicle' };
-    const session = { ...BUNDLE.session, ...privateFields };
+    const laps = BUNDLE.session.laps.map((lap) => ({ ...lap, ...privateFields }));
+    const session = { ...BUNDLE.session, ...privateFields, laps };
 
     const entries = unzipSync(runToCompletion(encodeBundle({ ...BUNDLE, session })));
 
-    expect(Object.keys(entries)).toEqual(['manifest.json', 'session.kbls']);
+    expect(Object.keys(entries)).toEqual(['manifest.json', 'session.jsonl', 'session.kbls']);
+    expect(strFromU8(entries['session.jsonl']!)).not.toContain('private');
     expect(strFromU8(entries['manifest.json']!)).not.toContain('private');
   });
 
@@ -82,8 +90,8 @@ describe('an untrusted archive', () => {
     fc.assert(property, { seed: 1, numRuns: 60 });
   });
 
-  it('is refused before unpacking when its manifest is over 16 MiB', () => {
-    const steps = decodeBundle(replaceEntry('manifest.json', new Uint8Array(17 * 1024 * 1024)));
+  it('is refused before unpacking when its manifest is over 1 MiB', () => {
+    const steps = decodeBundle(replaceEntry('manifest.json', new Uint8Array(1024 * 1024 + 1)));
 
     expect(() => steps.next()).toThrow(expect.objectContaining({ code: 'bundleTooLarge' }));
   });
@@ -110,6 +118,7 @@ describe('an untrusted archive', () => {
 
   it.each([
     ['a manifest that is not JSON', 'manifest.json', strToU8('{')],
+    ['a lap that is not JSON', 'session.jsonl', strToU8('{')],
     ['a sample file without a header', 'session.kbls', strToU8('samples')],
     ['no samples', 'session.kbls', encodeSampleFile(BUNDLE.session.recording).subarray(0, 8)],
   ])('is refused for %s', (_fault, name, bytes) => {
@@ -117,13 +126,7 @@ describe('an untrusted archive', () => {
   });
 
   it.each<[string, (manifest: Manifest) => unknown]>([
-    ['timeMs', ({ session }) => (session.laps[0]!.timeMs = -1)],
     ['startedAtMs', ({ session }) => (session.startedAtMs = 1e20)],
-    ['spans samples', ({ session }) => (session.laps[2]!.endIndex = 1e9)],
-    ['its samples span', ({ session }) => (session.laps[0]!.endIndex -= 100)],
-    ['order driven', ({ session }) => session.laps.reverse()],
-    ['sum to timeMs', ({ session }) => session.laps[0]!.sectorTimesMs[0]!++],
-    ['one value per sector', ({ session }) => session.laps[0]!.measurements.corners.pop()],
     ['one value per sector', ({ track }) => track!.layout.sectorBoundariesM.pop()],
     ['must ascend', ({ track }) => track!.layout.sectorBoundariesM.reverse()],
     ['referencePath measures', ({ track }) => (track!.layout.lengthM *= 50)],
@@ -133,6 +136,20 @@ describe('an untrusted archive', () => {
     ['no reference-1.kbls', ({ references, session }) => references.push(session)],
   ])('is refused with "%s" when its manifest contradicts that', (message, edit) => {
     expect(findRefusal(editManifest(edit))).toMatchObject({
+      code: 'bundleDamaged',
+      message: expect.stringContaining(message),
+    });
+  });
+
+  it.each<[string, (laps: BundledLap[]) => unknown]>([
+    ['timeMs', (laps) => (laps[0]!.timeMs = -1)],
+    ['spans samples', (laps) => (laps[2]!.endIndex = 1e9)],
+    ['its samples span', (laps) => (laps[0]!.endIndex -= 100)],
+    ['order driven', (laps) => laps.reverse()],
+    ['sum to timeMs', (laps) => laps[0]!.sectorTimesMs[0]!++],
+    ['one value per sector', (laps) => laps[0]!.measurements.corners.pop()],
+  ])('is refused with "%s" when its laps contradict that', (message, edit) => {
+    expect(findRefusal(editLaps(edit))).toMatchObject({
       code: 'bundleDamaged',
       message: expect.stringContaining(message),
     });

@@ -1,11 +1,18 @@
 import { strFromU8, strToU8 } from 'fflate';
-import type { z } from 'zod';
 
+import type { Recording } from '@/types/recording';
 import { parseJsonOrUndefined } from '@/utils/json';
 import type { Steps } from '@/utils/steps';
 
 import { decodeSampleFile, encodeSampleFile, SampleFileError } from '../sampleFile';
-import { assertIntact, assertSizeLimit, BundleError, MAX_BUNDLE_BYTES } from './bundleError';
+import {
+  assertIntact,
+  assertSizeLimit,
+  BundleError,
+  MAX_BUNDLE_BYTES,
+  parseBundlePart,
+} from './bundleError';
+import { decodeLapFile, encodeLapFile } from './lapFile';
 import {
   BUNDLE_VERSION,
   manifestSchema,
@@ -18,21 +25,25 @@ import { inflateZipEntry, listZipEntries, type ZipEntry } from './zipReader';
 import { writeZip } from './zipWriter';
 
 const MANIFEST_NAME = 'manifest.json';
-const SAMPLES_NAME = 'session.kbls';
+const SESSION_STEM = 'session';
 /** 12 hours at 50 Hz are 47.5 MB of samples. */
 const MAX_UNPACKED_BYTES = 64 * 1024 * 1024;
-const MAX_MANIFEST_BYTES = 16 * 1024 * 1024;
+/** The manifest is parsed in one step. Nearly all of it is the track's path, at 20 kB a kilometre. */
+const MAX_MANIFEST_BYTES = 1024 * 1024;
 
 export function* encodeBundle(bundle: SessionBundle): Steps<Uint8Array> {
   const manifest = manifestSchema.parse({ ...bundle, version: BUNDLE_VERSION });
-  yield 0;
-  const bytesByName = new Map([
+  const bytesByName = new Map<string, Uint8Array>([
     [MANIFEST_NAME, strToU8(JSON.stringify(manifest))],
-    [SAMPLES_NAME, encodeSampleFile(bundle.session.recording)],
-    ...bundle.references.map(
-      ({ recording }, index) => [getReferenceName(index), encodeSampleFile(recording)] as const,
-    ),
   ]);
+  const sessionsByStem = new Map([
+    [SESSION_STEM, bundle.session],
+    ...bundle.references.map((reference, index) => [getReferenceStem(index), reference] as const),
+  ]);
+  for (const [stem, { laps, recording }] of sessionsByStem) {
+    bytesByName.set(`${stem}.jsonl`, yield* encodeLapFile(laps));
+    bytesByName.set(`${stem}.kbls`, encodeSampleFile(recording));
+  }
   assertUnpackedSize(
     [...bytesByName].map(([name, { length }]) => ({ name, unpackedBytes: length })),
   );
@@ -47,25 +58,24 @@ export function* decodeBundle(bytes: Uint8Array): Steps<SessionBundle> {
   assertUnpackedSize(entries);
 
   const json = parseJsonOrUndefined(strFromU8(yield* inflateNamedEntry(entries, MANIFEST_NAME)));
-  const { version } = parseManifest(versionSchema, json);
+  const { version } = parseBundlePart(versionSchema, json);
   if (version > BUNDLE_VERSION) {
     throw new BundleError('bundleNewerVersion', `Version ${version} exceeds ${BUNDLE_VERSION}`);
   }
-  const manifest = parseManifest(manifestSchema, json);
+  const manifest = parseBundlePart(manifestSchema, json);
 
-  const session = yield* attachRecording(manifest.session, entries, SAMPLES_NAME);
+  const session = yield* readSession(manifest.session, entries, SESSION_STEM);
   const references: BundledSession[] = [];
   for (const [index, description] of manifest.references.entries()) {
-    references.push(yield* attachRecording(description, entries, getReferenceName(index)));
+    references.push(yield* readSession(description, entries, getReferenceStem(index)));
   }
   const bundle = { track: manifest.track, session, references };
-  yield 1;
-  validateBundle(bundle);
+  yield* validateBundle(bundle);
   return bundle;
 }
 
-function getReferenceName(index: number): string {
-  return `reference-${index + 1}.kbls`;
+function getReferenceStem(index: number): string {
+  return `reference-${index + 1}`;
 }
 
 function assertUnpackedSize(entries: Pick<ZipEntry, 'name' | 'unpackedBytes'>[]): void {
@@ -83,20 +93,19 @@ function inflateNamedEntry(entries: ZipEntry[], name: string): Steps<Uint8Array>
   return inflateZipEntry(entry);
 }
 
-function parseManifest<Value>(schema: z.ZodType<Value>, json: unknown): Value {
-  const result = schema.safeParse(json);
-  if (!result.success) throw new BundleError('bundleDamaged', result.error.message);
-  return result.data;
-}
-
-function* attachRecording(
+function* readSession(
   description: SessionDescription,
   entries: ZipEntry[],
-  name: string,
+  stem: string,
 ): Steps<BundledSession> {
-  const bytes = yield* inflateNamedEntry(entries, name);
+  const recording = decodeRecording(yield* inflateNamedEntry(entries, `${stem}.kbls`));
+  const laps = yield* decodeLapFile(yield* inflateNamedEntry(entries, `${stem}.jsonl`));
+  return { ...description, laps, recording };
+}
+
+function decodeRecording(bytes: Uint8Array): Recording {
   try {
-    return { ...description, recording: decodeSampleFile(bytes) };
+    return decodeSampleFile(bytes);
   } catch (error) {
     const isNewer = error instanceof SampleFileError && error.code === 'newerVersion';
     throw new BundleError(isNewer ? 'bundleNewerVersion' : 'bundleDamaged', String(error));

@@ -8,11 +8,11 @@ import type { BundledSession } from './sessionBundle';
 import { findTrackVisit, type SampleSpan } from './trackVisit';
 
 /** Removes the drive to and from the track, and never a part of a lap. */
-export function cropToTrack(session: BundledSession, layout: TrackLayout): Steps<BundledSession> {
-  const visit = findTrackVisit(session.recording, layout);
+export function* cropToTrack(session: BundledSession, layout: TrackLayout): Steps<BundledSession> {
+  const visit = yield* findTrackVisit(session.recording, layout);
   const spans = visit ? [visit, ...session.laps] : session.laps;
   if (spans.length === 0) throw new Error('The session has no sample at its track');
-  return cropSession(session, {
+  return yield* cropSession(session, {
     startIndex: Math.min(...spans.map((span) => span.startIndex)),
     endIndex: Math.max(...spans.map((span) => span.endIndex)),
   });

@@ -10,7 +10,7 @@ export const BUNDLE_VERSION = 1;
 export type BundledLap = Omit<Lap, 'id' | 'sessionId'>;
 
 /** Holds no id, no note and nothing else that is private to the sender's phone. */
-export interface SessionDescription extends Pick<
+export type SessionDescription = Pick<
   Session,
   | 'vehicleNameSnapshot'
   | 'vehicleTypeSnapshot'
@@ -20,9 +20,7 @@ export interface SessionDescription extends Pick<
   | 'gpsOffset'
   | 'peaks'
   | 'analysisVersion'
-> {
-  laps: BundledLap[];
-}
+>;
 
 export interface BundledTrack {
   /** Empty when the sender has not named the track. */
@@ -43,7 +41,6 @@ const MAX_DATE_MS = Date.UTC(9999, 0);
 const MAX_TRACK_LENGTH_M = 200_000;
 const MAX_PATH_POINTS = 100_000;
 const MAX_CORNER_COUNT = 1000;
-const MAX_LAP_COUNT = 5000;
 const MAX_SECTOR_COUNT = 10;
 const MAX_NAME_LENGTH = 100;
 const MAX_GPS_OFFSET_M = 1000;
@@ -102,7 +99,7 @@ const rangeSchema: z.ZodType<RangeMeasurement> = z.object({
   peakG: optionalValueSchema,
 });
 
-const lapSchema: z.ZodType<BundledLap> = z.object({
+export const lapSchema: z.ZodType<BundledLap> = z.object({
   number: z.int().positive(),
   timeMs: timeSchema.int().positive(),
   sectorTimesMs: z.array(timeSchema.int()),
@@ -131,7 +128,6 @@ const sessionSchema: z.ZodType<SessionDescription> = z.object({
   gpsOffset: z.object({ eastM: offsetSchema, northM: offsetSchema }),
   peaks: peaksSchema,
   analysisVersion: z.int().nonnegative(),
-  laps: z.array(lapSchema).max(MAX_LAP_COUNT),
 });
 
 /** Read before the rest, whose shape a newer version may have changed. */

@@ -1,8 +1,9 @@
 import type { Recording } from '@/types/recording';
 
-import type { BundledTrack, SessionDescription } from './manifestSchema';
+import type { BundledLap, BundledTrack, SessionDescription } from './manifestSchema';
 
 export interface BundledSession extends SessionDescription {
+  laps: BundledLap[];
   recording: Recording;
 }
 

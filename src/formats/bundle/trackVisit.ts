@@ -2,6 +2,7 @@ import { createLocalFrame, toLocalPoint } from '@/analysis/geo/localFrame';
 import type { TrackLayout } from '@/types/analysis';
 import type { GeoPoint } from '@/types/geo';
 import type { Recording } from '@/types/recording';
+import type { Steps } from '@/utils/steps';
 
 /**
  * A position is at the track when its grid cell holds or touches a point of the reference path:
@@ -9,6 +10,7 @@ import type { Recording } from '@/types/recording';
  */
 const CELL_SIZE_M = 30;
 const NEIGHBOUR_OFFSETS = [-1, 0, 1];
+const POSITIONS_PER_STEP = 512;
 
 /** Both indices are inclusive. */
 export interface SampleSpan {
@@ -17,7 +19,10 @@ export interface SampleSpan {
 }
 
 /** Returns the samples from the first arrival at the track to the last departure, if any. */
-export function findTrackVisit(recording: Recording, layout: TrackLayout): SampleSpan | null {
+export function* findTrackVisit(
+  recording: Recording,
+  layout: TrackLayout,
+): Steps<SampleSpan | null> {
   const frame = createLocalFrame(layout.centroid);
 
   function getCellKey(position: GeoPoint, columnOffset = 0, rowOffset = 0): string {
@@ -26,7 +31,8 @@ export function findTrackVisit(recording: Recording, layout: TrackLayout): Sampl
   }
 
   const trackCellKeys = new Set<string>();
-  for (const point of layout.referencePath) {
+  for (const [index, point] of layout.referencePath.entries()) {
+    if (index % POSITIONS_PER_STEP === 0) yield 0;
     for (const column of NEIGHBOUR_OFFSETS) {
       for (const row of NEIGHBOUR_OFFSETS) trackCellKeys.add(getCellKey(point, column, row));
     }
@@ -36,7 +42,13 @@ export function findTrackVisit(recording: Recording, layout: TrackLayout): Sampl
 
   let startIndex = 0;
   let endIndex = recording.sampleCount - 1;
-  while (startIndex <= endIndex && !isAtTrack(startIndex)) startIndex++;
-  while (endIndex > startIndex && !isAtTrack(endIndex)) endIndex--;
+  while (startIndex <= endIndex && !isAtTrack(startIndex)) {
+    startIndex++;
+    if (startIndex % POSITIONS_PER_STEP === 0) yield 0;
+  }
+  while (endIndex > startIndex && !isAtTrack(endIndex)) {
+    endIndex--;
+    if (endIndex % POSITIONS_PER_STEP === 0) yield 0.5;
+  }
   return startIndex <= endIndex ? { startIndex, endIndex } : null;
 }

@@ -4,6 +4,8 @@ import { computeDistanceM } from '@/analysis/geo/localFrame';
 import { cleanRecording } from '@/analysis/samples/cleanRecording';
 import type { TrackLayout } from '@/types/analysis';
 import type { Recording } from '@/types/recording';
+import { sliceRecording } from '@/utils/recording';
+import type { Steps } from '@/utils/steps';
 
 import { assertIntact } from './bundleError';
 import type { BundledLap } from './manifestSchema';
@@ -11,10 +13,11 @@ import type { BundledSession, SessionBundle } from './sessionBundle';
 import { findTrackVisit } from './trackVisit';
 
 const LENGTH_TOLERANCE_RATIO = 0.05;
+const SAMPLES_PER_STEP = 4096;
 
 /** Checks what a schema cannot: that the layout, the laps and the samples describe the same drive. */
-export function validateBundle({ track, session, references }: SessionBundle): void {
-  assertIntact(cleanRecording(session.recording).sampleCount > 0, 'No sample is usable');
+export function* validateBundle({ track, session, references }: SessionBundle): Steps<void> {
+  assertIntact(yield* hasUsableSample(session.recording), 'No sample is usable');
   if (!track) {
     assertIntact(session.laps.length + references.length === 0, 'Laps require a track');
     return;
@@ -23,7 +26,18 @@ export function validateBundle({ track, session, references }: SessionBundle): v
   for (const reference of references) {
     assertIntact(reference.laps.length === 1, 'A reference must hold exactly one lap');
   }
-  for (const bundledSession of [session, ...references]) validateLaps(bundledSession, track.layout);
+  for (const bundledSession of [session, ...references]) {
+    yield* validateLaps(bundledSession, track.layout);
+  }
+}
+
+function* hasUsableSample(recording: Recording): Steps<boolean> {
+  for (let startIndex = 0; startIndex < recording.sampleCount; startIndex += SAMPLES_PER_STEP) {
+    yield startIndex / recording.sampleCount;
+    const slice = sliceRecording(recording, startIndex, startIndex + SAMPLES_PER_STEP);
+    if (cleanRecording(slice).sampleCount > 0) return true;
+  }
+  return false;
 }
 
 function validateLayout(layout: TrackLayout): void {
@@ -49,9 +63,9 @@ function validateLayout(layout: TrackLayout): void {
   );
 }
 
-function validateLaps({ laps, recording }: BundledSession, layout: TrackLayout): void {
+function* validateLaps({ laps, recording }: BundledSession, layout: TrackLayout): Steps<void> {
   if (laps.length === 0) return;
-  assertIntact(findTrackVisit(recording, layout) !== null, 'No sample is near the track');
+  assertIntact((yield* findTrackVisit(recording, layout)) !== null, 'No sample is near the track');
   assertIntact(
     isAscending(laps.map((lap) => lap.number)) && isAscending(laps.map((lap) => lap.startIndex)),
     'laps must be in the order driven',

@@ -1,3 +1,5 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+import { sum } from 'd3-array';
 import { Zip, ZipDeflate } from 'fflate';
 
 import type { Steps } from '@/utils/steps';
@@ -6,7 +8,7 @@ import type { Steps } from '@/utils/steps';
 const DEFLATE_CHUNK_BYTES = 16 * 1024;
 
 export function* writeZip(bytesByName: Map<string, Uint8Array>): Steps<Uint8Array> {
-  const totalBytes = countBytes([...bytesByName.values()]);
+  const totalBytes = sum(bytesByName.values(), (bytes) => bytes.length);
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
@@ -25,19 +27,5 @@ export function* writeZip(bytesByName: Map<string, Uint8Array>): Steps<Uint8Arra
     finishedBytes += bytes.length;
   }
   zip.end();
-  return joinChunks(chunks);
-}
-
-function countBytes(chunks: Uint8Array[]): number {
-  return chunks.reduce((sum, chunk) => sum + chunk.length, 0);
-}
-
-function joinChunks(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(countBytes(chunks));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
+  return concatBytes(...chunks);
 }
