@@ -33,7 +33,6 @@ export function MoveSessionSheet({ session, onClose }: MoveSessionSheetProps): R
   const overviewQuery = useSessionOverview();
   const move = useAction(
     (context, trackId: string | null) =>
-      // The sheet closes after a failure too, because it would cover the toast.
       moveSessionToTrack(context, session.id, trackId).finally(onClose),
     {
       getErrorMessage: getSessionErrorMessage,
