@@ -1,5 +1,6 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 
+import { createDataView } from '@/utils/bytes';
 import { computeSha256Hex } from '@/utils/sha256';
 import type { Steps } from '@/utils/steps';
 
@@ -40,7 +41,7 @@ export function assertFirmwareImageSize(sizeBytes: number): void {
 
 /** Verifies the image's own SHA-256. Its signature is for the logger's bootloader to check. */
 export function* readFirmwareImage(bytes: Uint8Array): Steps<FirmwareImage> {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const view = createDataView(bytes);
   if (bytes.length < HEADER_BYTES || view.getUint32(0, true) !== HEADER_MAGIC) {
     throw new FirmwareImageError('notAnImage', `No MCUboot header in ${bytes.length} bytes`);
   }
@@ -63,7 +64,7 @@ export function* readFirmwareImage(bytes: Uint8Array): Steps<FirmwareImage> {
 
 /** Returns null when the TLV area is truncated or holds no SHA-256. */
 function findDigest(area: Uint8Array): string | null {
-  const view = new DataView(area.buffer, area.byteOffset, area.byteLength);
+  const view = createDataView(area);
   if (area.length < TLV_HEADER_BYTES || view.getUint16(0, true) !== TLV_AREA_MAGIC) return null;
   const areaSize = view.getUint16(2, true);
   if (areaSize > area.length) return null;

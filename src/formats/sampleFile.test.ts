@@ -1,6 +1,11 @@
 import { createRecording, getSample } from '@/utils/recording';
 
-import { decodeSampleFile, encodeSampleFile } from './sampleFile';
+import {
+  decodeSampleFile,
+  decodeSampleFileInSteps,
+  encodeSampleFile,
+  encodeSampleFileInSteps,
+} from './sampleFile';
 
 const SAMPLE = {
   t: 1050,
@@ -50,4 +55,20 @@ it('refuses a newer format version', () => {
   bytes[4] = 2;
 
   expect(() => decodeSampleFile(bytes)).toThrow(expect.objectContaining({ code: 'newerVersion' }));
+});
+
+describe('a long recording', () => {
+  const recording = createRecording(Array.from({ length: 20_000 }, (_, t) => ({ ...SAMPLE, t })));
+
+  it('keeps every sample across the steps', () => {
+    expect(decodeSampleFile(encodeSampleFile(recording))).toEqual(recording);
+  });
+
+  it('is encoded in several steps', () => {
+    expect([...encodeSampleFileInSteps(recording)].length).toBeGreaterThan(1);
+  });
+
+  it('is decoded in several steps', () => {
+    expect([...decodeSampleFileInSteps(encodeSampleFile(recording))].length).toBeGreaterThan(1);
+  });
 });

@@ -1,6 +1,8 @@
 import type { ChannelPresence, Recording } from '@/types/recording';
+import { createDataView } from '@/utils/bytes';
 import { clampValue } from '@/utils/math';
-import { allocateRecording } from '@/utils/recording';
+import { allocateRecording, sliceRecording } from '@/utils/recording';
+import { runToCompletion, type Steps } from '@/utils/steps';
 
 /** Magic number (u32), format version (u16), channel mask (u16); all little-endian. */
 export const SAMPLE_FILE_HEADER_BYTES = 8;
@@ -10,6 +12,7 @@ export const SAMPLE_RECORD_BYTES = 22;
 const MAGIC_NUMBER = 0x534c424b;
 const FORMAT_VERSION = 1;
 const CHANNEL_BITS = { hasLean: 1, hasGForces: 2, hasHdop: 4 } as const;
+const SAMPLES_PER_STEP = 4096;
 
 export class SampleFileError extends Error {
   constructor(
@@ -76,7 +79,12 @@ export function encodeSampleRecords(recording: Recording): Uint8Array {
 /** Ignores a truncated last record. */
 export function decodeSampleRecords(bytes: Uint8Array, channels: ChannelPresence): Recording {
   const recording = allocateRecording(Math.floor(bytes.length / SAMPLE_RECORD_BYTES), channels);
-  const view = createDataView(bytes);
+  fillRecording(recording, bytes);
+  return recording;
+}
+
+function fillRecording(recording: Recording, recordBytes: Uint8Array): void {
+  const view = createDataView(recordBytes);
   const { t, lat, lon, speedKmh, leanDeg, gLong, gLat, hdop } = recording;
   for (let index = 0; index < recording.sampleCount; index++) {
     const offset = index * SAMPLE_RECORD_BYTES;
@@ -89,28 +97,50 @@ export function decodeSampleRecords(bytes: Uint8Array, channels: ChannelPresence
     gLat[index] = view.getInt16(offset + 18, true) / 1000;
     hdop[index] = view.getUint16(offset + 20, true) / 100;
   }
-  return recording;
 }
 
-export function encodeSampleFile(recording: Recording): Uint8Array {
-  const bytes = new Uint8Array(getRecordOffset(recording.sampleCount));
-  bytes.set(encodeSampleFileHeader(recording.channels));
-  bytes.set(encodeSampleRecords(recording), SAMPLE_FILE_HEADER_BYTES);
+export function* encodeSampleFileInSteps(recording: Recording): Steps<Uint8Array> {
+  const { sampleCount, channels } = recording;
+  const bytes = new Uint8Array(getRecordOffset(sampleCount));
+  bytes.set(encodeSampleFileHeader(channels));
+  for (let index = 0; index < sampleCount; index += SAMPLES_PER_STEP) {
+    const slice = sliceRecording(recording, index, index + SAMPLES_PER_STEP);
+    bytes.set(encodeSampleRecords(slice), getRecordOffset(index));
+    yield index / sampleCount;
+  }
   return bytes;
 }
 
-export function decodeSampleFile(bytes: Uint8Array): Recording {
+/** Ignores a truncated last record. */
+export function* decodeSampleFileInSteps(bytes: Uint8Array): Steps<Recording> {
   const channels = decodeSampleFileHeader(bytes);
-  return decodeSampleRecords(bytes.subarray(SAMPLE_FILE_HEADER_BYTES), channels);
+  const sampleCount = countSampleRecords(bytes);
+  const recording = allocateRecording(sampleCount, channels);
+  for (let index = 0; index < sampleCount; index += SAMPLES_PER_STEP) {
+    const slice = sliceRecording(recording, index, index + SAMPLES_PER_STEP);
+    fillRecording(slice, bytes.subarray(getRecordOffset(index)));
+    yield index / sampleCount;
+  }
+  return recording;
+}
+
+/** Blocks the UI for a long recording, unlike `encodeSampleFileInSteps`. */
+export function encodeSampleFile(recording: Recording): Uint8Array {
+  return runToCompletion(encodeSampleFileInSteps(recording));
+}
+
+/** Blocks the UI for a long recording, unlike `decodeSampleFileInSteps`. */
+export function decodeSampleFile(bytes: Uint8Array): Recording {
+  return runToCompletion(decodeSampleFileInSteps(bytes));
+}
+
+export function countSampleRecords(sampleFileBytes: Uint8Array): number {
+  return Math.floor((sampleFileBytes.length - SAMPLE_FILE_HEADER_BYTES) / SAMPLE_RECORD_BYTES);
 }
 
 /** Returns the byte offset of the record at `sampleIndex` in a sample file. */
 export function getRecordOffset(sampleIndex: number): number {
   return SAMPLE_FILE_HEADER_BYTES + sampleIndex * SAMPLE_RECORD_BYTES;
-}
-
-function createDataView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
 function roundToInt32(value: number): number {

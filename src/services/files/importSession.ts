@@ -4,7 +4,7 @@ import type { PickedFile } from '@/adapters/deviceServices';
 import { findTrack } from '@/database/trackRepository';
 import { assertImportSize } from '@/formats/import/importError';
 import { type ImportedRecording, parseRecordingFile } from '@/formats/import/parseRecordingFile';
-import { decodeSampleFile, encodeSampleFile } from '@/formats/sampleFile';
+import { decodeSampleFileInSteps, encodeSampleFileInSteps } from '@/formats/sampleFile';
 import type { Track } from '@/types/session';
 import { runCooperatively } from '@/utils/steps';
 
@@ -44,8 +44,8 @@ export async function previewImport(
     onProgress?.(progress * PARSING_SHARE),
   );
   // The preview uses the samples as they will be stored, so that its lap times are the session's.
-  const sampleFileBytes = encodeSampleFile(imported.recording);
-  const recording = decodeSampleFile(sampleFileBytes);
+  const sampleFileBytes = await runCooperatively(encodeSampleFileInSteps(imported.recording));
+  const recording = await runCooperatively(decodeSampleFileInSteps(sampleFileBytes));
   const analysis = await analyzeNewRecording(context, recording, {
     startLine: imported.startLine,
     onProgress: (progress) => onProgress?.(PARSING_SHARE + progress * (1 - PARSING_SHARE)),
