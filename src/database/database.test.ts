@@ -2,6 +2,8 @@ import { createSampleVehicle } from '@dev/seed/createSampleVehicle';
 import { createTestContext, insertTestVehicle } from '@dev/testing/createTestContext';
 import { openSqlJsConnection } from '@dev/testing/sqlJsConnection';
 
+import { StorageFullError } from '@/adapters/fileStore';
+
 import { openDatabase } from './database';
 import { NewerDatabaseError } from './migrations/migrateDatabase';
 import { insertVehicle, listVehicles } from './vehicleRepository';
@@ -37,6 +39,16 @@ it('notifies subscribers after a write', async () => {
   await insertTestVehicle(context);
 
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+it('rejects a write to a full disk with StorageFullError', async () => {
+  const connection = await openSqlJsConnection();
+  const context = await createTestContext(connection);
+  await connection.executeScript('PRAGMA max_page_count = 1');
+
+  const result = insertTestVehicle(context, { notes: 'x'.repeat(100_000) });
+
+  await expect(result).rejects.toThrow(StorageFullError);
 });
 
 it('leaves a database from a newer release untouched', async () => {

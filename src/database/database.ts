@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import mitt from 'mitt';
 
+import { StorageFullError } from '@/adapters/fileStore';
 import type { SqlConnection, SqlValue } from '@/adapters/sqlConnection';
 
 import { migrateDatabase } from './migrations/migrateDatabase';
@@ -32,7 +33,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   };
 
   async function runWrite<Result>(write: () => Promise<Result>): Promise<Result> {
-    const result = await mutex.runExclusive(write);
+    const result = await mutex.runExclusive(write).catch(rethrowWriteError);
     events.emit('change');
     return result;
   }
@@ -55,4 +56,10 @@ export async function getFirstRow<Row>(
 ): Promise<Row | null> {
   const rows = await executor.getRows<Row>(sql, parameters);
   return rows[0] ?? null;
+}
+
+/** SQLite reports SQLITE_FULL only in its message. */
+function rethrowWriteError(error: unknown): never {
+  const isFull = error instanceof Error && error.message.includes('database or disk is full');
+  throw isFull ? new StorageFullError('the database', { cause: error }) : error;
 }
