@@ -8,7 +8,7 @@ import type { SettingsStore } from './fakeLoggerSettings';
 export const FIRMWARE_FAULTS = [
   /** `beginFirmwareUpload` is refused. */
   'beginRefused',
-  /** The link drops halfway through the upload, which the logger keeps. */
+  /** The link drops halfway through the upload, and the app resumes it. */
   'uploadDisconnect',
   /** A flash write fails halfway through the upload. */
   'uploadRefused',

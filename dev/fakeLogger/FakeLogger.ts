@@ -82,6 +82,8 @@ export class FakeLogger {
   handleLine(line: string): void {
     const request = JSON.parse(line) as ReceivedRequest;
     this.receivedRequests.push({ ...request, payload: undefined });
+    const { protocolExtensions } = this.settings.getState();
+    if (protocolExtensions !== 'supported') return this.answerWithoutExtensions(request);
     const handler = this.getHandlers()[request.command] as
       ((parameters: object) => CommandResult) | undefined;
     const reply = handler ? handler(request) : createRefusal('unknownCommand');
@@ -91,14 +93,18 @@ export class FakeLogger {
   }
 
   getStatus(): StatusMessage {
-    const { batteryPct, gpsFix } = this.settings.getState();
-    return {
+    const { batteryPct, gpsFix, protocolExtensions } = this.settings.getState();
+    const fixedKeys = {
       serial: FAKE_SERIAL,
       fw: this.firmware.version,
       bat: batteryPct,
       fix: gpsFix,
       sats: SATELLITE_COUNTS[gpsFix],
       storePct: this.storage.getUsedPct(),
+    };
+    if (protocolExtensions !== 'supported') return fixedKeys;
+    return {
+      ...fixedKeys,
       bootId: this.bootId,
       isFirmwareConfirmed: this.firmware.isConfirmed,
       recordingSid: this.recorder.isRecording ? this.storage.nextSid : undefined,
@@ -122,6 +128,14 @@ export class FakeLogger {
     this.firmware.handleBoot();
     this.bootId++;
     setTimeout(() => (this.isBooting = false), BOOT_DURATION_MS);
+  }
+
+  private answerWithoutExtensions({ requestId, command }: ReceivedRequest): void {
+    if (command === 'getStatus') {
+      this.link?.sendBytes(encodeJsonLine(this.getStatus()));
+    } else if (this.settings.getState().protocolExtensions === 'refused') {
+      this.link?.sendBytes(encodeJsonLine({ requestId, ...createRefusal('unknownCommand') }));
+    }
   }
 
   private getHandlers(): CommandHandlers {

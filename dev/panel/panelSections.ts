@@ -43,6 +43,7 @@ const SWITCHES = [
 const CHOICES: { [Key in keyof FakeLoggerSettings]?: readonly FakeLoggerSettings[Key][] } = {
   playbackRate: [1, 2, 4, 10, 30, 100],
   batteryPct: [100, 82, 35, 20, 5],
+  protocolExtensions: ['supported', 'refused', 'ignored'],
   gpsFix: ['3d', '2d', 'none'],
   reservedStoragePct: [0, 65, 90, 100],
   bandwidthBytesPerS: [4000, 20_000, 60_000, 600_000],

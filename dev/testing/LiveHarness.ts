@@ -66,8 +66,7 @@ export function setUpLiveHarness(onCreate: (live: LiveHarness) => void): void {
   let live: LiveHarness;
   setUpLoggerHarness(({ harness, vehicle }) => (live = new LiveHarness(harness, vehicle)));
   beforeEach(async () => {
-    await live.loggerHarness.pairLogger();
-    await live.loggerHarness.waitForIdleSync();
+    await live.loggerHarness.pairAndSync();
     await live.launchLive();
     onCreate(live);
   });

@@ -3,6 +3,7 @@ import { type Clock, withGlobal } from '@sinonjs/fake-timers';
 import type { LoggerTransport } from '@/adapters/loggerTransport';
 import { listSessionSummaries } from '@/database/sessionRepository';
 import { requireOwnSession } from '@/services/sessions/requiredRows';
+import type { SyncSnapshot } from '@/services/sync/syncQueue';
 import { createLoggerRuntime, type LoggerRuntime } from '@/stores/logger/loggerRuntime';
 import type { DeviceState } from '@/types/logger';
 import type { Session } from '@/types/session';
@@ -47,10 +48,23 @@ export class LoggerHarness {
     return this.runtime.connection.store.getState().state;
   }
 
+  get syncSnapshot(): SyncSnapshot {
+    return this.runtime.sync.store.getState();
+  }
+
   /** Resolves at the moment of connection, before the automatic sync has done anything. */
   async pairLogger(): Promise<void> {
     await this.runtime.connection.requestBluetoothAccess();
     await this.waitForResult(this.runtime.connection.pairLogger(FAKE_DEVICE_ID));
+  }
+
+  async pairAndSync(): Promise<void> {
+    await this.pairLogger();
+    await this.waitForIdleSync();
+  }
+
+  syncNow(): Promise<void> {
+    return this.waitForResult(this.runtime.sync.syncNow());
   }
 
   /** Kills the app without letting it write anything more, and launches it again. */
@@ -90,7 +104,7 @@ export class LoggerHarness {
   }
 
   isSyncIdle(): boolean {
-    const { items } = this.runtime.sync.store.getState();
+    const { items } = this.syncSnapshot;
     return this.state === 'connected' && items.every(({ status }) => status !== 'analyzing');
   }
 

@@ -11,6 +11,7 @@ import {
   startScan,
 } from '../support/loggerSteps';
 import { BIKE, CAR } from '../support/seeds';
+import { failFileWrites } from '../support/storageFaults';
 
 async function captureWithText(app: AppDriver, name: string, text: string) {
   await expect(app.getText(text).first()).toBeVisible({ timeout: 60_000 });
@@ -131,21 +132,32 @@ test('a sync with a failed and a skipped session', async ({ app, t }) => {
   await captureWithText(app, 'banner-stopped', t('device.sync.phase.stopped'));
 });
 
-for (const [stateName, problem, errorMessage] of [
-  ['sync-disk-full', 'storageFull', 'database or disk is full'],
-  ['sync-unexpected', 'unexpected', 'I/O error'],
+test('a logger with an unusable recording', async ({ app, t }) => {
+  const storedSessions = [{ jsonLines: '', vehicleId: BIKE.id }];
+  await app.open({ vehicles: [BIKE], logger: { storedSessions } });
+  await pairLogger(app, t);
+  await expect(app.getText(t('device.sync.item.rejected'))).toBeVisible();
+  await app.getButton(t('common.moreActions')).click();
+  await app.getText(t('device.storage.freeUp')).click();
+  await captureWithText(app, 'erase-unusable', t('device.storage.erase'));
+});
+
+test('a logger that cannot list its sessions', async ({ app, t }) => {
+  await app.open({ vehicles: [BIKE], logger: { protocolExtensions: 'refused' } });
+  await pairLogger(app, t);
+  await captureWithText(app, 'sync-unsupported', t('device.sync.problem.unsupported'));
+});
+
+for (const [stateName, problem, errorName] of [
+  ['sync-disk-full', 'storageFull', 'QuotaExceededError'],
+  ['sync-unexpected', 'unexpected', 'UnknownError'],
 ] as const) {
-  test(`a sync whose write fails with "${errorMessage}"`, async ({ app, t }) => {
+  test(`a sync whose write fails with ${errorName}`, async ({ app, t }) => {
     const storedSessions = [{ name: 'bikeSession' as const, vehicleId: BIKE.id }];
     await app.open({ vehicles: [BIKE], logger: { storedSessions, bandwidthBytesPerS: 12_000 } });
     await pairLogger(app, t);
     await assignVehicle(app, t, BIKE.name);
-    // The browser's file store writes through this method.
-    await app.page.evaluate((message) => {
-      IDBObjectStore.prototype.put = () => {
-        throw new Error(message);
-      };
-    }, errorMessage);
+    await failFileWrites(app.page, errorName);
     await captureWithText(app, stateName, t(`device.sync.problem.${problem}`));
   });
 }

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
-/** Makes every file write fail as on a full disk, until the next launch. */
-export async function failFileWrites(page: Page) {
-  await page.evaluate(() => {
+/** Makes every file write fail until the next launch; by default, as on a full disk. */
+export async function failFileWrites(page: Page, errorName = 'QuotaExceededError') {
+  await page.evaluate((name) => {
     IDBObjectStore.prototype.put = () => {
-      throw new DOMException('Injected by failFileWrites', 'QuotaExceededError');
+      throw new DOMException('Injected by failFileWrites', name);
     };
-  });
+  }, errorName);
 }
 
 /** Runs in the page, where SQLite is a worker: rejects each request that contains `sqlFragment`. */

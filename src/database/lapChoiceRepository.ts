@@ -21,6 +21,17 @@ export function insertLapChoice(
   );
 }
 
+export function moveLapChoices(
+  executor: SqlExecutor,
+  fromSessionId: string,
+  toSessionId: string,
+): Promise<void> {
+  return executor.runStatement(
+    'UPDATE OR IGNORE lap_choices SET session_id = ? WHERE session_id = ?',
+    [toSessionId, fromSessionId],
+  );
+}
+
 /** Deletes the choices from `startEpochMs` up to, and excluding, `endEpochMs`. */
 export function deleteLapChoices(
   executor: SqlExecutor,

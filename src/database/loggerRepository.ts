@@ -6,7 +6,7 @@ export async function findPairedLogger(executor: SqlExecutor): Promise<PairedLog
   const row = await getFirstRow<{ deviceId: string; statusJson: string; lastSeenAtMs: number }>(
     executor,
     `SELECT device_id AS deviceId, status_json AS statusJson, last_seen_at_ms AS lastSeenAtMs
-    FROM loggers WHERE is_paired ORDER BY last_seen_at_ms DESC`,
+    FROM loggers WHERE is_paired`,
   );
   if (!row) return null;
   const status = JSON.parse(row.statusJson) as LoggerStatus;

@@ -17,24 +17,16 @@ export function findManualRecording(
   return getFirstRow(executor, `${SELECT_RECORDINGS} WHERE id = ?`, [recordingId]);
 }
 
+/** A `vehicleId` that is not in the garage is stored as null. */
 export function insertManualRecording(
   executor: SqlExecutor,
   { id, serial, bootId, vehicleId, startedAtMs }: ManualRecording,
 ): Promise<void> {
   return executor.runStatement(
     `INSERT INTO manual_recordings (id, serial, boot_id, vehicle_id, started_at_ms)
-    VALUES (?, ?, ?, ?, ?)`,
+    VALUES (?, ?, ?, (SELECT id FROM vehicles WHERE id = ?), ?)`,
     [id, serial, bootId, vehicleId, startedAtMs],
   );
-}
-
-export function clearManualRecordingBootId(
-  executor: SqlExecutor,
-  recordingId: string,
-): Promise<void> {
-  return executor.runStatement('UPDATE manual_recordings SET boot_id = NULL WHERE id = ?', [
-    recordingId,
-  ]);
 }
 
 export function deleteManualRecording(executor: SqlExecutor, recordingId: string): Promise<void> {

@@ -26,6 +26,10 @@ export function isRefusal(error: unknown, errorCode: RefusalCode): boolean {
   return error instanceof LoggerRefusalError && error.errorCode === errorCode;
 }
 
+export function isTimeout(error: unknown): boolean {
+  return error instanceof LoggerError && error.code === 'timeout';
+}
+
 export function isDisconnection(error: unknown): boolean {
   return error instanceof LoggerError && error.code === 'disconnected';
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { GPS_FIXES, type LoggerStatus } from '@/types/logger';
 import type { Sample } from '@/types/recording';
+import { parseJsonOrUndefined } from '@/utils/json';
 
 export const LOGGER_SAMPLE_RATE_HZ = 20;
 
@@ -65,8 +66,8 @@ export type LoggerMessage =
 
 /** Returns null for a malformed line or an unknown message. One key selects the schema to run. */
 export function parseLoggerLine(line: string): LoggerMessage | null {
-  const value = parseJsonObject(line);
-  if (value === null) return null;
+  const value = parseJsonOrUndefined(line);
+  if (typeof value !== 'object' || value === null) return null;
   if ('spd' in value) return parseSample(value);
   if ('seq' in value) {
     const chunk = chunkSchema.safeParse(value).data;
@@ -95,13 +96,4 @@ function parseSample(value: object): LoggerMessage | null {
     hdop: message.hdop,
   };
   return { type: 'sample', sample, batteryPct: Math.round(message.bat) };
-}
-
-function parseJsonObject(line: string): object | null {
-  try {
-    const value: unknown = JSON.parse(line);
-    return typeof value === 'object' ? value : null;
-  } catch {
-    return null;
-  }
 }

@@ -42,6 +42,11 @@ export interface Download extends Omit<StoredSession, 'startedAtMs'> {
   id: number;
   serial: string;
   startedAtMs: number;
-  /** 'downloaded' is verified and not yet imported; 'rejected' can never be imported. */
-  state: 'pending' | 'downloaded' | 'imported' | 'rejected';
+  /**
+   * 'downloaded' is verified and not yet imported; 'corrupt' failed its CRC in every attempt;
+   * 'rejected' is intact and can never be imported.
+   */
+  state: 'pending' | 'downloaded' | 'imported' | 'corrupt' | 'rejected';
+  /** The session that it was imported into, which may have been deleted since. */
+  sessionId: string | null;
 }

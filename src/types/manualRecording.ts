@@ -2,7 +2,7 @@
 export interface ManualRecording {
   id: string;
   serial: string;
-  /** Null when the logger reports none, or restarted during the recording. */
+  /** Null when the logger reports none. */
   bootId: number | null;
   /** Null after the vehicle was deleted. */
   vehicleId: string | null;

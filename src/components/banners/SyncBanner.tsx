@@ -18,6 +18,7 @@ const PHASE_ICONS = {
   analyzing: RefreshCw,
   paused: Pause,
   stopped: CircleAlert,
+  unsupported: null,
   checking: null,
   interrupted: null,
   needsVehicle: null,

@@ -30,6 +30,8 @@ export const CREATE_LOGGER = `
     chunk_size_bytes INTEGER NOT NULL,
     vehicle_id TEXT REFERENCES vehicles (id) ON DELETE SET NULL,
     state TEXT NOT NULL DEFAULT 'pending',
+    -- Not a foreign key: an id without a session row identifies a deleted session.
+    session_id TEXT,
     UNIQUE (serial, sid, crc32)
   );
 

@@ -29,7 +29,7 @@ export function DeviceScreen(): ReactElement {
   const hasVehicle = useAssignedVehicleId() !== null;
   const [openModal, setOpenModal] = useState<LoggerModal | null>(null);
   const cleanup = useStorageCleanup();
-  const prompt = useVehiclePrompt(openModal === null && cleanup.erasableSessions.length === 0);
+  const prompt = useVehiclePrompt(openModal === null && cleanup.group === null);
   const syncNow = useSyncNow();
   useKeepAwake(state === 'syncing');
 

@@ -3,6 +3,7 @@ import { FAKE_DEVICE_ID } from '@dev/fakeLogger/FakeLoggerTransport';
 import type { LoggerHarness } from '@dev/testing/LoggerHarness';
 import { setUpLoggerHarness } from '@dev/testing/setUpLoggerHarness';
 
+import { upsertPairedLogger } from '@/database/loggerRepository';
 import { encodeAscii } from '@/logger/lineCodec';
 import type { DeviceState } from '@/types/logger';
 
@@ -24,11 +25,23 @@ function recordStates(): DeviceState[] {
 }
 
 describe('pairing', () => {
+  it('replaces a logger that an interrupted pairing left stored', async () => {
+    const { database } = harness.context;
+    await harness.pairAndSync();
+    const logger = getSnapshot().logger!;
+    await harness.runtime.connection.unpairLogger();
+    await upsertPairedLogger(database, { ...logger, status: { ...logger.status, serial: 'KL-1' } });
+
+    await harness.pairAndSync();
+
+    const rows = await database.getRows('SELECT serial FROM loggers WHERE is_paired');
+    expect(rows).toEqual([{ serial: FAKE_SERIAL }]);
+  });
+
   it('passes through connecting and syncing to connected', async () => {
     const states = recordStates();
 
-    await harness.pairLogger();
-    await harness.waitForIdleSync();
+    await harness.pairAndSync();
 
     expect(states).toEqual(['connecting', 'connected', 'syncing', 'connected']);
   });
@@ -64,8 +77,7 @@ describe('pairing', () => {
 
 describe('a paired logger', () => {
   beforeEach(async () => {
-    await harness.pairLogger();
-    await harness.waitForIdleSync();
+    await harness.pairAndSync();
   });
 
   it('reconnects after a drop', async () => {

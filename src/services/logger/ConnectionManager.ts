@@ -95,7 +95,11 @@ export class ConnectionManager implements LoggerConnection {
     const client = this.createClient();
     try {
       const logger = await this.openLink(client, deviceId);
-      await upsertPairedLogger(this.context.database, logger);
+      await this.context.database.runTransaction(async (transaction) => {
+        // A pairing whose link dropped during this write leaves its logger marked as paired.
+        await clearPairedLogger(transaction);
+        await upsertPairedLogger(transaction, logger);
+      });
       this.establishLink(client, logger);
     } catch (error) {
       if (client === this.client) this.closeLink('pairingFailed');

@@ -1,11 +1,18 @@
 import { FAKE_SERIAL } from '@dev/fakeLogger/FakeLogger';
+import { THREE_LAP_SCRIPT } from '@dev/simulator/scripts';
+import { simulateRecording } from '@dev/simulator/simulateRecording';
 import { HARNESS_START_MS, type LoggerHarness } from '@dev/testing/LoggerHarness';
 import { setUpLoggerHarness } from '@dev/testing/setUpLoggerHarness';
 import { createRunFile, storeSession } from '@dev/testing/storedSessions';
 
+import { listSessionLaps } from '@/database/lapRepository';
+import { encodeSampleFile } from '@/formats/sampleFile';
 import type { Vehicle } from '@/types/vehicle';
+import { sliceRecording } from '@/utils/recording';
 
 import { deleteSession } from '../sessions/deleteSession';
+import { setSessionNote } from '../sessions/editSession';
+import { setLapDecision } from '../sessions/lapChoices';
 import { type LoggerRecording, saveLoggerRecording } from './saveLoggerRecording';
 
 const BOOT_ID = 7;
@@ -31,8 +38,7 @@ async function syncRun(startT: number, endT: number, vehicleId: string | null): 
     bootId: BOOT_ID,
     vehicleId,
   });
-  await harness.pairLogger();
-  await harness.waitForIdleSync();
+  await harness.pairAndSync();
 }
 
 describe('saveLoggerRecording', () => {
@@ -56,6 +62,42 @@ describe('saveLoggerRecording', () => {
     await saveRun(5000, 25_000);
 
     expect(await harness.readSessionFiles()).toEqual([createRunFile(0, 30_000)]);
+  });
+
+  it('keeps the notes of both sessions that it joins', async () => {
+    await setSessionNote(harness.context, await saveRun(0, 10_000), 'Damp');
+    await setSessionNote(harness.context, await saveRun(20_000, 30_000), 'New tyres');
+
+    await saveRun(5000, 25_000);
+
+    expect(await harness.listSessions()).toMatchObject([{ note: 'Damp\nNew tyres' }]);
+  });
+
+  it('keeps a lap of the later session excluded when it joins two', async () => {
+    const recording = simulateRecording(THREE_LAP_SCRIPT);
+    const savePart = (startIndex: number, endIndex: number) =>
+      saveRun(0, 0, {
+        startedAtMs: HARNESS_START_MS + recording.t[startIndex]!,
+        sampleFileBytes: encodeSampleFile(sliceRecording(recording, startIndex, endIndex)),
+      });
+    const { database } = harness.context;
+    const firstId = await savePart(0, 100);
+    const [lap] = await listSessionLaps(database, await savePart(101, recording.sampleCount));
+    await setLapDecision(harness.context, lap!.id, 'exclude');
+
+    await savePart(0, recording.sampleCount);
+
+    const laps = await listSessionLaps(database, firstId);
+    expect(laps.filter(({ invalidReason }) => invalidReason === 'userExcluded')).toHaveLength(1);
+  });
+
+  it('is not failed by a deletion of the overlapping session that starts during it', async () => {
+    const sessionId = await saveRun(0, 20_000);
+
+    const saving = saveRun(10_000, 30_000);
+    await deleteSession(harness.context, sessionId);
+
+    await expect(saving).resolves.toBe(sessionId);
   });
 
   it('merges two recordings that are saved at the same time', async () => {

@@ -2,11 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { StorageFullError } from '@/adapters/fileStore';
 import { MAX_RECORDING_DURATION_S } from '@/constants/recording';
-import {
-  clearManualRecordingBootId,
-  insertManualRecording,
-  listManualRecordings,
-} from '@/database/manualRecordingRepository';
+import { insertManualRecording, listManualRecordings } from '@/database/manualRecordingRepository';
 import type { ManualRecording } from '@/types/manualRecording';
 import type { Sample } from '@/types/recording';
 
@@ -27,6 +23,9 @@ export interface UnsavedRecording extends Pick<ManualRecording, 'id' | 'startedA
   failure: 'vehicleNotFound' | 'storageFull' | 'unexpected';
 }
 
+/** 'recovered': a killed app, a restart of the logger or an unpair ended the recording. */
+type AutomaticSaveReason = 'recovered' | 'limitReached';
+
 export interface RecorderSnapshot {
   activeRecording: ManualRecording | null;
   /** The active recording is held in memory, because the disk refuses it. */
@@ -34,7 +33,7 @@ export interface RecorderSnapshot {
   /** Recordings whose save failed. Each stays until it is saved or discarded. */
   unsavedRecordings: UnsavedRecording[];
   /** A session that was saved without the user pressing Stop, until the user has been told. */
-  automaticSave: { reason: 'recovered' | 'limitReached'; sessionId: string } | null;
+  automaticSave: { reason: AutomaticSaveReason; sessionId: string } | null;
 }
 
 /** A minute short of the longest session, which allows for drift of the logger's clock. */
@@ -72,7 +71,7 @@ export class ManualRecorder {
   }
 
   /** Does nothing while a recording is active. */
-  async startRecording(vehicleId: string): Promise<void> {
+  async startRecording(vehicleId: string | null): Promise<void> {
     if (this.isStarting || this.store.getState().activeRecording) return;
     const { logger } = this.source.connection.store.getState();
     if (!logger) throw new Error(`Cannot record vehicle ${vehicleId}: no logger is paired`);
@@ -155,29 +154,35 @@ export class ManualRecorder {
 
   private handleSample(sample: Sample, writer: SampleFileWriter): void {
     const recording = this.store.getState().activeRecording!;
-    if (Date.now() - recording.startedAtMs >= MAX_RECORDING_MS) {
-      this.endWriting();
-      void this.saveAutomatically(recording, 'limitReached');
-    } else if (this.source.connection.store.getState().logger?.status.serial === recording.serial) {
-      writer.addSample(sample);
-    }
+    if (Date.now() - recording.startedAtMs < MAX_RECORDING_MS) return writer.addSample(sample);
+    this.stopAutomatically(recording, 'limitReached');
   }
 
   private handleConnectionChange(
     { state, logger }: ConnectionSnapshot,
     writer: SampleFileWriter,
   ): void {
-    if (!isLinkUp(state)) void writer.flushSamples();
     const recording = this.store.getState().activeRecording!;
-    if (recording.bootId === null || !logger || logger.status.bootId === recording.bootId) return;
-    // `t` has restarted, so it no longer identifies the logger's stored copy of this run.
-    this.store.setState({ activeRecording: { ...recording, bootId: null } });
-    clearManualRecordingBootId(this.context.database, recording.id).catch(this.context.reportError);
+    if (!logger) this.stopAutomatically(recording, 'recovered');
+    else if (logger.status.bootId !== recording.bootId) this.splitRecording(recording);
+    else if (!isLinkUp(state)) void writer.flushSamples();
+  }
+
+  /** `t` restarts at each boot, and a recording merges with its stored copy only within one boot. */
+  private splitRecording(recording: ManualRecording): void {
+    const releaseSync = this.source.sync.holdSync();
+    this.stopAutomatically(recording, 'recovered');
+    this.startRecording(recording.vehicleId).catch(this.context.reportError).finally(releaseSync);
+  }
+
+  private stopAutomatically(recording: ManualRecording, reason: AutomaticSaveReason): void {
+    this.endWriting();
+    void this.saveAutomatically(recording, reason);
   }
 
   private async saveAutomatically(
     recording: ManualRecording,
-    reason: NonNullable<RecorderSnapshot['automaticSave']>['reason'],
+    reason: AutomaticSaveReason,
   ): Promise<void> {
     try {
       const sessionId = await this.saveRecording(recording);

@@ -2,8 +2,8 @@ import { buildLapTrace } from '@/analysis/trace/buildLapTrace';
 import type { SqlExecutor } from '@/database/database';
 import { listSampleFilePaths } from '@/database/sessionRepository';
 import {
-  decodeSampleFile,
   decodeSampleFileHeader,
+  decodeSampleFileInSteps,
   decodeSampleRecords,
   getRecordOffset,
   SAMPLE_FILE_HEADER_BYTES,
@@ -12,6 +12,7 @@ import {
 import type { DetectedLap, LapTrace, TrackLayout } from '@/types/analysis';
 import type { Recording } from '@/types/recording';
 import type { Session } from '@/types/session';
+import { runCooperatively } from '@/utils/steps';
 
 import type { ServiceContext } from '../serviceContext';
 
@@ -80,23 +81,17 @@ export async function findSampleFileFault(
 }
 
 /** Throws `SampleFileError`, as do the other read functions. */
-export async function readSessionFile(
-  context: ServiceContext,
-  session: Session,
-): Promise<Uint8Array> {
-  await validateSampleFile(context, session);
-  return context.fileStore.readFile(session.sampleFilePath);
-}
-
 export async function readSessionRecording(
   context: ServiceContext,
   session: Session,
 ): Promise<Recording> {
-  return decodeSampleFile(await readSessionFile(context, session));
+  await validateSampleFile(context, session);
+  const bytes = await context.fileStore.readFile(session.sampleFilePath);
+  return runCooperatively(decodeSampleFileInSteps(bytes));
 }
 
 /** Reads only the samples from `startIndex` to `endIndex`, inclusive. */
-export async function readLapRecording(
+async function readLapRecording(
   context: ServiceContext,
   session: Session,
   lap: Pick<DetectedLap, 'startIndex' | 'endIndex'>,

@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js';
 
 import type { FileStore } from '@/adapters/fileStore';
-import { LoggerError } from '@/logger/loggerErrors';
+import { isTimeout } from '@/logger/loggerErrors';
 import type { ChunkMessage } from '@/logger/messages';
 import type { Download } from '@/types/logger';
 import { computeCrc32 } from '@/utils/crc32';
@@ -89,8 +89,7 @@ export class ChunkReceiver {
       () => this.inbox.pushEvent({ type: 'started' }),
       (error: unknown) => {
         // A lost reply does no harm: either the chunks arrive, or their own timeout expires.
-        const isTimeout = error instanceof LoggerError && error.code === 'timeout';
-        if (!isTimeout) this.inbox.pushEvent({ type: 'failed', error });
+        if (!isTimeout(error)) this.inbox.pushEvent({ type: 'failed', error });
       },
     );
   }

@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 
+import { StorageFullError } from '@/adapters/fileStore';
 import { updateDownloadVehicles } from '@/database/downloadRepository';
 
 import type { ServiceContext } from '../serviceContext';
 import { importDownload } from './importDownload';
-import { isStorageFull } from './syncProblems';
 import { isItemFinished, reloadQueue, type SyncStore, updateItem } from './syncQueue';
 
 /** Imports complete downloads one at a time, while the link carries on with the next. */
@@ -55,7 +55,7 @@ export class DownloadImporter {
       updateItem(this.store, downloadId, await importDownload(this.context, downloadId));
     } catch (error) {
       updateItem(this.store, downloadId, { status: 'failed' });
-      if (isStorageFull(error)) this.store.setState({ problem: 'storageFull' });
+      if (error instanceof StorageFullError) this.store.setState({ problem: 'storageFull' });
       else this.context.reportError(error);
     }
   }

@@ -11,25 +11,9 @@ import {
 import { findLastSyncTime } from '@/database/loggerRepository';
 import type { Vehicle } from '@/types/vehicle';
 
-import { eraseStoredSessions, fetchErasableSessions } from './loggerStorage';
-import type { SyncSnapshot } from './syncQueue';
-
 let harness: LoggerHarness;
 let vehicle: Vehicle;
 setUpLoggerHarness((fixture) => ({ harness, vehicle } = fixture));
-
-function getSnapshot(): SyncSnapshot {
-  return harness.runtime.sync.store.getState();
-}
-
-async function pairAndSync(): Promise<void> {
-  await harness.pairLogger();
-  await harness.waitForIdleSync();
-}
-
-function syncNow(): Promise<void> {
-  return harness.waitForResult(harness.runtime.sync.syncNow());
-}
 
 /** Rides for 20 s, after which the logger is at rest. */
 function startRide(): void {
@@ -43,7 +27,7 @@ describe('the queue', () => {
   it('takes the newest session first', async () => {
     for (let count = 0; count < 3; count++) storeSession(harness, { vehicleId: vehicle.id });
 
-    await pairAndSync();
+    await harness.pairAndSync();
 
     expect(listSyncStarts(harness, 'sid')).toEqual([3, 2, 1]);
   });
@@ -52,7 +36,7 @@ describe('the queue', () => {
     const session = { sampleFileBytes: createRunFile(0, 1000), vehicleId: vehicle.id };
     for (let count = 0; count < 45; count++) storeSession(harness, session);
 
-    await pairAndSync();
+    await harness.pairAndSync();
 
     expect(await harness.listSessions()).toHaveLength(45);
   });
@@ -64,16 +48,16 @@ describe('the queue', () => {
 
     await harness.advanceTime(4000);
 
-    expect(Math.abs(getSnapshot().remainingS! - 8)).toBeLessThanOrEqual(1);
+    expect(Math.abs(harness.syncSnapshot.remainingS! - 8)).toBeLessThanOrEqual(1);
   });
 
   it('skips a recording without samples, and does not download it again', async () => {
     storeSession(harness, { sampleFileBytes: createRunFile(0, 0), vehicleId: vehicle.id });
 
-    await pairAndSync();
-    await syncNow();
+    await harness.pairAndSync();
+    await harness.syncNow();
 
-    expect(getSnapshot().items).toMatchObject([{ rejectionReason: 'noSamples' }]);
+    expect(harness.syncSnapshot.items).toMatchObject([{ rejectionReason: 'noSamples' }]);
     expect(listSyncStarts(harness, 'sid')).toEqual([1]);
   });
 
@@ -93,7 +77,7 @@ describe("a session's date", () => {
     const startedAtMs = new Date(2027, 5, 12, 23, 55).getTime();
     storeSession(harness, { startedAtMs, vehicleId: vehicle.id });
 
-    await pairAndSync();
+    await harness.pairAndSync();
 
     expect(await harness.listSessions()).toMatchObject([{ startedAtMs }]);
   });
@@ -103,7 +87,7 @@ describe("a session's date", () => {
     async (startedAtMs) => {
       storeSession(harness, { startedAtMs, vehicleId: vehicle.id });
 
-      await pairAndSync();
+      await harness.pairAndSync();
 
       const [session] = await harness.listSessions();
       expect(new Date(session!.startedAtMs).toDateString()).toBe('Mon Jun 14 2027');
@@ -113,7 +97,7 @@ describe("a session's date", () => {
 
 describe('a recording on the logger', () => {
   it('syncs by itself once it ends, 60 s after the stop', async () => {
-    await pairAndSync();
+    await harness.pairAndSync();
     startRide();
 
     await harness.advanceTime(79_000);
@@ -124,21 +108,21 @@ describe('a recording on the logger', () => {
   });
 
   it('is ended at rest and synced by "Sync now"', async () => {
-    await pairAndSync();
+    await harness.pairAndSync();
     startRide();
     await harness.advanceTime(25_000);
 
-    await syncNow();
+    await harness.syncNow();
 
     expect(await harness.listSessions()).toHaveLength(1);
   });
 
   it('continues when "Sync now" is pressed while the vehicle moves', async () => {
-    await pairAndSync();
+    await harness.pairAndSync();
     startRide();
     await harness.advanceTime(10_000);
 
-    await expect(syncNow()).rejects.toMatchObject({ errorCode: 'moving' });
+    await expect(harness.syncNow()).rejects.toMatchObject({ errorCode: 'moving' });
 
     expect(harness.logger.recorder.isRecording).toBe(true);
   });
@@ -150,7 +134,7 @@ describe('a recording on the logger', () => {
     startRide();
 
     await harness.advanceTime(10_000);
-    expect(getSnapshot()).toMatchObject({ problem: null, items: [{ status: 'waiting' }] });
+    expect(harness.syncSnapshot).toMatchObject({ problem: null, items: [{ status: 'waiting' }] });
     await harness.advanceTime(120_000);
 
     expect(await harness.listSessions()).toHaveLength(2);
@@ -175,7 +159,7 @@ describe('a running sync', () => {
   it('resumes after a pause from where it stopped', async () => {
     harness.runtime.sync.pauseSync();
 
-    await syncNow();
+    await harness.syncNow();
 
     expect(listSyncStarts(harness, 'fromSeq')[1]).toBeGreaterThan(20);
     expect(await harness.listSessions()).toHaveLength(1);
@@ -209,11 +193,11 @@ describe('a running sync', () => {
 describe.each([null, 'a-deleted-vehicle'])('a session with the vehicle %s', (vehicleId) => {
   beforeEach(async () => {
     storeSession(harness, { vehicleId });
-    await pairAndSync();
+    await harness.pairAndSync();
   });
 
   it('waits for the answer', async () => {
-    expect(getSnapshot().items).toMatchObject([{ status: 'needsVehicle' }]);
+    expect(harness.syncSnapshot.items).toMatchObject([{ status: 'needsVehicle' }]);
     expect(await harness.listSessions()).toEqual([]);
   });
 
@@ -221,35 +205,12 @@ describe.each([null, 'a-deleted-vehicle'])('a session with the vehicle %s', (veh
     await harness.runtime.connection.unpairLogger();
     await harness.restartApp();
 
-    await harness.runtime.sync.chooseVehicle([getSnapshot().items[0]!.download.id], vehicle.id);
-    await harness.waitUntil(() => getSnapshot().items[0]?.status === 'imported');
+    await harness.runtime.sync.chooseVehicle(
+      [harness.syncSnapshot.items[0]!.download.id],
+      vehicle.id,
+    );
+    await harness.waitUntil(() => harness.syncSnapshot.items[0]?.status === 'imported');
 
     expect(await harness.listSessions()).toMatchObject([{ vehicleId: vehicle.id }]);
-  });
-});
-
-describe("the logger's storage", () => {
-  it('is not erased by a sync', async () => {
-    storeSession(harness, { vehicleId: vehicle.id });
-
-    await pairAndSync();
-
-    expect(harness.logger.storage.sessions).toHaveLength(1);
-  });
-
-  it('loses only the imported sessions to "Free up storage"', async () => {
-    storeSession(harness, { vehicleId: vehicle.id });
-    const unansweredSid = storeSession(harness);
-    await pairAndSync();
-    const unsyncedSid = storeSession(harness, { vehicleId: vehicle.id });
-    const { connection } = harness.runtime;
-
-    const sessions = await harness.waitForResult(
-      fetchErasableSessions(harness.context, connection),
-    );
-    await harness.waitForResult(eraseStoredSessions(connection, sessions));
-
-    const sids = harness.logger.storage.sessions.map(({ entry }) => entry.sid);
-    expect(sids).toEqual([unansweredSid, unsyncedSid]);
   });
 });

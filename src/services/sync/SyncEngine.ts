@@ -1,4 +1,5 @@
 import { updateLastSyncTime } from '@/database/loggerRepository';
+import type { LoggerStatus } from '@/types/logger';
 
 import {
   type ConnectionSnapshot,
@@ -8,10 +9,13 @@ import {
 import type { ServiceContext } from '../serviceContext';
 import { DownloadImporter } from './DownloadImporter';
 import { deleteUnusedPartialFiles } from './partialFiles';
+import { listStoredDownloads, requeueDownloads } from './phoneCopies';
 import { fetchStoredSessions, registerStoredSessions } from './storedSessions';
 import { classifySyncError } from './syncProblems';
 import { createSyncStore } from './syncQueue';
 import { transferQueue } from './transferQueue';
+
+type SyncTrigger = 'user' | 'automatic';
 
 /** Decides when a sync runs. Only one runs at a time, and its failures go to `store`. */
 export class SyncEngine {
@@ -51,7 +55,7 @@ export class SyncEngine {
     if (isRunEnding) await this.activeRun?.completion;
     this.store.setState({ isPaused: false, problem: null });
     const { state, logger } = this.connection.store.getState();
-    if (logger && state === 'connected' && !this.activeRun) this.startRun(logger.status.serial);
+    if (logger && state === 'connected' && !this.activeRun) this.startRun(logger.status, 'user');
     if (!this.activeRun) {
       this.isSyncDue = true;
       this.connection.reconnectNow();
@@ -104,15 +108,16 @@ export class SyncEngine {
     const snapshot = this.connection.store.getState();
     const isBlocked = this.activeRun || this.holdCount > 0 || this.store.getState().isPaused;
     if (!this.isSyncDue || isBlocked || snapshot.state !== 'connected') return;
-    if (snapshot.logger && !isRecording(snapshot)) this.startRun(snapshot.logger.status.serial);
+    if (snapshot.logger && !isRecording(snapshot))
+      this.startRun(snapshot.logger.status, 'automatic');
   }
 
-  private startRun(serial: string): void {
+  private startRun(status: LoggerStatus, trigger: SyncTrigger): void {
     this.isSyncDue = false;
     this.store.setState({ isRunning: true, problem: null });
     const controller = new AbortController();
     const endActivity = this.connection.beginActivity('syncing');
-    const completion = this.runSync(serial, controller.signal).finally(() => {
+    const completion = this.runSync(status, trigger, controller.signal).finally(() => {
       this.activeRun = null;
       this.store.setState({ isRunning: false, remainingS: null });
       endActivity();
@@ -121,23 +126,36 @@ export class SyncEngine {
     this.activeRun = { controller, completion };
   }
 
-  private async runSync(serial: string, signal: AbortSignal): Promise<void> {
+  private async runSync(
+    loggerStatus: LoggerStatus,
+    trigger: SyncTrigger,
+    signal: AbortSignal,
+  ): Promise<void> {
     const { context, connection, store, importer } = this;
+    const { serial } = loggerStatus;
     try {
-      await registerStoredSessions(context, serial, await fetchStoredSessions(connection));
-      await importer.refreshQueue();
+      await this.prepareQueue(serial, trigger);
       await transferQueue({ context, connection, store, importer, signal });
       const isComplete = store
         .getState()
         .items.every(({ status }) => status !== 'waiting' && status !== 'failed');
       if (isComplete) await updateLastSyncTime(context.database, serial, Date.now());
     } catch (error) {
-      const problem = classifySyncError(error);
+      const problem = classifySyncError(error, loggerStatus);
       if (problem) store.setState({ problem });
       if (problem === 'unexpected') context.reportError(error);
     }
     // Restarts the sample stream at once, also when the last acknowledgement was lost.
     await connection.sendRequest('abortTransfer', {}).catch(() => undefined);
+  }
+
+  private async prepareQueue(serial: string, trigger: SyncTrigger): Promise<void> {
+    const { context } = this;
+    const storedSessions = await fetchStoredSessions(this.connection);
+    await registerStoredSessions(context, serial, storedSessions);
+    const downloads = await listStoredDownloads(context, serial, storedSessions);
+    await requeueDownloads(context, downloads, trigger === 'user');
+    await this.importer.refreshQueue();
   }
 
   private interruptRun(): void {

@@ -5,19 +5,19 @@ import { runCooperatively, type Steps } from '@/utils/steps';
 
 import type { LoggerConnection } from '../logger/loggerConnection';
 import type { ServiceContext } from '../serviceContext';
-import { ChunkReceiver, TransferError, type TransferOptions } from './ChunkReceiver';
+import { ChunkReceiver, type TransferOptions } from './ChunkReceiver';
 import { getPartialFilePath, getReceivedBytes } from './partialFiles';
 
 const MAX_DOWNLOAD_ATTEMPTS = 3;
 const CRC_STEP_BYTES = 64 * 1024;
 
-/** Resumes the partial file, verifies the session's CRC, and marks the download 'downloaded'. */
+/** Resumes the partial file and verifies the session's CRC. Stores and returns the new state. */
 export async function downloadSession(
   context: ServiceContext,
   connection: LoggerConnection,
   download: Download,
   options: TransferOptions,
-): Promise<void> {
+): Promise<'downloaded' | 'corrupt'> {
   const { fileStore, database } = context;
   const path = getPartialFilePath(download);
   for (let attemptCount = 0; attemptCount < MAX_DOWNLOAD_ATTEMPTS; attemptCount++) {
@@ -29,12 +29,14 @@ export async function downloadSession(
       await receiver.receiveChunks(options);
     }
     const crc32 = await runCooperatively(computeFileCrc32(await fileStore.readFile(path)));
-    if (crc32 === download.crc32) return updateDownloadState(database, download.id, 'downloaded');
+    if (crc32 === download.crc32) {
+      await updateDownloadState(database, download.id, 'downloaded');
+      return 'downloaded';
+    }
     await fileStore.deleteFile(path);
   }
-  throw new TransferError(
-    `Expected crc32 ${download.crc32} for sid ${download.sid}; ${MAX_DOWNLOAD_ATTEMPTS} downloads differed`,
-  );
+  await updateDownloadState(database, download.id, 'corrupt');
+  return 'corrupt';
 }
 
 function* computeFileCrc32(bytes: Uint8Array): Steps<number> {

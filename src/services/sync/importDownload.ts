@@ -1,8 +1,13 @@
-import { findDownload, updateDownloadState } from '@/database/downloadRepository';
+import {
+  findDownload,
+  markDownloadImported,
+  updateDownloadState,
+} from '@/database/downloadRepository';
 import { SampleFileError } from '@/formats/sampleFile';
 import type { Download } from '@/types/logger';
 
-import { isDeletedRun, saveLoggerRecording } from '../logger/saveLoggerRecording';
+import { isDeletedRun } from '../logger/recordedRuns';
+import { saveLoggerRecording } from '../logger/saveLoggerRecording';
 import type { ServiceContext } from '../serviceContext';
 import { SessionError } from '../sessions/sessionError';
 import { getPartialFilePath } from './partialFiles';
@@ -44,7 +49,7 @@ async function saveDownload(context: ServiceContext, download: Download): Promis
   const sessionId = await saveLoggerRecording(
     context,
     { ...download, sampleFileBytes },
-    (transaction) => updateDownloadState(transaction, download.id, 'imported'),
+    (transaction, savedId) => markDownloadImported(transaction, download.id, savedId),
   );
   return { status: 'imported', sessionId };
 }

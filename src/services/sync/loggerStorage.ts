@@ -1,25 +1,42 @@
-import { listLoggerDownloads } from '@/database/downloadRepository';
 import { isRefusal } from '@/logger/loggerErrors';
 import type { Download, StoredSession } from '@/types/logger';
 
 import type { LoggerConnection } from '../logger/loggerConnection';
 import type { ServiceContext } from '../serviceContext';
-import { fetchStoredSessions, getSessionKey } from './storedSessions';
+import { isPhoneCopyLost, listStoredDownloads } from './phoneCopies';
+import { fetchStoredSessions } from './storedSessions';
 
-/** Returns the sessions on the logger that this phone has imported. */
-export function fetchErasableSessions(
-  context: ServiceContext,
-  connection: LoggerConnection,
-): Promise<StoredSession[]> {
-  return fetchSessionsInState(context, connection, 'imported');
+/** Sessions that one confirmation erases. The phone has no copy of an 'unusable' one. */
+export interface ErasableGroup {
+  kind: 'imported' | 'unusable';
+  sessions: StoredSession[];
 }
 
-/** Counts the sessions on the logger of which this phone has no complete copy. */
+/** Returns no empty group, and no imported session whose copy on the phone is lost. */
+export async function fetchErasableGroups(
+  context: ServiceContext,
+  connection: LoggerConnection,
+): Promise<ErasableGroup[]> {
+  const { downloads } = await fetchStorageContents(context, connection);
+  const imported: Download[] = [];
+  for (const download of downloads.filter(({ state }) => state === 'imported')) {
+    if (!(await isPhoneCopyLost(context, download))) imported.push(download);
+  }
+  const unusable = downloads.filter(({ state }) => state === 'rejected' || state === 'corrupt');
+  const groups: ErasableGroup[] = [
+    { kind: 'imported', sessions: imported },
+    { kind: 'unusable', sessions: unusable },
+  ];
+  return groups.filter(({ sessions }) => sessions.length > 0);
+}
+
+/** Counts the sessions on the logger that a sync would download. */
 export async function countUnsyncedSessions(
   context: ServiceContext,
   connection: LoggerConnection,
 ): Promise<number> {
-  return (await fetchSessionsInState(context, connection, 'pending')).length;
+  const { sessionCount, downloads } = await fetchStorageContents(context, connection);
+  return sessionCount - downloads.filter(({ state }) => state !== 'pending').length;
 }
 
 export async function eraseStoredSessions(
@@ -36,19 +53,12 @@ export async function eraseStoredSessions(
   await connection.sendRequest('getStatus', {});
 }
 
-/** A session without a download counts as 'pending'. */
-async function fetchSessionsInState(
-  { database }: ServiceContext,
+async function fetchStorageContents(
+  context: ServiceContext,
   connection: LoggerConnection,
-  state: Download['state'],
-): Promise<StoredSession[]> {
+): Promise<{ sessionCount: number; downloads: Download[] }> {
   const { serial } = await connection.sendRequest('getStatus', {});
-  const sessions = await fetchStoredSessions(connection);
-  const downloads = await listLoggerDownloads(database, serial);
-  const stateByKey = new Map(
-    downloads.map((download) => [getSessionKey(download), download.state]),
-  );
-  return sessions.filter(
-    (session) => (stateByKey.get(getSessionKey(session)) ?? 'pending') === state,
-  );
+  const storedSessions = await fetchStoredSessions(connection);
+  const downloads = await listStoredDownloads(context, serial, storedSessions);
+  return { sessionCount: storedSessions.length, downloads };
 }

@@ -2,7 +2,7 @@ import { findAssignment } from '@/database/assignmentRepository';
 import type { SqlExecutor } from '@/database/database';
 import { deleteDownload, insertDownload, listLoggerDownloads } from '@/database/downloadRepository';
 import type { CommandReply } from '@/logger/commands';
-import { LoggerError } from '@/logger/loggerErrors';
+import { isTimeout } from '@/logger/loggerErrors';
 import type { StoredSession } from '@/types/logger';
 
 import type { LoggerConnection } from '../logger/loggerConnection';
@@ -57,8 +57,7 @@ async function fetchPage(
     try {
       return await connection.sendRequest('listSessions', { afterSid });
     } catch (error) {
-      const isTimeout = error instanceof LoggerError && error.code === 'timeout';
-      if (!isTimeout || attemptNumber === MAX_PAGE_ATTEMPTS) throw error;
+      if (!isTimeout(error) || attemptNumber === MAX_PAGE_ATTEMPTS) throw error;
     }
   }
 }

@@ -1,19 +1,17 @@
 import { StorageFullError } from '@/adapters/fileStore';
-import { isDisconnection, isRefusal, LoggerError } from '@/logger/loggerErrors';
+import { isDisconnection, isRefusal, isTimeout, LoggerError } from '@/logger/loggerErrors';
+import type { LoggerStatus } from '@/types/logger';
 
 import { TransferAbortedError } from './ChunkReceiver';
 import type { SyncProblem } from './syncQueue';
 
-/** SQLite reports SQLITE_FULL only in its message. */
-export function isStorageFull(error: unknown): boolean {
-  if (error instanceof StorageFullError) return true;
-  return error instanceof Error && error.message.includes('database or disk is full');
-}
-
 /** Returns null for an interruption that ends by itself, after which the sync continues. */
-export function classifySyncError(error: unknown): SyncProblem | null {
+export function classifySyncError(error: unknown, { bootId }: LoggerStatus): SyncProblem | null {
   if (error instanceof TransferAbortedError) return null;
   if (isDisconnection(error) || isRefusal(error, 'recording')) return null;
-  if (isStorageFull(error)) return 'storageFull';
+  if (error instanceof StorageFullError) return 'storageFull';
+  // A logger with only the fixed messages has no bootId, and may ignore an unknown command.
+  const isIgnored = isTimeout(error) && bootId === null;
+  if (isIgnored || isRefusal(error, 'unknownCommand')) return 'unsupported';
   return error instanceof LoggerError ? 'noResponse' : 'unexpected';
 }

@@ -26,7 +26,7 @@ export interface SyncItem {
 }
 
 /** Why the last sync stopped early. */
-export type SyncProblem = 'storageFull' | 'noResponse' | 'unexpected';
+export type SyncProblem = 'storageFull' | 'noResponse' | 'unsupported' | 'unexpected';
 
 export interface SyncSnapshot {
   isRunning: boolean;
@@ -71,12 +71,18 @@ export async function reloadQueue(context: ServiceContext, store: SyncStore): Pr
   const unfinishedItems = await Promise.all(
     downloads.map(async (download): Promise<SyncItem> => ({
       download,
-      status: unansweredIds.includes(download.id) ? 'needsVehicle' : 'waiting',
+      status:
+        download.state === 'downloaded' && unansweredIds.includes(download.id)
+          ? 'needsVehicle'
+          : 'waiting',
       receivedBytes: await getReceivedBytes(context, download),
     })),
   );
   store.setState(({ items }) => {
     const isNewBatch = unfinishedItems.length > 0 && items.every(isItemFinished);
-    return { items: [...(isNewBatch ? [] : items.filter(isItemFinished)), ...unfinishedItems] };
+    const finishedItems = items.filter(
+      (item) => isItemFinished(item) && !downloads.some(({ id }) => id === item.download.id),
+    );
+    return { items: [...(isNewBatch ? [] : finishedItems), ...unfinishedItems] };
   });
 }

@@ -12,6 +12,8 @@ type SyncPhase =
   | 'analyzing'
   | 'paused'
   | 'stopped'
+  /** The logger cannot list its stored sessions. */
+  | 'unsupported'
   /** By a dropped link or a recording; the sync continues by itself. */
   | 'interrupted'
   | 'needsVehicle'
@@ -37,7 +39,7 @@ export function summarizeSync(snapshot: SyncSnapshot): SyncSummary {
   const hasFailedItem = !snapshot.isRunning && hasStatus(items, 'failed');
   const problem = snapshot.problem ?? (hasFailedItem ? 'itemFailed' : null);
   return {
-    phase: problem ? 'stopped' : getPhase(snapshot),
+    phase: getPhase(snapshot, problem),
     problem,
     progress: totalBytes === 0 ? 0 : sumReceivedBytes(items) / totalBytes,
     position: items.findIndex(isAwaitingTransfer) + 1,
@@ -54,7 +56,11 @@ export function isAwaitingTransfer({ status }: SyncItem): boolean {
   return status === 'waiting' || status === 'downloading';
 }
 
-function getPhase({ items, isRunning, isPaused }: SyncSnapshot): SyncPhase | null {
+function getPhase(
+  { items, isRunning, isPaused }: SyncSnapshot,
+  problem: SyncSummary['problem'],
+): SyncPhase | null {
+  if (problem) return problem === 'unsupported' ? 'unsupported' : 'stopped';
   if (isPaused) return 'paused';
   if (items.some(isAwaitingTransfer)) return isRunning ? 'transferring' : 'interrupted';
   if (hasStatus(items, 'analyzing')) return 'analyzing';

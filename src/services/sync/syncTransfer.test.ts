@@ -20,8 +20,7 @@ beforeEach(() => void storeSession(harness, { vehicleId: vehicle.id }));
 
 async function syncWithFaults(...transferFaults: TransferFault[]): Promise<void> {
   harness.logger.settings.setState({ transferFaults });
-  await harness.pairLogger();
-  await harness.waitForIdleSync();
+  await harness.pairAndSync();
 }
 
 function syncNow(): Promise<void> {
@@ -94,7 +93,7 @@ describe('a transfer', () => {
     await syncWithFaults();
 
     const statuses = harness.runtime.sync.store.getState().items.map(({ status }) => status);
-    expect(statuses).toEqual(['failed', 'imported']);
+    expect(statuses).toEqual(['rejected', 'imported']);
   });
 
   it('leaves no partial file behind', async () => {

@@ -51,7 +51,11 @@ async function transferItem(
   }
 
   try {
-    await downloadSession(context, connection, download, { signal, onProgress: handleProgress });
+    const options = { signal, onProgress: handleProgress };
+    const state = await downloadSession(context, connection, download, options);
+    updateItem(store, download.id, { receivedBytes });
+    if (state === 'downloaded') void importer.enqueueImport(download.id);
+    else updateItem(store, download.id, { status: 'rejected', rejectionReason: 'damaged' });
   } catch (error) {
     const isSessionFault =
       error instanceof TransferError ||
@@ -60,11 +64,8 @@ async function transferItem(
       status: isSessionFault ? 'failed' : 'waiting',
       receivedBytes,
     });
-    if (isSessionFault) return;
-    throw error;
+    if (!isSessionFault) throw error;
   }
-  updateItem(store, download.id, { receivedBytes });
-  void importer.enqueueImport(download.id);
 }
 
 function createTimeEstimator(store: SyncStore): () => number | null {

@@ -1,15 +1,19 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/hooks/useAction';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { LoggerError } from '@/logger/loggerErrors';
-import { eraseStoredSessions, fetchErasableSessions } from '@/services/sync/loggerStorage';
+import {
+  type ErasableGroup,
+  eraseStoredSessions,
+  fetchErasableGroups,
+} from '@/services/sync/loggerStorage';
 import { showToast } from '@/stores/toastStore';
-import type { StoredSession } from '@/types/logger';
 
 export interface StorageCleanup {
-  /** The sessions that await the user's confirmation. */
-  erasableSessions: StoredSession[];
+  /** The group that awaits the user's confirmation. The next group follows either answer. */
+  group: ErasableGroup | null;
   isErasing: boolean;
   requestCleanup(): void;
   confirmCleanup(): void;
@@ -19,31 +23,37 @@ export interface StorageCleanup {
 export function useStorageCleanup(): StorageCleanup {
   const { t } = useTranslation();
   const { connection } = useAppRuntime().logger;
+  const [groups, setGroups] = useState<ErasableGroup[]>([]);
+  const group = groups[0] ?? null;
+
+  function dismissGroup(): void {
+    setGroups((current) => current.filter((other) => other !== group));
+  }
 
   function getErrorMessage(error: Error): string | undefined {
     return error instanceof LoggerError ? t('device.noResponse') : undefined;
   }
 
-  const listing = useAction((context) => fetchErasableSessions(context, connection), {
+  const listing = useAction((context) => fetchErasableGroups(context, connection), {
     getErrorMessage,
-    onSuccess(sessions) {
-      if (sessions.length > 0) return;
+    onSuccess(fetchedGroups) {
+      setGroups(fetchedGroups);
+      if (fetchedGroups.length > 0) return;
       showToast({ message: t('device.storage.nothingToErase'), tone: 'neutral' });
     },
   });
-  const erasableSessions = listing.data ?? [];
   const erasure = useAction(
-    () => eraseStoredSessions(connection, erasableSessions).finally(listing.reset),
+    () => eraseStoredSessions(connection, group?.sessions ?? []).finally(dismissGroup),
     {
       getErrorMessage,
       onSuccess: () => showToast({ message: t('device.storage.erased'), tone: 'success' }),
     },
   );
   return {
-    erasableSessions,
+    group,
     isErasing: erasure.isPending,
     requestCleanup: () => listing.mutate(),
     confirmCleanup: () => erasure.mutate(),
-    cancelCleanup: listing.reset,
+    cancelCleanup: dismissGroup,
   };
 }

@@ -92,15 +92,16 @@ export function LoggerModals(props: LoggerModalsProps): ReactElement {
 function CleanupDialog({ cleanup }: Pick<LoggerModalsProps, 'cleanup'>): ReactElement {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
-  const sessions = cleanup.erasableSessions;
+  const sessions = cleanup.group?.sessions ?? [];
+  const section = cleanup.group?.kind === 'unusable' ? 'storage.unusable' : 'storage';
   const size = formatBytes(sessions.reduce((sum, session) => sum + session.sizeBytes, 0));
   return (
     <ConfirmDialog
       isVisible={sessions.length > 0}
       isDestructive
       isLoading={cleanup.isErasing}
-      title={t('device.storage.confirmTitle', { count: sessions.length })}
-      message={t('device.storage.confirmMessage', { size })}
+      title={t(`device.${section}.confirmTitle`, { count: sessions.length })}
+      message={t(`device.${section}.confirmMessage`, { size })}
       confirmLabel={t('device.storage.erase')}
       onConfirm={cleanup.confirmCleanup}
       onCancel={cleanup.cancelCleanup}
