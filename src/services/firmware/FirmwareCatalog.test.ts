@@ -57,3 +57,12 @@ it('downloads again when the cached image is damaged', async () => {
 
   expect((await catalog.loadImage(RELEASE)).bytes).toEqual(IMAGE_BYTES);
 });
+
+it('gives the image when the disk is too full to cache it', async () => {
+  const context = await createTestContext();
+  context.fileStore.capacityBytes = 100;
+
+  const image = await new FirmwareCatalog(context, createOnlineApi()).loadImage(RELEASE);
+
+  expect(image.bytes).toEqual(IMAGE_BYTES);
+});

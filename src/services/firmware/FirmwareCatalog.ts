@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
+import { StorageFullError } from '@/adapters/fileStore';
 import { ApiError } from '@/api/apiError';
 import type { FirmwareApi } from '@/api/firmwareApi';
 import type { FirmwareRelease } from '@/api/schemas';
@@ -70,7 +71,10 @@ export class FirmwareCatalog {
 
       assertFirmwareImageSize(release.sizeBytes);
       const image = await readReleaseImage(release, await this.api.downloadImage(release));
-      await fileStore.writeFile(CACHED_IMAGE_PATH, image.bytes);
+      await fileStore.writeFile(CACHED_IMAGE_PATH, image.bytes).catch((error: unknown) => {
+        // Without the cache the update still runs, though not offline.
+        if (!(error instanceof StorageFullError)) throw error;
+      });
       return image;
     });
   }

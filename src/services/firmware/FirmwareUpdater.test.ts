@@ -37,8 +37,7 @@ setUpLoggerHarness((fixture) => ({ harness } = fixture));
 beforeEach(async () => {
   isRecordingManually = false;
   await launchUpdater();
-  await harness.pairLogger();
-  await harness.waitForIdleSync();
+  await harness.pairAndSync();
 });
 
 it('succeeds once the logger has confirmed the new version', async () => {
@@ -83,7 +82,9 @@ describe('preconditions', () => {
   });
 });
 
-describe.each(FIRMWARE_FAULTS)('with the fault %s', (firmwareFault) => {
+const FATAL_FAULTS = FIRMWARE_FAULTS.filter((fault) => fault !== 'uploadDisconnect');
+
+describe.each(FATAL_FAULTS)('with the fault %s', (firmwareFault) => {
   beforeEach(async () => {
     harness.logger.settings.setState({ firmwareFault });
     await runUpdate();
@@ -99,6 +100,57 @@ describe.each(FIRMWARE_FAULTS)('with the fault %s', (firmwareFault) => {
     await runUpdate();
 
     expect(getUpdate()?.outcome).toBe('succeeded');
+  });
+});
+
+it('fails when the bootloader rejects another image of the installed version', async () => {
+  await runUpdate();
+  await harness.waitForIdleSync();
+  harness.logger.settings.setState({ firmwareFault: 'signatureRejected' });
+
+  await runUpdate();
+
+  expect(getUpdate()?.outcome).toBe('failed');
+});
+
+it('succeeds with another image of the installed version', async () => {
+  await runUpdate();
+  await harness.waitForIdleSync();
+
+  await runUpdate();
+
+  expect(getUpdate()?.outcome).toBe('succeeded');
+});
+
+it('continues the upload after a dropped link', async () => {
+  harness.logger.settings.setState({ firmwareFault: 'uploadDisconnect' });
+
+  await runUpdate();
+
+  expect(getUpdate()?.outcome).toBe('succeeded');
+});
+
+describe('when the logger leaves range during the upload', () => {
+  let run: Promise<void>;
+
+  beforeEach(async () => {
+    run = updater.runUpdate(IMAGE);
+    await harness.waitUntil(() => countChunkWrites() === 20);
+    harness.logger.settings.setState({ isInRange: false });
+    await harness.advanceTime(5000);
+  });
+
+  it('fails once the wait for the link has timed out', async () => {
+    await harness.waitForResult(run);
+
+    expect(getUpdate()).toMatchObject({ step: 'send', outcome: 'failed' });
+  });
+
+  it('can be cancelled during the wait', async () => {
+    updater.cancelSending();
+    await harness.advanceTime(1000);
+
+    expect(getUpdate()).toBeNull();
   });
 });
 
@@ -135,14 +187,22 @@ it('confirms at the next launch when the app is killed during the restart', asyn
   expect(harness.logger.firmware.isConfirmed).toBe(true);
 });
 
-it('confirms when a logger returns after the restart has timed out', async () => {
-  const run = updater.runUpdate(IMAGE);
-  await harness.waitUntil(() => getUpdate()?.step === 'restart');
-  harness.logger.settings.setState({ isInRange: false });
-  await harness.waitForResult(run);
+describe('when the restart times out', () => {
+  beforeEach(async () => {
+    const run = updater.runUpdate(IMAGE);
+    await harness.waitUntil(() => getUpdate()?.step === 'restart');
+    harness.logger.settings.setState({ isInRange: false });
+    await harness.waitForResult(run);
+  });
 
-  harness.logger.settings.setState({ isInRange: true });
-  await harness.waitUntil(() => getUpdate()?.outcome !== 'failed');
+  it("fails without a claim about the logger's version", () => {
+    expect(getUpdate()).toMatchObject({ outcome: 'failed', hasRestartTimedOut: true });
+  });
 
-  expect(harness.logger.firmware).toMatchObject({ version: '1.5.0', isConfirmed: true });
+  it('confirms when the logger returns', async () => {
+    harness.logger.settings.setState({ isInRange: true });
+    await harness.waitUntil(() => getUpdate()?.outcome !== 'failed');
+
+    expect(harness.logger.firmware).toMatchObject({ version: '1.5.0', isConfirmed: true });
+  });
 });

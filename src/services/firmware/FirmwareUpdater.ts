@@ -30,6 +30,8 @@ export interface FirmwareUpdate extends PendingFirmwareUpdate, SendProgress {
   step: UpdateStep;
   /** Null while the update runs. */
   outcome: UpdateOutcome | null;
+  /** The logger has not reported since its restart, so its version is unknown. */
+  hasRestartTimedOut?: boolean;
   batteryPct: number;
   /** Null for an update that began before this launch. */
   image: FirmwareImage | null;
@@ -98,7 +100,8 @@ export class FirmwareUpdater {
     await waitForShutdown(connection);
 
     this.applyChanges({ step: 'restart' });
-    this.applyChanges({ outcome: await waitForOutcome(context, connection, update) });
+    const outcome = await waitForOutcome(context, connection, update);
+    this.applyChanges({ outcome: outcome ?? 'failed', hasRestartTimedOut: outcome === null });
   }
 
   /** Without a reply the logger may still be installing, so only a refusal ends the update. */

@@ -1,13 +1,12 @@
 import { deletePendingUpdate, type PendingFirmwareUpdate } from '@/database/firmwareRepository';
 import { LoggerError } from '@/logger/loggerErrors';
 import type { LoggerStatus } from '@/types/logger';
-import { waitForDelay } from '@/utils/steps';
 
 import { isLinkUp, type LoggerConnection } from '../logger/loggerConnection';
 import type { ServiceContext } from '../serviceContext';
 import { compareVersions } from './compareVersions';
+import { pollForResult } from './pollForResult';
 
-const POLL_INTERVAL_MS = 500;
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 const RESTART_TIMEOUT_MS = 90_000;
 
@@ -27,13 +26,16 @@ export async function confirmUpdate(
   try {
     let status = await connection.sendRequest('getStatus', {});
     if (status.serial !== update.serial) return null;
-    if (isNewVersion(status) && !status.isFirmwareConfirmed) {
+    const isOnTrial = isNewVersion(status) && !status.isFirmwareConfirmed;
+    if (isOnTrial) {
       await connection.sendRequest('confirmFirmware', {});
       status = await connection.sendRequest('getStatus', {});
     }
     if (isNewVersion(status) && !status.isFirmwareConfirmed) return null;
     await deletePendingUpdate(database, update.serial);
-    return isNewVersion(status) ? 'succeeded' : 'failed';
+    // When both images have one version, only the trial distinguishes an installation from a revert.
+    const isDistinct = isOnTrial || compareVersions(update.fromVersion, update.toVersion) !== 0;
+    return isNewVersion(status) && isDistinct ? 'succeeded' : 'failed';
   } catch (error) {
     if (error instanceof LoggerError) return null;
     throw error;
@@ -42,24 +44,17 @@ export async function confirmUpdate(
 
 /** Waits until the logger drops the link to swap its images. */
 export async function waitForShutdown(connection: LoggerConnection): Promise<void> {
-  const deadlineMs = Date.now() + SHUTDOWN_TIMEOUT_MS;
-  while (isLinkUp(connection.store.getState().state) && Date.now() < deadlineMs) {
-    await waitForDelay(POLL_INTERVAL_MS);
-  }
+  await pollForResult(() => !isLinkUp(connection.store.getState().state), SHUTDOWN_TIMEOUT_MS);
 }
 
-/** After a timeout the update stays pending, and a later connection can still confirm it. */
-export async function waitForOutcome(
+/** Returns null after a timeout. The update then stays pending for a later connection to confirm. */
+export function waitForOutcome(
   context: ServiceContext,
   connection: LoggerConnection,
   update: PendingFirmwareUpdate,
-): Promise<UpdateOutcome> {
-  const deadlineMs = Date.now() + RESTART_TIMEOUT_MS;
-  while (Date.now() < deadlineMs) {
-    const outcome = await confirmUpdate(context, connection, update);
-    if (outcome) return outcome;
-    await waitForDelay(POLL_INTERVAL_MS);
+): Promise<UpdateOutcome | null> {
+  return pollForResult(() => {
     connection.reconnectNow();
-  }
-  return 'failed';
+    return confirmUpdate(context, connection, update);
+  }, RESTART_TIMEOUT_MS);
 }

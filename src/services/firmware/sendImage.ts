@@ -3,12 +3,16 @@ import { fromByteArray } from 'base64-js';
 import type { FirmwareImage } from '@/formats/firmwareImage';
 import { LoggerError } from '@/logger/loggerErrors';
 
-import type { LoggerConnection } from '../logger/loggerConnection';
+import { isLinkUp, type LoggerConnection } from '../logger/loggerConnection';
+import { pollForResult } from './pollForResult';
 
 const CHUNK_BYTES = 3072;
 /** Erasing the flash slot takes seconds, and so does a chunk at the smallest MTU. */
 const REQUEST_OPTIONS = { timeoutMs: 20_000 };
 const MAX_STALLED_WRITES = 3;
+const MAX_RESUME_COUNT = 5;
+const RECONNECTION_TIMEOUT_MS = 30_000;
+const LINK_FAILURE_CODES: LoggerError['code'][] = ['disconnected', 'writeFailed', 'timeout'];
 
 export interface SendProgress {
   sentBytes: number;
@@ -16,8 +20,35 @@ export interface SendProgress {
   remainingS: number | null;
 }
 
-/** Sends the part of `image` that the logger lacks. Returns early when `signal` is aborted. */
+/** Continues after a dropped link. Returns early when `signal` is aborted. */
 export async function sendImage(
+  connection: LoggerConnection,
+  image: FirmwareImage,
+  signal: AbortSignal,
+  onProgress: (progress: SendProgress) => void,
+): Promise<void> {
+  for (let resumeCount = 0; !signal.aborted; resumeCount++) {
+    try {
+      return await sendMissingChunks(connection, image, signal, onProgress);
+    } catch (error) {
+      const isLinkFailure = error instanceof LoggerError && LINK_FAILURE_CODES.includes(error.code);
+      if (!isLinkFailure || resumeCount === MAX_RESUME_COUNT) throw error;
+      if (!(await waitForLinkOrAbort(connection, signal))) throw error;
+    }
+  }
+}
+
+function waitForLinkOrAbort(
+  connection: LoggerConnection,
+  signal: AbortSignal,
+): Promise<boolean | null> {
+  return pollForResult(() => {
+    connection.reconnectNow();
+    return signal.aborted || isLinkUp(connection.store.getState().state);
+  }, RECONNECTION_TIMEOUT_MS);
+}
+
+async function sendMissingChunks(
   connection: LoggerConnection,
   { bytes, sha256 }: FirmwareImage,
   signal: AbortSignal,

@@ -30,6 +30,7 @@ export function UpdateProgress({ update, installation }: UpdateProgressProps): R
 
   function getMessage(): string {
     if (outcome === 'succeeded') return t('firmware.succeededMessage', { version: toVersion });
+    if (update.hasRestartTimedOut) return t('firmware.restartTimedOutMessage');
     if (outcome === 'failed') return t('firmware.failedMessage', { version: fromVersion });
     if (step !== 'send') return t('firmware.keepOn');
     if (remainingS === null) return t('firmware.keepClose');
