@@ -25,7 +25,7 @@ export async function dragBy(page: Page, element: Locator, offsetX: number, offs
   await page.mouse.up();
 }
 
-/** The mouse stays down until the button shows: a browser would otherwise also click the row. */
+/** Holds the row until `button` shows, as a finger does. */
 export async function swipeToReveal(page: Page, row: Locator, button: Locator) {
   await pressAndMove(page, row, -120, 0);
   await expect(button).toBeAttached();

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -13,7 +13,8 @@ import { Touchable } from './Touchable';
 interface SwipeToDeleteProps {
   /** Called when the revealed button is pressed; the caller asks for confirmation. */
   onDelete: () => void;
-  children: ReactNode;
+  /** The row must ignore presses while `isRevealed`: the end of a swipe can count as one. */
+  children: (isRevealed: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
@@ -50,9 +51,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
       onSwipeableClose={() => setIsRevealed(false)}
       renderRightActions={(_progress, _translation, swipeable) => renderDeleteButton(swipeable)}
     >
-      {children}
-      {/* Keeps the end of a swipe from pressing the row. */}
-      {isRevealed && <Pressable aria-hidden focusable={false} style={StyleSheet.absoluteFill} />}
+      {children(isRevealed)}
     </Swipeable>
   );
 }

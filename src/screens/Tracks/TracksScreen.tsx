@@ -32,7 +32,7 @@ export function TracksScreen(): ReactElement {
             contentContainerStyle={screenStyles.content}
             renderItem={({ item }) => (
               <SwipeToDelete onDelete={() => setTrackToDelete(item)}>
-                <TrackCard track={item} />
+                {(isRevealed) => <TrackCard track={item} ignoresPress={isRevealed} />}
               </SwipeToDelete>
             )}
             ListEmptyComponent={

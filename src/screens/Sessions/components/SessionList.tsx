@@ -20,8 +20,8 @@ import {
 } from '../sessionFilters';
 import { SessionFilterBar } from './SessionFilterBar';
 
-/** One screenful: the first render costs the same for any number of sessions. */
-const INITIAL_ROW_COUNT = 9;
+/** The top of the first screenful; the other rows follow in batches once it is on screen. */
+const INITIAL_ROW_COUNT = 6;
 
 interface SessionListProps {
   sessions: SessionListItem[];
@@ -47,7 +47,7 @@ export function SessionList({ sessions }: SessionListProps): ReactElement {
       ) : (
         <View style={styles.session}>
           <SwipeToDelete onDelete={() => setSessionToDelete(item.session)}>
-            <SessionCard session={item.session} />
+            {(isRevealed) => <SessionCard session={item.session} ignoresPress={isRevealed} />}
           </SwipeToDelete>
         </View>
       ),
@@ -62,7 +62,7 @@ export function SessionList({ sessions }: SessionListProps): ReactElement {
         renderItem={renderRow}
         initialNumToRender={INITIAL_ROW_COUNT}
         maxToRenderPerBatch={4}
-        windowSize={7}
+        windowSize={5}
         contentContainerStyle={styles.content}
         ListEmptyComponent={
           <EmptyState

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { type StoreApi, useStore } from 'zustand';
 
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
@@ -42,25 +43,24 @@ export function SetupEditor({
   const [initialSetup] = useState({ name: track?.name ?? '', layout: initialLayout });
   const [name, setName] = useState(initialSetup.name);
   const [layout, setLayout] = useState(initialSetup.layout);
-  const { progress, unreadableSessionCount, saveSetup, cancelSave } = useSaveSetup(writeSetup);
+  const { isSaving, progress, unreadableSessionCount, saveSetup, cancelSave } =
+    useSaveSetup(writeSetup);
   const isLayoutChanged = track === null || layout !== initialSetup.layout;
   const isChanged = isLayoutChanged || name !== initialSetup.name;
 
-  const hint =
-    progress === null
-      ? t('tracks.setup.saveHint', { count: sessionCount })
-      : t('tracks.setup.saving');
   const footer = (
     <>
       {isLayoutChanged && sessionCount > 0 && (
         <Text variant="footnote" color="secondaryText" align="center">
-          {hint}
+          {isSaving
+            ? t('tracks.setup.saving')
+            : t('tracks.setup.saveHint', { count: sessionCount })}
         </Text>
       )}
-      {isLayoutChanged && progress !== null && <ProgressBar progress={progress} label={hint} />}
+      {isLayoutChanged && isSaving && <SaveProgress progress={progress} />}
       <Button
         label={isChanged || track?.isConfirmed ? t('common.save') : t('tracks.setup.confirm')}
-        isLoading={progress !== null}
+        isLoading={isSaving}
         onPress={() => saveSetup({ name, layout })}
       />
     </>
@@ -68,7 +68,7 @@ export function SetupEditor({
 
   return (
     <StackScreen title={t('tracks.setup.title')} footer={footer}>
-      <View style={[styles.form, progress !== null && styles.locked]}>
+      <View style={[styles.form, isSaving && styles.locked]}>
         <TextField
           label={t('tracks.name')}
           placeholder={getTrackName({ name: '', number: track?.number ?? 0 })}
@@ -85,7 +85,7 @@ export function SetupEditor({
         <LayoutControls layout={layout} session={previewSession} onChange={setLayout} />
         {previewSession && <LapPreview session={previewSession} layout={layout} />}
       </View>
-      <DiscardGuard hasUnsavedChanges={isChanged && progress === null} />
+      <DiscardGuard hasUnsavedChanges={isChanged && !isSaving} />
       <ConfirmDialog
         isVisible={unreadableSessionCount > 0}
         isDestructive
@@ -97,6 +97,11 @@ export function SetupEditor({
       />
     </StackScreen>
   );
+}
+
+function SaveProgress({ progress }: { progress: StoreApi<number> }): ReactElement {
+  const { t } = useTranslation();
+  return <ProgressBar progress={useStore(progress)} label={t('tracks.setup.saving')} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createStore, type StoreApi } from 'zustand';
 
 import { useAction } from '@/hooks/useAction';
 import { useSessionLabels } from '@/hooks/useSessionLabels';
@@ -11,8 +12,10 @@ import { showToast } from '@/stores/toastStore';
 export type SetupWriter = (context: ServiceContext, setup: TrackSetup) => Promise<void>;
 
 interface SetupSaving {
-  /** From 0 to 1 once a save has started; null before, and after a failure. */
-  progress: number | null;
+  /** Stays true after a success, while the screen leaves. */
+  isSaving: boolean;
+  /** From 0 to 1. A store, so that a change renders only the progress bar. */
+  progress: StoreApi<number>;
   /** Above 0 when the save waits for the user to accept the loss of those sessions' laps. */
   unreadableSessionCount: number;
   saveSetup(setup: Omit<TrackSetup, 'onProgress'>): void;
@@ -24,15 +27,12 @@ export function useSaveSetup(writeSetup: SetupWriter): SetupSaving {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getSessionErrorMessage } = useSessionLabels();
-  const [progress, setProgress] = useState(0);
+  const [progress] = useState(() => createStore<number>(() => 0));
   const saving = useAction(
     async (context, setup: TrackSetup) => {
-      setProgress(0);
+      progress.setState(0);
       try {
-        // Whole percents, so that the screen renders 100 times at most.
-        const onProgress = (fraction: number): void =>
-          setProgress(Math.floor(fraction * 100) / 100);
-        await writeSetup(context, { ...setup, onProgress });
+        await writeSetup(context, { ...setup, onProgress: progress.setState });
       } catch (error) {
         if (error instanceof UnreadableSessionsError) return error.sessionIds.length;
         throw error;
@@ -49,7 +49,8 @@ export function useSaveSetup(writeSetup: SetupWriter): SetupSaving {
   }, [isSaved, navigation]);
 
   return {
-    progress: saving.isPending || isSaved ? progress : null,
+    isSaving: saving.isPending || isSaved,
+    progress,
     unreadableSessionCount: saving.data ?? 0,
     saveSetup: saving.mutate,
     cancelSave: saving.reset,

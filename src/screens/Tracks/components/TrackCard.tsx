@@ -19,9 +19,10 @@ const THUMBNAIL_SIZE = 72;
 
 interface TrackCardProps {
   track: TrackListItem;
+  ignoresPress: boolean;
 }
 
-export function TrackCard({ track }: TrackCardProps): ReactElement {
+export function TrackCard({ track, ignoresPress }: TrackCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -30,7 +31,9 @@ export function TrackCard({ track }: TrackCardProps): ReactElement {
   return (
     <Card
       style={styles.card}
-      onPress={() => navigation.navigate('TrackDetail', { trackId: track.id })}
+      onPress={() => {
+        if (!ignoresPress) navigation.navigate('TrackDetail', { trackId: track.id });
+      }}
     >
       <View style={styles.row}>
         <TrackThumbnail outline={track.outline} size={THUMBNAIL_SIZE} />
