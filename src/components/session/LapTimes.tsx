@@ -44,23 +44,41 @@ export function LapTimeLine({ lap, bestLap }: LapTimeLineProps): ReactElement {
   );
 }
 
-export function SectorTimesLine({ lap }: Pick<LapTimeLineProps, 'lap'>): ReactElement {
-  const { formatLapTime } = useFormatters();
-  const width = getSectorCellWidth(lap.sectorTimesMs.length);
+function SectorColumns({ texts }: { texts: string[] }): ReactElement {
+  const width = getSectorCellWidth(texts.length);
   return (
-    <View style={styles.sectorTimes}>
-      {lap.sectorTimesMs.map((timeMs, sectorIndex) => (
+    <View style={styles.sectorColumns}>
+      {texts.map((text, sectorIndex) => (
         <Text
           key={sectorIndex}
           variant="measurementTiny"
-          color="secondaryText"
+          color="neutral"
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={[styles.sectorTime, { width }]}
+          maxFontSizeMultiplier={1.15}
+          style={{ width }}
         >
-          {formatLapTime(timeMs)}
+          {text}
         </Text>
       ))}
+    </View>
+  );
+}
+
+export function SectorTimesLine({ lap }: Pick<LapTimeLineProps, 'lap'>): ReactElement {
+  const { formatLapTime } = useFormatters();
+  return <SectorColumns texts={lap.sectorTimesMs.map((timeMs) => formatLapTime(timeMs))} />;
+}
+
+/** The column headings of the `SectorTimesLine` of `lap`. */
+export function SectorHeadings({ lap }: Pick<LapTimeLineProps, 'lap'>): ReactElement {
+  const { t } = useTranslation();
+  const names = lap.sectorTimesMs.map((_timeMs, index) =>
+    t('sessions.sectorShort', { number: index + 1 }),
+  );
+  return (
+    <View aria-hidden style={styles.headings}>
+      <SectorColumns texts={names} />
     </View>
   );
 }
@@ -85,6 +103,12 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   number: { minWidth: LAP_NUMBER_WIDTH },
   status: { flex: 1, alignItems: 'flex-end', paddingLeft: SPACING.sm },
-  sectorTimes: { flexDirection: 'row', flexWrap: 'wrap', paddingLeft: LAP_NUMBER_WIDTH },
-  sectorTime: { maxWidth: '33%' },
+  // The last column's spare width extends into the row's padding.
+  sectorColumns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginLeft: LAP_NUMBER_WIDTH,
+    marginRight: -SPACING.md,
+  },
+  headings: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

@@ -11,6 +11,7 @@ import { Text } from '@/components/common/Text';
 import { TrackThumbnail } from '@/components/map/TrackThumbnail';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useSessionLabels } from '@/hooks/useSessionLabels';
 import { joinDetails } from '@/i18n/formatters';
 import type { SessionListItem } from '@/services/sessions/sessionOverview';
@@ -21,9 +22,14 @@ interface SessionCardProps {
   session: SessionListItem;
   /** Within one track's list, the day replaces the track's name and outline. */
   isInTrackList?: boolean;
+  ignoresPress?: boolean;
 }
 
-export function SessionCard({ session, isInTrackList = false }: SessionCardProps): ReactElement {
+export function SessionCard({
+  session,
+  isInTrackList = false,
+  ignoresPress = false,
+}: SessionCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDay, formatDuration, formatLapTime, formatTime } = useFormatters();
@@ -37,10 +43,19 @@ export function SessionCard({ session, isInTrackList = false }: SessionCardProps
     lapCount > 0 ? t('common.lapCount', { count: lapCount }) : formatDuration(session.durationS);
   // A no-break space keeps the count on the line of its noun.
   const details = joinDetails([...origin, extent.replace(' ', '\u00a0')]);
+  // Beside a thumbnail, a narrow screen has no width for two columns of text.
+  const isStacked = useIsNarrow() && !isInTrackList;
+  const bestLapTime = (
+    <Text variant="measurement" color={bestLapMs === null ? 'secondaryText' : 'text'}>
+      {bestLapMs === null ? NO_VALUE : formatLapTime(bestLapMs)}
+    </Text>
+  );
   return (
     <Card
       style={[styles.card, isInTrackList && styles.cardWithoutThumbnail]}
-      onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
+      onPress={() => {
+        if (!ignoresPress) navigation.navigate('SessionDetail', { sessionId: session.id });
+      }}
     >
       {!isInTrackList && (
         <TrackThumbnail outline={track?.outline ?? session.routeOutline} size={THUMBNAIL_SIZE} />
@@ -50,16 +65,20 @@ export function SessionCard({ session, isInTrackList = false }: SessionCardProps
           <Text variant="bodyStrong" numberOfLines={2} style={styles.mainText}>
             {isInTrackList ? formatDay(startedAtMs) : getTrackName(track)}
           </Text>
-          <Text variant="measurement" color={bestLapMs === null ? 'secondaryText' : 'text'}>
-            {bestLapMs === null ? NO_VALUE : formatLapTime(bestLapMs)}
-          </Text>
+          {!isStacked && bestLapTime}
         </View>
         <View style={styles.line}>
           <Text variant="footnote" color="secondaryText" numberOfLines={3} style={styles.mainText}>
             {details}
           </Text>
-          <SessionStatus session={session} />
+          {!isStacked && <SessionStatus session={session} />}
         </View>
+        {isStacked && (
+          <View style={styles.line}>
+            {bestLapTime}
+            <SessionStatus session={session} />
+          </View>
+        )}
       </View>
     </Card>
   );

@@ -10,6 +10,7 @@ import type { GeoPoint } from '@/types/geo';
 import type { MapLabel, MapScene } from '@/types/map';
 
 export const TRACK_MAP_STYLE = { height: 260 };
+const ANCHOR_FRACTIONS = [0.5, 0.33, 0.67, 0.16, 0.84];
 
 /** Returns the track with its timing lines, and each sector in the colour of `getColor`. */
 export function createSectorScene(
@@ -39,9 +40,12 @@ export function getAlternatingSectorColor(sectorIndex: number): string {
   return sectorIndex % 2 === 0 ? MAP_COLORS.line : MAP_COLORS.sectorLine;
 }
 
-export function listSectorMidpoints(layout: TrackLayout): GeoPoint[] {
+/** Returns, for each sector, the points that its label can attach to, the midpoint first. */
+export function listSectorAnchors(layout: TrackLayout): GeoPoint[][] {
   return getSectorRanges(layout).map(({ startM, endM }) =>
-    getPointAtDistance(layout, (startM + endM) / 2),
+    ANCHOR_FRACTIONS.map((fraction) =>
+      getPointAtDistance(layout, startM + fraction * (endM - startM)),
+    ),
   );
 }
 

@@ -9,12 +9,12 @@ import { computeDistanceM } from '@/analysis/geo/localFrame';
 import { findNearestTrackDistance, getPointAtDistance } from '@/analysis/track/trackGeometry';
 import { MapChip } from '@/components/map/MapChip';
 import { TrackMap } from '@/components/map/TrackMap';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { LapTrace, TracePoint, TrackRange } from '@/types/analysis';
 import type { Comparison } from '@/types/comparison';
 import type { GeoPoint } from '@/types/geo';
 import type { MapMarker } from '@/types/map';
 
-import { useIsNarrow } from '../hooks/useIsNarrow';
 import type { LinkedCursor } from '../hooks/useLinkedCursor';
 import { DRAWING_ORDER, LAP_MAP_COLORS } from '../lapColors';
 import {

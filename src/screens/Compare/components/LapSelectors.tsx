@@ -7,6 +7,7 @@ import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useSessionLabels } from '@/hooks/useSessionLabels';
 import { useTheme } from '@/hooks/useTheme';
 import { joinDetails } from '@/i18n/formatters';
@@ -15,7 +16,6 @@ import type { Session } from '@/types/session';
 import { formatHandle } from '@/utils/handle';
 import { createLapPair } from '@/utils/lapPair';
 
-import { useIsNarrow } from '../hooks/useIsNarrow';
 import { SideBadge } from './SideBadge';
 
 interface LapSelectorsProps {

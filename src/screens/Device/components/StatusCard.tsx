@@ -1,12 +1,13 @@
 import { type ReactElement, useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Divider } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import type { Tone } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTheme } from '@/hooks/useTheme';
 import { joinDetails } from '@/i18n/formatters';
 import type { LoggerReadiness } from '@/services/logger/loggerReadiness';
@@ -16,8 +17,6 @@ import { LoggerDrawing } from './LoggerDrawing';
 import { StatusMeters } from './StatusMeters';
 
 const AGE_REFRESH_INTERVAL_MS = 30_000;
-/** On a narrower screen the status line needs the drawing's width. */
-const MIN_WIDTH_FOR_DRAWING = 350;
 
 const READINESS_TONES: Record<LoggerReadiness, Tone> = {
   ready: 'success',
@@ -39,7 +38,7 @@ interface StatusCardProps {
 export function StatusCard({ logger, readiness }: StatusCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const isStale = readiness === 'disconnected';
   const tone = READINESS_TONES[readiness];
   const age = useAge(logger.lastSeenAtMs);
@@ -62,7 +61,7 @@ export function StatusCard({ logger, readiness }: StatusCardProps): ReactElement
             ])}
           </Text>
         </View>
-        {width / fontScale >= MIN_WIDTH_FOR_DRAWING && (
+        {!isNarrow && (
           <LoggerDrawing
             width={68}
             statusLight={isStale ? 'raisedFill' : tone}

@@ -27,6 +27,11 @@ interface Meter {
   color: ColorName;
 }
 
+function getStorageColor(storageUsedPct: number): ColorName {
+  if (storageUsedPct >= 100) return 'danger';
+  return storageUsedPct >= NEARLY_FULL_STORAGE_PCT ? 'warning' : 'lapA';
+}
+
 export function StatusMeters({ status, isStale }: StatusMetersProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
@@ -51,7 +56,7 @@ export function StatusMeters({ status, isStale }: StatusMetersProps): ReactEleme
       value: storageUsedPct,
       maxValue: 100,
       unit: '%',
-      color: storageUsedPct >= NEARLY_FULL_STORAGE_PCT ? 'warning' : 'lapA',
+      color: getStorageColor(storageUsedPct),
     },
   ];
   return (

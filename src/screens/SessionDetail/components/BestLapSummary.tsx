@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { computeConsistencyMs, computeIdealLapMs } from '@/analysis/scoring/lapStatistics';
 import { Badge } from '@/components/common/Badge';
-import { NO_VALUE, Stat } from '@/components/common/Stat';
+import { NO_VALUE } from '@/components/common/Stat';
 import { Text } from '@/components/common/Text';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -21,24 +21,29 @@ export function BestLapSummary({ scoring }: BestLapSummaryProps): ReactElement {
   const idealLapMs = computeIdealLapMs(scoring.laps);
   const consistencyMs = computeConsistencyMs(scoring.laps);
   return (
-    <View style={styles.summary}>
-      <Stat
-        variant="measurementHero"
-        label={t('sessions.detail.bestLap')}
-        value={scoring.bestLap ? formatLapTime(scoring.bestLap.timeMs) : NO_VALUE}
-      />
-      <View style={styles.details}>
+    <View>
+      <View style={styles.line}>
+        <Text variant="caption" color="secondaryText">
+          {t('sessions.detail.bestLap')}
+        </Text>
         <StandingBadge scoring={scoring} />
-        {idealLapMs !== null && (
-          <Text variant="footnote" color="secondaryText" align="right">
-            {t('sessions.detail.idealLap', { time: formatLapTime(idealLapMs) })}
-          </Text>
-        )}
-        {consistencyMs !== null && (
-          <Text variant="footnote" color="secondaryText" align="right">
-            {t('sessions.detail.consistency', { spread: formatSeconds(consistencyMs) })}
-          </Text>
-        )}
+      </View>
+      <View style={styles.line}>
+        <Text variant="measurementHero">
+          {scoring.bestLap ? formatLapTime(scoring.bestLap.timeMs) : NO_VALUE}
+        </Text>
+        <View style={styles.details}>
+          {idealLapMs !== null && (
+            <Text variant="footnote" color="secondaryText" align="right">
+              {t('sessions.detail.idealLap', { time: formatLapTime(idealLapMs) })}
+            </Text>
+          )}
+          {consistencyMs !== null && (
+            <Text variant="footnote" color="secondaryText" align="right">
+              {t('sessions.detail.consistency', { spread: formatSeconds(consistencyMs) })}
+            </Text>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -63,6 +68,11 @@ function StandingBadge({ scoring }: BestLapSummaryProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
-  details: { flexShrink: 1, alignItems: 'flex-end', gap: 2, paddingBottom: SPACING.xs },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  details: { flex: 1, gap: 2 },
 });

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { classifySectorDelta } from '@/analysis/scoring/lapStatistics';
-import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { getSectorCellWidth } from '@/components/session/LapTimes';
@@ -19,6 +22,7 @@ import type { SessionScoring } from '@/services/sessions/sessionScoring';
 import type { Lap, LapChoice } from '@/types/session';
 
 import { getCompareParams, getSectorDeltaMs } from '../lapSelection';
+import { ActionTile, ActionTileRow } from './ActionTile';
 
 interface LapDetailsProps {
   scoring: SessionScoring;
@@ -56,7 +60,6 @@ export function LapDetails({
   );
   const decision = scoring.session.source === 'own' ? getAvailableDecision(lap) : null;
   const cellWidth = getSectorCellWidth(lap.sectorTimesMs.length);
-  const buttonProps = { variant: 'plain', size: 'small' } as const;
   return (
     <View style={styles.details}>
       <View style={styles.cells}>
@@ -74,28 +77,28 @@ export function LapDetails({
       <Text variant="footnote" color="neutral" style={styles.explanation}>
         {lap.invalidReason ? t(`sessions.invalidExplanation.${lap.invalidReason}`) : caption}
       </Text>
-      <View style={styles.buttons}>
-        <Button
-          {...buttonProps}
+      <ActionTileRow>
+        <ActionTile
+          icon={GitCompareArrows}
           label={t('sessions.laps.compare')}
           isDisabled={!hasRecording}
           onPress={() => navigation.navigate('Compare', getCompareParams(scoring, lap))}
         />
-        <Button
-          {...buttonProps}
+        <ActionTile
+          icon={Play}
           label={t('sessions.laps.replay')}
           isDisabled={!hasRecording}
           onPress={() => navigation.navigate('Replay', { sessionId: lap.sessionId, lapId: lap.id })}
         />
         {decision && (
-          <Button
-            {...buttonProps}
+          <ActionTile
+            icon={decision === 'exclude' ? CircleSlash : CircleCheck}
             label={t(`sessions.laps.${decision}`)}
             isDisabled={decisionChange.isPending}
             onPress={() => decisionChange.mutate(decision)}
           />
         )}
-      </View>
+      </ActionTileRow>
     </View>
   );
 }
@@ -125,8 +128,8 @@ function SectorCell({ number, timeMs, deltaMs, onPress }: SectorCellProps): Reac
 }
 
 const useStyles = createStyleHook((colors) => ({
-  details: { paddingHorizontal: SPACING.xs },
-  cells: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACING.sm },
+  details: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
   cellSlot: { padding: 2 },
   cell: {
     alignItems: 'center',
@@ -134,6 +137,5 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADIUS.sm,
     backgroundColor: colors.card,
   },
-  explanation: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap' },
+  explanation: { paddingHorizontal: SPACING.xs },
 }));

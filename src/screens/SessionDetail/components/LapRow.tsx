@@ -1,10 +1,10 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useListRowStyles } from '@/components/common/listRowStyles';
 import { Touchable } from '@/components/common/Touchable';
-import { LapTimeLine, SectorTimesLine } from '@/components/session/LapTimes';
-import { RADIUS, SPACING } from '@/constants/layout';
-import { createStyleHook } from '@/hooks/useTheme';
+import { LapTimeLine, SectorHeadings, SectorTimesLine } from '@/components/session/LapTimes';
+import { SPACING } from '@/constants/layout';
 import type { Lap } from '@/types/session';
 
 interface LapRowProps {
@@ -28,34 +28,27 @@ export const LapRow = memo(function LapRow({
   details,
   onSelect,
 }: LapRowProps): ReactElement {
-  const styles = useStyles();
+  const rowStyles = useListRowStyles();
   return (
-    <View
-      style={[
-        styles.row,
-        isFirst && styles.firstRow,
-        isLast && styles.lastRow,
-        isSelected && styles.selectedRow,
-      ]}
-    >
-      <Touchable aria-selected={isSelected} onPress={() => onSelect(lap.id)} style={styles.times}>
-        <LapTimeLine lap={lap} bestLap={bestLap} />
-        {!details && <SectorTimesLine lap={lap} />}
-      </Touchable>
-      {details}
-    </View>
+    <>
+      {isFirst && (
+        <View style={[rowStyles.row, rowStyles.firstRow]}>
+          <SectorHeadings lap={lap} />
+        </View>
+      )}
+      <View
+        style={[rowStyles.row, isLast && rowStyles.lastRow, isSelected && rowStyles.selectedRow]}
+      >
+        <Touchable aria-selected={isSelected} onPress={() => onSelect(lap.id)} style={styles.times}>
+          <LapTimeLine lap={lap} bestLap={bestLap} />
+          {!details && <SectorTimesLine lap={lap} />}
+        </Touchable>
+        {details}
+      </View>
+    </>
   );
 });
 
-const useStyles = createStyleHook((colors) => ({
-  row: {
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  firstRow: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.md, borderTopRightRadius: RADIUS.md },
-  lastRow: { borderBottomLeftRadius: RADIUS.md, borderBottomRightRadius: RADIUS.md },
-  selectedRow: { backgroundColor: colors.accentBackground },
+const styles = StyleSheet.create({
   times: { paddingHorizontal: SPACING.lg, paddingVertical: 10 },
-}));
+});

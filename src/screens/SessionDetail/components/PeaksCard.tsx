@@ -7,6 +7,7 @@ import { SectionHeader } from '@/components/common/SectionHeader';
 import { Stat } from '@/components/common/Stat';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Session } from '@/types/session';
 
 interface PeaksCardProps {
@@ -16,6 +17,7 @@ interface PeaksCardProps {
 export function PeaksCard({ session }: PeaksCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatAngle, formatDuration, formatGForce, formatSpeed } = useFormatters();
+  const cellWidth = useIsNarrow() ? '50%' : '33.3%';
   const { peaks } = session;
   const entries = [
     ['topSpeed', peaks.topSpeedKmh, formatSpeed],
@@ -32,7 +34,7 @@ export function PeaksCard({ session }: PeaksCardProps): ReactElement {
         {entries.map(
           ([name, value, formatValue]) =>
             value !== null && (
-              <View key={name} style={styles.cell}>
+              <View key={name} style={{ width: cellWidth }}>
                 <Stat
                   variant="measurement"
                   label={t(`sessions.peaks.${name}`)}
@@ -48,5 +50,4 @@ export function PeaksCard({ session }: PeaksCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.lg, paddingRight: SPACING.sm },
-  cell: { minWidth: '33.3%', paddingRight: SPACING.sm },
 });

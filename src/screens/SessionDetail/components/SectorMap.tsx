@@ -14,7 +14,7 @@ import { TrackMap } from '@/components/map/TrackMap';
 import {
   createSectorScene,
   createTurnLabels,
-  listSectorMidpoints,
+  listSectorAnchors,
   TRACK_MAP_STYLE,
 } from '@/components/session/trackScene';
 import { MAP_COLORS } from '@/constants/mapColors';
@@ -26,6 +26,10 @@ import type { MapScene } from '@/types/map';
 import type { Lap } from '@/types/session';
 
 import { getSectorDeltaMs } from '../lapSelection';
+
+/** The labels of more sectors need free space above and below the track. */
+const MAX_REGULAR_SECTOR_COUNT = 6;
+const TALL_MAP_STYLE = { height: 340 };
 
 interface SectorMapProps {
   scoring: SessionScoring;
@@ -60,7 +64,7 @@ export function SectorMap({
       isInScrollView
       scene={scene}
       accessibilityLabel={t('sessions.detail.mapLabel', { number: lap.number })}
-      style={TRACK_MAP_STYLE}
+      style={lap.sectorTimesMs.length > MAX_REGULAR_SECTOR_COUNT ? TALL_MAP_STYLE : TRACK_MAP_STYLE}
       legend={<MapChip icon={ChevronsUpDown} label={caption} onPress={onCaptionPress} />}
       onPress={handleMapPress}
       onLabelPress={(id) => onSectorPress(Number(id))}
@@ -73,7 +77,7 @@ function useSectorScene(scoring: SessionScoring, layout: TrackLayout, lap: Lap):
   const { t } = useTranslation();
   const { formatDelta, formatLapTime } = useFormatters();
   return useMemo(() => {
-    const sectorLabels = listSectorMidpoints(layout).map((anchor, sectorIndex) => {
+    const sectorLabels = listSectorAnchors(layout).map((anchors, sectorIndex) => {
       const number = sectorIndex + 1;
       const deltaMs = getSectorDeltaMs(scoring, lap, sectorIndex);
       const value =
@@ -82,7 +86,8 @@ function useSectorScene(scoring: SessionScoring, layout: TrackLayout, lap: Lap):
           : formatDelta(deltaMs);
       return {
         id: String(sectorIndex),
-        anchor,
+        anchor: anchors[0]!,
+        alternativeAnchors: anchors.slice(1),
         text: `${t('sessions.sectorShort', { number })} ${value}`,
         color: deltaMs === null ? MAP_COLORS.caption : MAP_COLORS[classifySectorDelta(deltaMs)],
         accessibilityLabel: t('sessions.sector.label', { number, value }),

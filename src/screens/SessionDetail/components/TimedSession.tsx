@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -22,9 +22,6 @@ import { SessionFooter } from './SessionFooter';
 import { SourceNotices, TrackNotice } from './SessionNotices';
 import { TipList } from './TipList';
 
-/** The table starts below the first screenful, so its other rows render after the screen opens. */
-const INITIAL_LAP_COUNT = 3;
-
 interface TimedSessionProps {
   scoring: SessionScoring;
   layout: TrackLayout;
@@ -44,6 +41,8 @@ export function TimedSession({
   const [chosenLapId, setChosenLapId] = useState<string | null>(null);
   const [openSectorIndex, setOpenSectorIndex] = useState<number | null>(null);
   const [isPickingLap, setIsPickingLap] = useState(false);
+  // The first render holds only the best lap, the map and the actions, so the screen opens fast.
+  const isFullyRendered = useDeferredValue(true, false);
   const chosenLap = laps.find(({ id }) => id === chosenLapId);
   const lap = chosenLap ?? defaultLap;
   const caption = referenceLap
@@ -66,15 +65,19 @@ export function TimedSession({
         lap={chosenLap ?? bestLap ?? defaultLap}
         isDisabled={fileFault !== null}
       />
-      <TrackNotice scoring={scoring} fileFault={fileFault} />
-      <TipList scoring={scoring} />
-      <SectionHeader
-        title={t('sessions.laps.title')}
-        detail={t('sessions.laps.validCount', {
-          valid: laps.filter(({ invalidReason }) => invalidReason === null).length,
-          total: laps.length,
-        })}
-      />
+      {isFullyRendered && (
+        <>
+          <TipList scoring={scoring} />
+          <TrackNotice scoring={scoring} fileFault={fileFault} />
+          <SectionHeader
+            title={t('sessions.laps.title')}
+            detail={t('sessions.laps.validCount', {
+              valid: laps.filter(({ invalidReason }) => invalidReason === null).length,
+              total: laps.length,
+            })}
+          />
+        </>
+      )}
     </View>
   );
 
@@ -90,11 +93,12 @@ export function TimedSession({
   return (
     <>
       <FlatList
-        data={laps}
-        initialNumToRender={INITIAL_LAP_COUNT}
+        data={isFullyRendered ? laps : []}
         contentContainerStyle={[screenStyles.content, styles.content]}
         ListHeaderComponent={header}
-        ListFooterComponent={<SessionFooter session={session} onEditNote={onEditNote} />}
+        ListFooterComponent={
+          isFullyRendered ? <SessionFooter session={session} onEditNote={onEditNote} /> : null
+        }
         ListFooterComponentStyle={styles.footer}
         renderItem={({ item, index }) => (
           <LapRow

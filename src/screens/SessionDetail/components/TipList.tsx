@@ -77,50 +77,53 @@ function TipRow({ scoring, tip }: TipRowProps): ReactElement {
 
   return (
     <Touchable onPress={openCompare} style={styles.row}>
-      <View style={styles.sectorTile}>
-        <Text variant="measurementSmall" color="accent" maxFontSizeMultiplier={1.2}>
-          {t('sessions.sectorShort', { number: tip.sectorIndex + 1 })}
-        </Text>
-      </View>
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{t(`tips.action.${tip.kind}`, values)}</Text>
-        <Text variant="footnote" color="secondaryText">
-          {t(`tips.reason.${tip.kind}`, values)}
-        </Text>
-        <View style={styles.figures}>
-          <Badge tone="success" label={t('tips.worth', { time: formatSeconds(tip.gainMs) })} />
-          <Text variant="footnote" color="secondaryText">
-            {t('tips.frequency', { affected: tip.affectedLapCount, count: tip.consideredLapCount })}
+      <View style={styles.titleLine}>
+        <View style={styles.sectorTile}>
+          <Text variant="measurementSmall" color="accent" maxFontSizeMultiplier={1.2}>
+            {t('sessions.sectorShort', { number: tip.sectorIndex + 1 })}
           </Text>
         </View>
+        <Text variant="bodyStrong" style={styles.title}>
+          {t(`tips.action.${tip.kind}`, values)}
+        </Text>
+        <ChevronRight size={18} color={colors.secondaryText} style={styles.chevron} />
       </View>
-      <ChevronRight size={18} color={colors.secondaryText} style={styles.chevron} />
+      <Text variant="footnote" color="secondaryText">
+        {t(`tips.reason.${tip.kind}`, values)}
+      </Text>
+      <View style={styles.figures}>
+        <Badge tone="success" label={t('tips.worth', { time: formatSeconds(tip.gainMs) })} />
+        <Text variant="footnote" color="secondaryText">
+          {t('tips.frequency', { affected: tip.affectedLapCount, count: tip.consideredLapCount })}
+        </Text>
+      </View>
     </Touchable>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
   row: {
-    flexDirection: 'row',
-    gap: SPACING.md,
+    gap: 6,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   sectorTile: {
-    width: 36,
-    height: 36,
+    minWidth: 32,
+    height: 28,
+    paddingHorizontal: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.sm,
     backgroundColor: colors.accentBackground,
   },
-  texts: { flex: 1, gap: 2 },
+  title: { flex: 1 },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
-    marginTop: SPACING.xs,
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
   },
-  chevron: { alignSelf: 'center', marginHorizontal: -SPACING.xs },
+  chevron: { marginHorizontal: -SPACING.xs },
 }));

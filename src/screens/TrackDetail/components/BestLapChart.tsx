@@ -85,10 +85,13 @@ function BestLapPlot({ bests }: { bests: SessionBest[] }): ReactElement {
   const plotProps = useMemo(() => {
     const isOneDay = bests[lastIndex]!.startedAtMs - bests[0]!.startedAtMs < MAX_TRACK_DAY_MS;
     const formatStart = isOneDay ? formatTime : formatShortDate;
-    const xAxis: ChartAxis = {
-      ticks: [...new Set([0, Math.floor(lastIndex / 2), lastIndex])],
-      formatTick: (index) => formatStart(bests[index]!.startedAtMs),
-    };
+    const formatTick = (index: number): string => formatStart(bests[index]!.startedAtMs);
+    const labels = [0, Math.floor(lastIndex / 2), lastIndex].map(formatTick);
+    // Each label stands once, at the first session that has it.
+    const ticks = [...new Set(labels)].map((label) =>
+      bests.findIndex((_best, index) => formatTick(index) === label),
+    );
+    const xAxis: ChartAxis = { ticks, formatTick };
     const yAxis: ChartAxis = {
       minSpan: MIN_TIME_SPAN_MS,
       formatTick: (timeMs) => formatLapTime(timeMs, 1),

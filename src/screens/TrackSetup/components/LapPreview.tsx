@@ -9,7 +9,7 @@ import { Notice } from '@/components/common/Notice';
 import { QueryView } from '@/components/common/QueryView';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { Text } from '@/components/common/Text';
-import { LapTimeLine, SectorTimesLine } from '@/components/session/LapTimes';
+import { LapTimeLine, SectorHeadings, SectorTimesLine } from '@/components/session/LapTimes';
 import { DISABLED_OPACITY, SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSessionLabels } from '@/hooks/useSessionLabels';
@@ -60,6 +60,7 @@ function PreviewTable({ laps }: { laps: ScoredLap[] }): ReactElement {
   }
   return (
     <ListCard>
+      <SectorHeadings lap={laps[0]!} />
       {laps.slice(0, MAX_LAP_COUNT).map((lap) => (
         <View key={lap.number} accessible style={styles.row}>
           <LapTimeLine lap={lap} bestLap={bestLap} />
