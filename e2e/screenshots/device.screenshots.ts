@@ -76,6 +76,7 @@ test('status', async ({ app, t }) => {
   await captureWithText(app, 'recording', t('device.advice.recording'));
   await app.getButton(t('device.sync.syncNow')).click();
   await captureWithText(app, 'sync-refused', t('device.sync.moving'));
+  await app.getText(t('device.sync.moving')).click();
   await app.getButton(t('common.moreActions')).click();
   await captureWithText(app, 'menu', t('device.storage.freeUpDescription'));
   await app.getButton(t('device.unpair.action')).click();

@@ -3,7 +3,7 @@ import type { Seed } from '@dev/seed/applySeed';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { captureScreenshots, type ScreenshotSettings } from './screenshots';
+import { captureScreenshots, type ScreenshotSettings, waitForPaint } from './screenshots';
 
 /** Seeding takes as long as the seed is large, so the test's own timeout bounds a launch. */
 const LAUNCH_TIMEOUT_MS = 0;
@@ -95,6 +95,7 @@ export class AppDriver {
   async rotateScreen() {
     const { width, height } = this.page.viewportSize()!;
     await this.page.setViewportSize({ width: height, height: width });
+    await this.page.evaluate(waitForPaint);
   }
 
   /** Writes screenshots/<project>/<name>-<colour scheme>.png. */

@@ -18,7 +18,7 @@ export async function captureScreenshots(page: Page, name: string, settings: Scr
   await page.emulateMedia({ colorScheme: 'light' });
 }
 
-async function waitForPaint() {
+export async function waitForPaint() {
   await document.fonts.ready;
   for (let frameIndex = 0; frameIndex < 3; frameIndex++) await new Promise(requestAnimationFrame);
 }

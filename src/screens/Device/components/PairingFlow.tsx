@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { useAction } from '@/hooks/useAction';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
 
+import { formatSerial } from '../formatSerial';
 import { useBluetoothProblem } from '../hooks/useBluetoothProblem';
 import { PairingIllustration } from './PairingIllustration';
 import { ScanList } from './ScanList';
@@ -48,8 +49,7 @@ export function PairingFlow(): ReactElement {
     const retryAction = { label: t('common.tryAgain'), onPress: startScan };
     return <EmptyState {...bluetoothProblem} tone="warning" secondaryAction={retryAction} />;
   }
-  // A non-breaking hyphen keeps the serial on one line of a title.
-  const serial = selectedLogger?.serial.replace('-', '\u2011') ?? '';
+  const serial = formatSerial(selectedLogger?.serial ?? '');
   if (selectedLogger && phase === 'pairing') {
     return (
       <EmptyState

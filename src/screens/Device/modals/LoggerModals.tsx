@@ -12,6 +12,7 @@ import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAssignedVehicleId, useLoggerConnection } from '@/hooks/useLogger';
 
+import { formatSerial } from '../formatSerial';
 import type { StorageCleanup } from '../hooks/useStorageCleanup';
 
 export type LoggerModal = 'menu' | 'vehicle' | 'unpair';
@@ -75,7 +76,7 @@ export function LoggerModals(props: LoggerModalsProps): ReactElement {
       <ConfirmDialog
         isVisible={openModal === 'unpair'}
         isDestructive
-        title={t('device.unpair.title', { serial })}
+        title={t('device.unpair.title', { serial: formatSerial(serial) })}
         message={t('device.unpair.message')}
         confirmLabel={t('device.unpair.action')}
         onConfirm={() => {
