@@ -74,6 +74,14 @@ describe('preconditions', () => {
     await expect(runUpdate()).rejects.toMatchObject({ code: 'syncing' });
   });
 
+  it('waits for a sync that ends within 1 s', async () => {
+    setTimeout(harness.runtime.connection.beginActivity('syncing'), 1000);
+
+    await runUpdate();
+
+    expect(getUpdate()?.outcome).toBe('succeeded');
+  });
+
   it('refuses without a link', async () => {
     harness.logger.settings.setState({ isInRange: false });
     await harness.waitUntil(() => harness.state === 'disconnected');

@@ -1,8 +1,11 @@
 import type { LoggerStatus } from '@/types/logger';
 
 import { isLinkUp, type LoggerConnection } from '../logger/loggerConnection';
+import { pollForResult } from './pollForResult';
 
 export const MIN_UPDATE_BATTERY_PCT = 30;
+/** Every new link starts a sync, which ends within this time when there is nothing to download. */
+const SYNC_WAIT_TIMEOUT_MS = 3000;
 
 export class UpdateRefusedError extends Error {
   constructor(
@@ -27,6 +30,8 @@ export async function fetchStatusForUpdate(
   if (isRecordingManually || status.recordingSid !== null) {
     throw new UpdateRefusedError('recording');
   }
-  if (connection.store.getState().state === 'syncing') throw new UpdateRefusedError('syncing');
+  const isSyncIdle = (): boolean => connection.store.getState().state !== 'syncing';
+  if (!isSyncIdle()) await pollForResult(isSyncIdle, SYNC_WAIT_TIMEOUT_MS);
+  if (!isSyncIdle()) throw new UpdateRefusedError('syncing');
   return status;
 }
