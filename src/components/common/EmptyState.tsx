@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 import { Button } from './Button';
 import { CircuitIllustration } from './CircuitIllustration';
@@ -38,24 +39,32 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
+  // In landscape the height is needed for the message and its actions.
+  const isLandscape = useIsLandscape();
   return (
-    <View style={styles.container}>
-      <View style={styles.illustration}>
-        {illustration ??
-          (tone ? (
-            <IconTile icon={icon} tone={tone} size={72} />
-          ) : (
-            <CircuitIllustration icon={icon} />
-          ))}
-      </View>
+    <View style={[styles.container, isLandscape && styles.landscapeContainer]}>
+      {!isLandscape && (
+        <View style={styles.illustration}>
+          {illustration ??
+            (tone ? (
+              <IconTile icon={icon} tone={tone} size={72} />
+            ) : (
+              <CircuitIllustration icon={icon} />
+            ))}
+        </View>
+      )}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
-      <Text color="secondaryText" align="center" style={styles.message}>
+      <Text
+        color="secondaryText"
+        align="center"
+        style={isLandscape ? styles.landscapeMessage : styles.message}
+      >
         {message}
       </Text>
       {(action ?? secondaryAction) && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, isLandscape && styles.landscapeActions]}>
           {action && <Button {...action} />}
           {secondaryAction && <Button variant="plain" {...secondaryAction} />}
         </View>
@@ -76,4 +85,7 @@ const styles = StyleSheet.create({
   illustration: { marginBottom: SPACING.md },
   message: { maxWidth: 320 },
   actions: { minWidth: 232, gap: SPACING.xs, marginTop: SPACING.lg },
+  landscapeContainer: { paddingVertical: 0 },
+  landscapeMessage: { maxWidth: 480 },
+  landscapeActions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -10,7 +10,7 @@ const MAX_TESTED_POINT_COUNT = 200;
 const OBSTACLE_CLEARANCE_PT = 12;
 /** North stays up unless a quarter turn magnifies the scene by this factor. */
 const MIN_ROTATION_GAIN = 1.2;
-const ZOOM_OUT_FACTORS = range(1, 1.5, 0.05);
+const ZOOM_OUT_FACTORS = range(1, 1.75, 0.05);
 /** Fractions of the free space on each axis, nearest to the centre first. */
 const SHIFTS = [0, -0.5, 0.5, -1, 1]
   .flatMap((x, _, fractions) => fractions.map((y) => ({ x, y })))

@@ -9,6 +9,7 @@ import { computeDistanceM } from '@/analysis/geo/localFrame';
 import { findNearestTrackDistance, getPointAtDistance } from '@/analysis/track/trackGeometry';
 import { MapChip } from '@/components/map/MapChip';
 import { TrackMap } from '@/components/map/TrackMap';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { LapTrace, TracePoint, TrackRange } from '@/types/analysis';
 import type { Comparison } from '@/types/comparison';
@@ -58,6 +59,7 @@ export function CompareMap({
 }: CompareMapProps): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
+  const isLandscape = useIsLandscape();
   const { layout, traces } = comparison;
   const { positions, playback, seekToDistance, openPlayback } = linkedCursor;
   const trackScene = useMemo(() => createTrackScene(layout), [layout]);
@@ -100,7 +102,7 @@ export function CompareMap({
         <MapChip
           icon={Play}
           label={t('chart.play')}
-          isIconOnly={isFocused || isNarrow}
+          isIconOnly={isFocused || isNarrow || isLandscape}
           onPress={openPlayback}
         />
       )}
