@@ -47,6 +47,7 @@ test('whole lap, focus, picker and playback', async ({ app, page, t }) => {
 
   await compare.getSegmentChip(t('compare.turn', { number: 1 })).click();
   await page.getByRole('radio', { name: t('chart.metric.speedKmh') }).click();
+  await compare.scrubTo(0.6);
   await compare.getSelector('a').scrollIntoViewIfNeeded();
   await app.captureScreen('compare-corner');
 

@@ -172,7 +172,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     pointerEvents: 'none',
   },
-  slot: { position: 'absolute', maxWidth: '80%', pointerEvents: 'box-none' },
+  slot: { position: 'absolute', maxWidth: '88%', pointerEvents: 'box-none' },
   topLeft: { top: SPACING.sm, left: SPACING.sm },
   topRight: { top: SPACING.sm, right: SPACING.sm },
   secondRow: { top: 52 },
