@@ -50,7 +50,8 @@ export function SpeedTraceChart({ trace }: SpeedTraceChartProps): ReactElement {
         <Text variant="measurementTiny" color="lapA">
           {joinDetails([
             speedDisplay.formatWithUnit(interpolateSeries(series[0], elapsedMs)),
-            formatSeconds(elapsedMs),
+            // A run's result is rounded to whole milliseconds before it is formatted.
+            formatSeconds(Math.round(elapsedMs)),
           ])}
         </Text>
       )}

@@ -71,6 +71,7 @@ export function TestStatusCard({
 }: TestStatusCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { formatSpeed } = useFormatters();
   const navigation = useNavigation();
   const state = useTestState(test, hasVehicle);
 
@@ -99,7 +100,9 @@ export function TestStatusCard({
           {t(`acceleration.state.${state}.title`)}
         </Text>
         <Text color="neutral" align="center">
-          {t(`acceleration.state.${state}.detail`)}
+          {t(`acceleration.state.${state}.detail`, {
+            speed: formatSpeed(TEST_DEFINITIONS[test].startKmh),
+          })}
         </Text>
       </View>
       {state === 'noLogger' && (
