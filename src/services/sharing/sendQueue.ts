@@ -11,8 +11,8 @@ import {
 
 import type { ServiceContext } from '../serviceContext';
 import type { AccountService } from './accountService';
-import { bindRecipient, type StoredSend, storeSend } from './sendRecipient';
 import { deleteUnusedBundles } from './outbox';
+import { bindRecipient, type StoredSend, storeSend } from './sendRecipient';
 import type { SharingEvents } from './sharingEvents';
 import { classifyFailure, isTransientFailure } from './sharingFailure';
 import { transmitSend } from './transmitSend';

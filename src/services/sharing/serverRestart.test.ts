@@ -1,5 +1,5 @@
-import { startTestBackend, type TestBackend } from '@dev/backend/startTestBackend';
 import { SERVER_BUILD_TIMEOUT_MS } from '@dev/backend/cargo';
+import { startTestBackend, type TestBackend } from '@dev/backend/startTestBackend';
 import { simulateRecording } from '@dev/simulator/simulateRecording';
 import { SharingHarness } from '@dev/testing/SharingHarness';
 
