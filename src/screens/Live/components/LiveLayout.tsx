@@ -49,8 +49,7 @@ const styles = StyleSheet.create({
   bar: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
   landscapeBar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   // Without a limit, a phone lets the selector's growing segments fill the whole bar.
-  landscapeSelector: { maxWidth: 210 },
-  landscapeSelector: { minWidth: 208 },
+  landscapeSelector: { minWidth: 208, maxWidth: 240 },
   landscapeStatus: { flex: 1 },
   // Covers the content's bottom padding, so that the gap is the same whether or not it scrolls.
   footer: {
