@@ -82,6 +82,13 @@ describe('preconditions', () => {
     expect(getUpdate()?.outcome).toBe('succeeded');
   });
 
+  it('refuses when the link drops during the wait for a sync', async () => {
+    harness.runtime.connection.beginActivity('syncing');
+    setTimeout(() => harness.logger.settings.setState({ isInRange: false }), 1000);
+
+    await expect(runUpdate()).rejects.toMatchObject({ code: 'notConnected' });
+  });
+
   it('refuses without a link', async () => {
     harness.logger.settings.setState({ isInRange: false });
     await harness.waitUntil(() => harness.state === 'disconnected');

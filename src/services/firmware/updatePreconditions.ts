@@ -22,6 +22,8 @@ export async function fetchStatusForUpdate(
   connection: LoggerConnection,
   isRecordingManually: boolean,
 ): Promise<LoggerStatus> {
+  const isSyncIdle = (): boolean => connection.store.getState().state !== 'syncing';
+  if (!isSyncIdle()) await pollForResult(isSyncIdle, SYNC_WAIT_TIMEOUT_MS);
   if (!isLinkUp(connection.store.getState().state)) throw new UpdateRefusedError('notConnected');
   const status = await connection.sendRequest('getStatus', {});
   if (status.batteryPct < MIN_UPDATE_BATTERY_PCT) {
@@ -30,8 +32,6 @@ export async function fetchStatusForUpdate(
   if (isRecordingManually || status.recordingSid !== null) {
     throw new UpdateRefusedError('recording');
   }
-  const isSyncIdle = (): boolean => connection.store.getState().state !== 'syncing';
-  if (!isSyncIdle()) await pollForResult(isSyncIdle, SYNC_WAIT_TIMEOUT_MS);
   if (!isSyncIdle()) throw new UpdateRefusedError('syncing');
   return status;
 }
