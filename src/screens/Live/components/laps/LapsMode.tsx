@@ -9,7 +9,6 @@ import { ScrollView } from 'react-native';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Notice } from '@/components/common/Notice';
 import { VehiclePickerSheet } from '@/components/common/VehiclePickerSheet';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useRecorder } from '@/hooks/useLive';
 import { useLoggerConnection } from '@/hooks/useLogger';
 import { isLinkUp } from '@/services/logger/loggerConnection';
@@ -29,13 +28,10 @@ interface LapsModeProps {
 function ConnectPrompt(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isLandscape = useIsLandscape();
   const isPaired = useLoggerConnection(({ logger }) => logger !== null);
   return (
     <EmptyState
       icon={Gauge}
-      // The drawing would push the button off a landscape screen.
-      illustration={isLandscape ? false : undefined}
       title={t('live.connect.title')}
       message={isPaired ? t('live.connect.disconnectedMessage') : t('live.connect.unpairedMessage')}
       action={{
