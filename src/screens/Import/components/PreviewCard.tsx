@@ -18,8 +18,8 @@ import { joinDetails } from '@/i18n/formatters';
 import type { ImportPreview } from '@/services/files/importSession';
 
 /** In a lower window, a small drawing keeps the vehicle row in view. */
-const MIN_TALL_WINDOW_HEIGHT = 740;
-const MIN_WIDTH_FOR_LARGE_STATS = 360;
+const MIN_TALL_WINDOW_HEIGHT = 780;
+const MIN_WIDTH_FOR_LARGE_STATS = 375;
 
 interface PreviewCardProps {
   preview: ImportPreview;

@@ -17,6 +17,7 @@ import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { createMeasurementStyle } from '@/constants/typography';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useAccelerationTester, useTelemetry } from '@/hooks/useLive';
 import { useLoggerConnection } from '@/hooks/useLogger';
 import { useTheme } from '@/hooks/useTheme';
@@ -74,10 +75,12 @@ export function TestStatusCard({
   const { formatSpeed } = useFormatters();
   const navigation = useNavigation();
   const state = useTestState(test, hasVehicle);
+  const isLandscape = useIsLandscape();
+  const panelStyle = [styles.panel, isLandscape && styles.landscapePanel];
 
   if (state === 'running') {
     return (
-      <TintedPanel style={styles.panel}>
+      <TintedPanel style={panelStyle}>
         <RunningReadout test={test} />
       </TintedPanel>
     );
@@ -85,8 +88,8 @@ export function TestStatusCard({
 
   const { icon: Icon, tone } = STATE_APPEARANCES[state];
   return (
-    <TintedPanel tone={tone} style={styles.panel}>
-      <Icon size={40} color={colors[tone ?? 'accent']} />
+    <TintedPanel tone={tone} style={panelStyle}>
+      {!isLandscape && <Icon size={40} color={colors[tone ?? 'accent']} />}
       <View aria-live="polite" style={styles.texts}>
         <Text
           role="heading"
@@ -121,6 +124,7 @@ export function TestStatusCard({
 
 const styles = StyleSheet.create({
   panel: { minHeight: 248, padding: SPACING.lg },
+  landscapePanel: { minHeight: 184, paddingVertical: SPACING.sm },
   texts: { alignSelf: 'stretch', gap: SPACING.xs, marginBottom: SPACING.xs },
   armedTitle: createMeasurementStyle(64),
 });
