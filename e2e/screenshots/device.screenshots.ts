@@ -100,7 +100,8 @@ test('sync', async ({ app, t }) => {
   await app.captureScreen('device-banner-syncing');
 
   await app.openTab('device');
-  await captureWithText(app, 'syncing', t('device.sync.open'));
+  await expect(app.getText(/\d:\d\d[.,]\d{3}$/).first()).toBeVisible({ timeout: 60_000 });
+  await app.captureScreen('device-syncing');
   await app.getButton(t('device.sync.pause')).click();
   await captureWithText(app, 'sync-paused', t('device.sync.phase.paused'));
   await configureLogger(app, { isInRange: false });

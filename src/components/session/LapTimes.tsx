@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     marginLeft: LAP_NUMBER_WIDTH,
-    marginRight: -SPACING.md,
+    marginRight: -SPACING.sm,
   },
   headings: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

@@ -75,7 +75,7 @@ export function SessionCard({
         </View>
         {isStacked && (
           <View style={styles.line}>
-            {bestLapTime}
+            {bestLapMs !== null && bestLapTime}
             <SessionStatus session={session} />
           </View>
         )}
@@ -93,7 +93,7 @@ function SessionStatus({ session }: Pick<SessionCardProps, 'session'>): ReactEle
   const absenceLabel =
     session.lapCount === 0 ? t('sessions.list.noLaps') : t('sessions.list.noValidLap');
   return (
-    <Text variant="footnote" color="secondaryText" align="right" style={styles.status}>
+    <Text variant="footnote" color="secondaryText">
       {session.bestLapMs === null ? absenceLabel : t('sessions.list.bestLap')}
     </Text>
   );
@@ -111,5 +111,4 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   mainText: { flex: 1 },
-  status: { maxWidth: '45%' },
 });

@@ -46,7 +46,8 @@ function SessionReplay({ scoring, initialLapId }: SessionReplayProps): ReactElem
       title={t('replay.title')}
       subtitle={joinDetails([
         track && getTrackName(track),
-        lap ? t('sessions.lap', { number: lap.number }) : t('replay.wholeSession'),
+        lap && t('sessions.lap', { number: lap.number }),
+        !track && t('replay.wholeSession'),
       ])}
       action={
         openPicker && <IconButton icon={List} label={t('replay.chooseLap')} onPress={openPicker} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Unlink from 'lucide-react-native/icons/unlink';
@@ -18,6 +19,7 @@ import { ScanList } from './ScanList';
 /** What the Device screen shows until a logger is paired. */
 export function PairingFlow(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { logger, adapters } = useAppRuntime();
   const { scanner } = logger;
   const { phase, loggers, selectedLogger } = useStore(scanner.store);
@@ -44,6 +46,13 @@ export function PairingFlow(): ReactElement {
         }}
       />
     );
+  }
+  if (bluetoothProblem && !bluetoothProblem.action) {
+    const action = {
+      label: t('sessions.list.import'),
+      onPress: () => navigation.navigate('Import'),
+    };
+    return <EmptyState {...bluetoothProblem} tone="warning" action={action} />;
   }
   if (bluetoothProblem) {
     const retryAction = { label: t('common.tryAgain'), onPress: startScan };

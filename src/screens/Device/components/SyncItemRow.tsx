@@ -11,6 +11,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { Text } from '@/components/common/Text';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTheme } from '@/hooks/useTheme';
 import type { SyncItem, SyncItemStatus } from '@/services/sync/syncQueue';
 
@@ -35,6 +36,8 @@ export function SyncItemRow({ item, onChooseVehicle }: SyncItemRowProps): ReactE
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { title, details, sessionId } = useSyncItemLabels(item);
+  // A synced session's two lines need the width of the action's label.
+  const hasChevron = useIsNarrow() && sessionId !== null;
 
   function getAction(): { label: string; onPress: () => void } | undefined {
     if (sessionId !== null) {
@@ -52,10 +55,10 @@ export function SyncItemRow({ item, onChooseVehicle }: SyncItemRowProps): ReactE
       leading={<StatusIcon status={item.status} />}
       label={title}
       description={details}
-      hasChevron={false}
+      hasChevron={hasChevron}
       onPress={action?.onPress}
       accessory={
-        action ? (
+        action && !hasChevron ? (
           <Text variant="bodyStrong" color="accent">
             {action.label}
           </Text>

@@ -8,7 +8,9 @@ import { Badge } from '@/components/common/Badge';
 import { NO_VALUE } from '@/components/common/Stat';
 import { Text } from '@/components/common/Text';
 import { SPACING } from '@/constants/layout';
+import { createMeasurementStyle } from '@/constants/typography';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { SessionScoring } from '@/services/sessions/sessionScoring';
 
 interface BestLapSummaryProps {
@@ -18,6 +20,7 @@ interface BestLapSummaryProps {
 export function BestLapSummary({ scoring }: BestLapSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatLapTime, formatSeconds } = useFormatters();
+  const isNarrow = useIsNarrow();
   const idealLapMs = computeIdealLapMs(scoring.laps);
   const consistencyMs = computeConsistencyMs(scoring.laps);
   return (
@@ -29,7 +32,11 @@ export function BestLapSummary({ scoring }: BestLapSummaryProps): ReactElement {
         <StandingBadge scoring={scoring} />
       </View>
       <View style={styles.line}>
-        <Text variant="measurementHero">
+        <Text
+          variant="measurementHero"
+          maxFontSizeMultiplier={1.1}
+          style={isNarrow && styles.narrowTime}
+        >
           {scoring.bestLap ? formatLapTime(scoring.bestLap.timeMs) : NO_VALUE}
         </Text>
         <View style={styles.details}>
@@ -72,7 +79,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.sm,
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
   },
-  details: { flex: 1, gap: 2 },
+  narrowTime: createMeasurementStyle(42),
+  details: { gap: 2 },
 });
