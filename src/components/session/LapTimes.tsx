@@ -83,7 +83,7 @@ export function SectorHeadings({ lap }: Pick<LapTimeLineProps, 'lap'>): ReactEle
   );
 }
 
-export function LapStatus({ lap, bestLap }: LapTimeLineProps): ReactElement {
+function LapStatus({ lap, bestLap }: LapTimeLineProps): ReactElement {
   const { t } = useTranslation();
   const { formatDelta } = useFormatters();
   const { getInvalidReasonLabel } = useSessionLabels();
