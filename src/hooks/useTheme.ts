@@ -1,5 +1,6 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { createContext, useContext } from 'react';
 import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from '@/constants/colors';
 
@@ -14,15 +15,16 @@ const DARK_THEME: Theme = { isDark: true, colors: DARK_COLORS };
 /** True inside `DarkTheme`. */
 export const ForcedDarkContext = createContext(false);
 
-function subscribeToAppearance(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
+/** One value for the app: a render that read `Appearance` itself could precede its change event. */
+const useIsSystemDark = create<boolean>((setIsDark) => {
+  Appearance.addChangeListener(({ colorScheme }) => setIsDark(colorScheme === 'dark'));
+  return Appearance.getColorScheme() === 'dark';
+});
 
 export function useTheme(): Theme {
   const isForcedDark = useContext(ForcedDarkContext);
-  const systemScheme = useSyncExternalStore(subscribeToAppearance, Appearance.getColorScheme);
-  return isForcedDark || systemScheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const isSystemDark = useIsSystemDark();
+  return isForcedDark || isSystemDark ? DARK_THEME : LIGHT_THEME;
 }
 
 /** Returns a hook that gives the style sheet of `createStyles` for the current theme. */
