@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { AppDriver, OpenOptions } from './AppDriver';
-import { pairLogger, pickVehicle } from './loggerSteps';
+import { pairLogger, pickVehicle, playScript } from './loggerSteps';
 import { BIKE } from './seeds';
 
 /** Opens Live with one bike and a paired logger that stores nothing and does not record by itself. */
@@ -25,4 +25,11 @@ export async function startRecording(app: AppDriver, t: TFunction, vehicleName =
 
 export async function selectAccelerationMode(app: AppDriver, t: TFunction) {
   await app.page.getByRole('radio', { name: t('live.mode.acceleration') }).click();
+}
+
+export async function runZeroTo100(app: AppDriver, t: TFunction) {
+  await selectAccelerationMode(app, t);
+  await expect(app.getText(t('acceleration.state.armed.title'))).toBeVisible();
+  await playScript(app, { name: 'zeroTo100' }, 10);
+  await expect(app.getButton(t('acceleration.runAgain'))).toBeVisible();
 }
