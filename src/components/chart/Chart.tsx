@@ -116,7 +116,14 @@ export function Chart({
     <View>
       <View style={title !== undefined && styles.header}>
         {title !== undefined && (
-          <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.title}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.15}
+            style={styles.title}
+          >
             {title}
             {titleUnit ? (
               <Text variant="footnote" color="secondaryText" style={styles.unit}>
