@@ -16,6 +16,8 @@ interface SettingsRowProps {
   /** Replaces the icon tile. */
   leading?: ReactNode;
   description?: string;
+  /** Truncates a description that has no spaces to wrap at, such as an email address. */
+  descriptionLineCount?: number;
   /** Moves under the label when both do not fit on one line. */
   value?: string | ReactElement | null;
   /** Stands at the end of the row, at its own width. */
@@ -35,6 +37,7 @@ export function SettingsRow({
   icon,
   leading,
   description,
+  descriptionLineCount,
   value,
   accessory,
   onPress,
@@ -61,7 +64,7 @@ export function SettingsRow({
           )}
         </View>
         {description ? (
-          <Text variant="footnote" color="secondaryText">
+          <Text variant="footnote" color="secondaryText" numberOfLines={descriptionLineCount}>
             {description}
           </Text>
         ) : null}

@@ -16,30 +16,45 @@ interface VehicleTypeSelectorProps {
 
 export function VehicleTypeSelector({ value, onChange }: VehicleTypeSelectorProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={t('garage.field.type')} style={styles.row}>
-      {VEHICLE_TYPES.map((vehicleType) => {
-        const Icon = VEHICLE_ICONS[vehicleType];
-        const isSelected = vehicleType === value;
-        const color = isSelected ? 'accent' : 'secondaryText';
-        return (
-          <Touchable
-            key={vehicleType}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(vehicleType)}
-            style={[styles.option, isSelected && styles.selectedOption]}
-          >
-            <Icon size={28} color={colors[color]} />
-            <Text variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
-              {t(`garage.type.${vehicleType}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {VEHICLE_TYPES.map((vehicleType) => (
+        <TypeOption
+          key={vehicleType}
+          vehicleType={vehicleType}
+          isSelected={vehicleType === value}
+          onPress={() => onChange(vehicleType)}
+        />
+      ))}
     </View>
+  );
+}
+
+interface TypeOptionProps {
+  vehicleType: VehicleType;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function TypeOption({ vehicleType, isSelected, onPress }: TypeOptionProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const Icon = VEHICLE_ICONS[vehicleType];
+  const color = isSelected ? 'accent' : 'secondaryText';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.option, isSelected && styles.selectedOption]}
+    >
+      <Icon size={28} color={colors[color]} />
+      <Text variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        {t(`garage.type.${vehicleType}`)}
+      </Text>
+    </Touchable>
   );
 }
 
