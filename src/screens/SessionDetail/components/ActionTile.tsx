@@ -9,6 +9,7 @@ import { createStyleHook, useTheme } from '@/hooks/useTheme';
 
 /** At the normal font size. Four tiles then share a row of a 320 pt screen. */
 const MIN_TILE_WIDTH = 66;
+const MAX_LABEL_SCALE = 1.15;
 
 interface ActionTileProps {
   icon: LucideIcon;
@@ -39,12 +40,18 @@ export function ActionTile({
       onPress={() => onPress()}
       style={[
         styles.tile,
-        { flexBasis: MIN_TILE_WIDTH * fontScale },
+        { flexBasis: MIN_TILE_WIDTH * Math.min(fontScale, MAX_LABEL_SCALE) },
         isPrimary && styles.primaryTile,
       ]}
     >
       <Icon size={20} color={colors[foreground]} />
-      <Text variant="label" color={foreground} align="center" style={styles.label}>
+      <Text
+        variant="label"
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -55,11 +62,9 @@ const useStyles = createStyleHook((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
     flexGrow: 1,
-    minHeight: 60,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.xs,
-    paddingVertical: 6,
+    paddingVertical: 9,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADIUS.md,

@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   narrowTime: createMeasurementStyle(42),
-  details: { gap: 2 },
+  details: { flexGrow: 1, gap: 2 },
 });

@@ -17,7 +17,7 @@ interface PeaksCardProps {
 export function PeaksCard({ session }: PeaksCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatAngle, formatDuration, formatGForce, formatSpeed } = useFormatters();
-  const cellWidth = useIsNarrow() ? '50%' : '33.3%';
+  const minWidth = useIsNarrow() ? '50%' : '33.3%';
   const { peaks } = session;
   const entries = [
     ['topSpeed', peaks.topSpeedKmh, formatSpeed],
@@ -30,24 +30,27 @@ export function PeaksCard({ session }: PeaksCardProps): ReactElement {
   return (
     <>
       <SectionHeader title={t('sessions.peaks.title')} />
-      <Card style={styles.grid}>
-        {entries.map(
-          ([name, value, formatValue]) =>
-            value !== null && (
-              <View key={name} style={{ width: cellWidth }}>
-                <Stat
-                  variant="measurement"
-                  label={t(`sessions.peaks.${name}`)}
-                  value={formatValue(value)}
-                />
-              </View>
-            ),
-        )}
+      <Card>
+        <View style={styles.grid}>
+          {entries.map(
+            ([name, value, formatValue]) =>
+              value !== null && (
+                <View key={name} style={[styles.cell, { minWidth }]}>
+                  <Stat
+                    variant="measurement"
+                    label={t(`sessions.peaks.${name}`)}
+                    value={formatValue(value)}
+                  />
+                </View>
+              ),
+          )}
+        </View>
       </Card>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.lg, paddingRight: SPACING.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.lg, marginRight: -SPACING.sm },
+  cell: { paddingRight: SPACING.sm },
 });
