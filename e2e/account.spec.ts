@@ -29,7 +29,7 @@ test('a sign-in on the first launch leads to the Garage and survives a restart',
   t,
 }) => {
   const sharing = new SharingDriver(app, t);
-  const identity = createIdentity('marta');
+  const identity = createIdentity('rider');
   await app.open(FIRST_LAUNCH);
 
   await app.getButton(t('account.signIn')).click();
@@ -47,7 +47,7 @@ test('after a wrong code, a resent code signs in when pasted with its text', asy
   t,
 }) => {
   const sharing = new SharingDriver(app, t);
-  const identity = createIdentity('marta');
+  const identity = createIdentity('rider');
   await createApiUser(identity);
   await page.clock.install();
   await app.open(FIRST_LAUNCH);
@@ -69,10 +69,10 @@ test('after a wrong code, a resent code signs in when pasted with its text', asy
 
 test('a changed handle is found by other users, and a taken one is refused', async ({ app, t }) => {
   const sharing = new SharingDriver(app, t);
-  const otherUser = await createApiUser(createIdentity('jonas'));
+  const otherUser = await createApiUser(createIdentity('other'));
   const { handle } = createIdentity('apex');
   await app.open();
-  await sharing.openAccount(await sharing.signIn('marta'));
+  await sharing.openAccount(await sharing.signIn('rider'));
 
   await app.getButton(t('account.handle.change')).click();
   await sharing.submitOwnHandle(otherUser.handle);
@@ -85,9 +85,9 @@ test('a changed handle is found by other users, and a taken one is refused', asy
 
 test('deleting the account removes it from the server', async ({ app, t }) => {
   const sharing = new SharingDriver(app, t);
-  const otherUser = await createApiUser(createIdentity('jonas'));
+  const otherUser = await createApiUser(createIdentity('other'));
   await app.open();
-  const identity = await sharing.signIn('marta');
+  const identity = await sharing.signIn('rider');
   await sharing.openAccount(identity);
 
   await app.getButton(t('account.delete')).click();
@@ -100,7 +100,7 @@ test('deleting the account removes it from the server', async ({ app, t }) => {
 test('a 401 signs out of the account only', async ({ app, t }) => {
   const sharing = new SharingDriver(app, t);
   await app.open({ vehicles: [BIKE] });
-  const sameUserElsewhere = await createApiUser(await sharing.signIn('marta'));
+  const sameUserElsewhere = await createApiUser(await sharing.signIn('rider'));
 
   await deleteOwnUser(sameUserElsewhere.client);
   await app.openTab('sessions');

@@ -38,7 +38,7 @@ async function openSendSignedIn(app: AppDriver, t: TFunction) {
   const sharing = new SharingDriver(app, t);
   const coach = await createApiUser(createIdentity('coach'));
   await openWithTwoSessions(app);
-  await sharing.signIn('marta');
+  await sharing.signIn('rider');
   await sharing.openSend(TRACK_NAME);
   return { sharing, coach };
 }
@@ -51,7 +51,7 @@ test('a session arrives live, and opens offline with its tip in Compare and in R
 }) => {
   const [sender, recipient] = [new SharingDriver(app, t), new SharingDriver(secondApp, t)];
   await Promise.all([openWithTwoSessions(app), secondApp.open()]);
-  const marta = await sender.signIn('marta');
+  const senderIdentity = await sender.signIn('rider');
   const coach = await recipient.signIn('coach');
   await secondApp.openTab('sessions');
   await expect(recipient.getInboxButton(0)).toBeVisible();
@@ -61,15 +61,15 @@ test('a session arrives live, and opens offline with its tip in Compare and in R
   await expect(sender.getToast(t('send.delivered', { handle: coach.handle }))).toBeVisible();
 
   await recipient.getInboxButton(1).click();
-  await expect(secondApp.getText(`@${marta.handle}`)).toBeVisible();
+  await expect(secondApp.getText(`@${senderIdentity.handle}`)).toBeVisible();
   await secondApp.getButton(t('inbox.accept')).click();
-  const senderTitle = t('sessions.detail.receivedTitle', { handle: marta.handle });
+  const senderTitle = t('sessions.detail.receivedTitle', { handle: senderIdentity.handle });
   await expect(secondApp.getText(senderTitle)).toBeVisible();
   await expect(secondApp.getButton(t('sessions.detail.send'))).toBeHidden();
 
   await secondApp.relaunch();
   await secondApp.page.context().setOffline(true);
-  await openSessionCard(secondApp, marta.handle);
+  await openSessionCard(secondApp, senderIdentity.handle);
   await secondApp.getButton(matchSubstring(t('tips.frequency', { affected: 1, count: 1 }))).click();
   const compare = new CompareDriver(secondApp, t);
   await expect(compare.getSelector('a')).toContainText(formatters.formatLapTime(60_000));
@@ -89,7 +89,7 @@ test("a received lap is offered in the user's own Compare and sets no best", asy
   const ownRecording = simulateRecording({ laps: [{ lapTimeMs: 62_000 }, { lapTimeMs: 62_500 }] });
   const sessions = [createSeedSession(ownRecording, { trackName: 'My track' })];
   await app.open({ vehicles: [BIKE], sessions });
-  const { handle } = await sharing.signIn('marta');
+  const { handle } = await sharing.signIn('rider');
   await sendThroughApi(await createApiUser(createIdentity('coach')), handle, THREE_LAPS);
   await sharing.openInbox(1);
   await app.getButton(t('inbox.accept')).click();
@@ -111,7 +111,7 @@ test('an unknown handle gives "No such user"', async ({ app, t }) => {
   await openWithTwoSessions(app);
   await sharing.openSend(TRACK_NAME);
   await app.getButton(t('account.signIn')).click();
-  await sharing.completeSignIn(createIdentity('marta'));
+  await sharing.completeSignIn(createIdentity('rider'));
 
   await sharing.submitRecipient('nobody_at_all');
 
@@ -157,7 +157,7 @@ test('a bundle of a newer version is explained, imports nothing, and can be decl
 }) => {
   const sharing = new SharingDriver(app, t);
   await app.open();
-  const { handle } = await sharing.signIn('marta');
+  const { handle } = await sharing.signIn('rider');
   const bytes = zipSync({ 'manifest.json': strToU8('{"version":2}') });
   await sharing.openInbox();
   const coach = await createApiUser(createIdentity('coach'));
