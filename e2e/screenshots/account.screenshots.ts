@@ -8,8 +8,8 @@ import { expect, test } from '../support/fixtures';
 
 test('welcome and sign-in', async ({ app, t }) => {
   const sharing = new SharingDriver(app, t);
-  const { email } = createIdentity('marta');
-  const otherUser = await createApiUser(createIdentity('jonas'));
+  const { email } = createIdentity('rider');
+  const otherUser = await createApiUser(createIdentity('coach'));
   await app.open({ settings: { hasSeenWelcome: false } });
   await app.captureScreen('account-welcome');
 
@@ -17,7 +17,7 @@ test('welcome and sign-in', async ({ app, t }) => {
   await expect(app.getText(t('account.email.heading'))).toBeVisible();
   await app.captureScreen('account-email');
 
-  await sharing.submitEmail('marta.example.test');
+  await sharing.submitEmail('rider.example.test');
   await expect(app.getText(t('account.failure.invalidEmail'))).toBeVisible();
   await app.captureScreen('account-email-invalid');
 
@@ -45,7 +45,7 @@ test('welcome and sign-in', async ({ app, t }) => {
 test('account', async ({ app, t }) => {
   const sharing = new SharingDriver(app, t);
   await app.open();
-  const identity = await sharing.signIn('marta_kowalska');
+  const identity = await sharing.signIn('trackday_rider');
   await app.captureScreen('settings-signed-in');
 
   await sharing.openAccount(identity);

@@ -54,36 +54,45 @@ export function TabBar(props: BottomTabBarProps): ReactElement | null {
 }
 
 function TabButtons({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ routeName, labelKey, Icon }) => {
-        const isSelected = state.routeNames[state.index] === routeName;
-        const color = isSelected ? 'accent' : 'secondaryText';
-        return (
-          <Touchable
-            key={routeName}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
-            style={styles.tab}
-          >
-            <Icon size={22} strokeWidth={isSelected ? 2.2 : 1.8} color={colors[color]} />
-            <Text
-              variant="label"
-              color={color}
-              numberOfLines={1}
-              allowFontScaling={false}
-              style={styles.label}
-            >
-              {t(labelKey)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <TabButton
+          key={tab.routeName}
+          tab={tab}
+          isSelected={state.routeNames[state.index] === tab.routeName}
+          onPress={() => navigation.navigate(tab.routeName)}
+        />
+      ))}
     </View>
+  );
+}
+
+interface TabButtonProps {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ tab: { labelKey, Icon }, isSelected, onPress }: TabButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const color = isSelected ? 'accent' : 'secondaryText';
+  return (
+    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+      <Icon size={22} strokeWidth={isSelected ? 2.2 : 1.8} color={colors[color]} />
+      <Text
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.label}
+      >
+        {t(labelKey)}
+      </Text>
+    </Touchable>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { Vehicle } from '@/types/vehicle';
 
 import { useVehicleForm } from '../hooks/useVehicleForm';
+import type { FieldName } from '../vehicleFields';
 import { VehicleTypeSelector } from './VehicleTypeSelector';
 
 interface VehicleEditorProps {
@@ -24,7 +25,6 @@ export function VehicleEditor({ vehicle }: VehicleEditorProps): ReactElement {
   const { t } = useTranslation();
   const { weightUnit } = useFormatters();
   const form = useVehicleForm(vehicle);
-  const { getFieldProps } = form;
   return (
     <StackScreen
       title={t(vehicle ? 'garage.form.editTitle' : 'garage.addVehicle')}
@@ -40,49 +40,63 @@ export function VehicleEditor({ vehicle }: VehicleEditorProps): ReactElement {
       }
     >
       <VehicleTypeSelector value={form.vehicleType} onChange={form.setVehicleType} />
-      <TextField
-        {...getFieldProps('name')}
+      <FormField
+        form={form}
+        name="name"
         placeholder={t('garage.form.namePlaceholder')}
         autoCapitalize="words"
         autoCorrect={false}
       />
       <SectionHeader title={t('garage.form.optionalSection')} />
       <View style={styles.row}>
-        <TextField {...getFieldProps('make')} autoCorrect={false} style={styles.half} />
-        <TextField {...getFieldProps('model')} autoCorrect={false} style={styles.half} />
+        <FormField form={form} name="make" autoCorrect={false} style={styles.half} />
+        <FormField form={form} name="model" autoCorrect={false} style={styles.half} />
       </View>
       <View style={styles.row}>
-        <TextField {...getFieldProps('year')} inputMode="numeric" style={styles.half} />
-        <TextField
-          {...getFieldProps('engineCc')}
+        <FormField form={form} name="year" inputMode="numeric" style={styles.half} />
+        <FormField
+          form={form}
+          name="engineCc"
           inputMode="numeric"
           suffix={t('common.units.cubicCentimetres')}
           style={styles.half}
         />
       </View>
       <View style={styles.row}>
-        <TextField
-          {...getFieldProps('powerHp')}
+        <FormField
+          form={form}
+          name="powerHp"
           inputMode="decimal"
           suffix={t('common.units.horsepower')}
           style={styles.half}
         />
-        <TextField
-          {...getFieldProps('weightKg')}
+        <FormField
+          form={form}
+          name="weightKg"
           inputMode="decimal"
           suffix={weightUnit}
           style={styles.half}
         />
       </View>
-      <TextField {...getFieldProps('tyres')} autoCorrect={false} />
-      <TextField
-        {...getFieldProps('notes')}
+      <FormField form={form} name="tyres" autoCorrect={false} />
+      <FormField
+        form={form}
+        name="notes"
         placeholder={t('garage.form.notesPlaceholder')}
         multiline
       />
       <DiscardGuard hasUnsavedChanges={form.hasUnsavedChanges} />
     </StackScreen>
   );
+}
+
+interface FormFieldProps extends Partial<ComponentProps<typeof TextField>> {
+  form: ReturnType<typeof useVehicleForm>;
+  name: FieldName;
+}
+
+function FormField({ form, name, ...textFieldProps }: FormFieldProps): ReactElement {
+  return <TextField {...textFieldProps} {...form.getFieldProps(name)} />;
 }
 
 const styles = StyleSheet.create({
