@@ -24,7 +24,7 @@ import { useMapCamera } from './useMapCamera';
 import { useMapRenderer } from './useMapRenderer';
 import { useSceneLayout } from './useSceneLayout';
 
-const FIT_PADDING_PT = 22;
+const DEFAULT_PADDING_PT = 22;
 const TAP_TOLERANCE_PT = 32;
 
 interface TrackMapProps {
@@ -34,6 +34,8 @@ interface TrackMapProps {
   style: StyleProp<ViewStyle>;
   /** The map zooms to these points; by default, to the whole scene. */
   focusPoints?: GeoPoint[];
+  /** The free space around `focusPoints`. */
+  paddingPt?: number;
   movingMarkers?: CursorLayer<MapMarker>;
   /** A one-finger drag then scrolls the page, until the user zooms the map. */
   isInScrollView?: boolean;
@@ -50,6 +52,7 @@ function MapViewport({
   scene,
   size,
   focusPoints,
+  paddingPt = DEFAULT_PADDING_PT,
   movingMarkers,
   isInScrollView,
   topLeft,
@@ -84,7 +87,7 @@ function MapViewport({
   const { camera, isMovedByUser, setUserCamera } = useMapCamera(
     focusPoints ?? scenePoints,
     size,
-    FIT_PADDING_PT,
+    paddingPt,
     controlRects,
     headingDeg,
   );

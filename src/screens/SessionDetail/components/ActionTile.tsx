@@ -70,6 +70,6 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADIUS.md,
     backgroundColor: colors.card,
   },
-  label: { alignSelf: 'stretch' },
+  label: { alignSelf: 'stretch', paddingHorizontal: 2 },
   primaryTile: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
 }));

@@ -30,6 +30,8 @@ import { getSectorDeltaMs } from '../lapSelection';
 /** The labels of more sectors need free space above and below the track. */
 const MAX_REGULAR_SECTOR_COUNT = 6;
 const TALL_MAP_STYLE = { height: 340 };
+/** Room for a sector's label between the track and the map's edge. */
+const LABEL_PADDING_PT = 36;
 
 interface SectorMapProps {
   scoring: SessionScoring;
@@ -63,6 +65,7 @@ export function SectorMap({
     <TrackMap
       isInScrollView
       scene={scene}
+      paddingPt={LABEL_PADDING_PT}
       accessibilityLabel={t('sessions.detail.mapLabel', { number: lap.number })}
       style={lap.sectorTimesMs.length > MAX_REGULAR_SECTOR_COUNT ? TALL_MAP_STYLE : TRACK_MAP_STYLE}
       legend={<MapChip icon={ChevronsUpDown} label={caption} onPress={onCaptionPress} />}
