@@ -16,8 +16,8 @@ interface SettingsRowProps {
   /** Replaces the icon tile. */
   leading?: ReactNode;
   description?: string;
-  /** Truncates a description that has no spaces to wrap at, such as an email address. */
-  descriptionLineCount?: number;
+  /** Limits the label and the description each, for texts without spaces to wrap at. */
+  numberOfLines?: number;
   /** Moves under the label when both do not fit on one line. */
   value?: string | ReactElement | null;
   /** Stands at the end of the row, at its own width. */
@@ -37,7 +37,7 @@ export function SettingsRow({
   icon,
   leading,
   description,
-  descriptionLineCount,
+  numberOfLines,
   value,
   accessory,
   onPress,
@@ -52,7 +52,12 @@ export function SettingsRow({
       {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} />)}
       <View style={styles.texts}>
         <View style={styles.labelAndValue}>
-          <Text variant="bodyMedium" color={isDestructive ? 'danger' : 'text'} style={styles.text}>
+          <Text
+            variant="bodyMedium"
+            color={isDestructive ? 'danger' : 'text'}
+            numberOfLines={numberOfLines}
+            style={styles.text}
+          >
             {label}
           </Text>
           {value && typeof value === 'string' ? (
@@ -64,7 +69,7 @@ export function SettingsRow({
           )}
         </View>
         {description ? (
-          <Text variant="footnote" color="secondaryText" numberOfLines={descriptionLineCount}>
+          <Text variant="footnote" color="secondaryText" numberOfLines={numberOfLines}>
             {description}
           </Text>
         ) : null}
@@ -104,6 +109,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   chevron: { marginHorizontal: -SPACING.xs },
 });

@@ -45,7 +45,14 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
         <Text variant="headline" align="center" selectable style={styles.handle}>
           {formatHandle(account.handle)}
         </Text>
-        <Text variant="footnote" color="secondaryText" align="center" style={styles.email}>
+        <Text
+          variant="footnote"
+          color="secondaryText"
+          align="center"
+          style={styles.email}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {account.email}
         </Text>
       </Card>

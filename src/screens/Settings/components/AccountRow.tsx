@@ -24,7 +24,7 @@ export function AccountRow(): ReactElement {
       }
       label={account ? formatHandle(account.handle) : t('settings.signIn')}
       description={account ? account.email : t('settings.signInDescription')}
-      descriptionLineCount={account ? 1 : undefined}
+      numberOfLines={account ? 1 : undefined}
       onPress={() => navigation.navigate(account ? 'Account' : 'SignIn')}
     />
   );
