@@ -41,6 +41,7 @@ test('send', async ({ app, context, page, t }) => {
   await sharing.submitRecipient(friend.handle);
   await expect(sharing.getToast(t('account.failure.unreachable'))).toBeVisible();
   await app.captureScreen('send-offline');
+  await expect(page.getByRole('status')).toBeHidden();
   await app.goBack();
   await app.goBack();
   await expect(app.getText(t('send.bannerWaiting', { count: 1 }))).toBeVisible();
