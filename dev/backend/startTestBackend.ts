@@ -11,8 +11,6 @@ import { hasExited, stopOnExit, stopProcess } from './processes';
 import { createServerEnvironment, generateSecretKey } from './serverEnvironment';
 import { waitUntil } from './waitUntil';
 
-export { readSignInCode };
-
 export interface TestBackend {
   apiUrl: string;
   /** MailDev's HTTP API, for `readSignInCode`. */

@@ -4,7 +4,7 @@ import type { Recording } from '@/types/recording';
 import { parseJsonOrUndefined } from '@/utils/json';
 import type { Steps } from '@/utils/steps';
 
-import { decodeSampleFile, encodeSampleFile, SampleFileError } from '../sampleFile';
+import { decodeSampleFileInSteps, encodeSampleFileInSteps, SampleFileError } from '../sampleFile';
 import {
   assertIntact,
   assertSizeLimit,
@@ -42,7 +42,7 @@ export function* encodeBundle(bundle: SessionBundle): Steps<Uint8Array> {
   ]);
   for (const [stem, { laps, recording }] of sessionsByStem) {
     bytesByName.set(`${stem}.jsonl`, yield* encodeLapFile(laps));
-    bytesByName.set(`${stem}.kbls`, encodeSampleFile(recording));
+    bytesByName.set(`${stem}.kbls`, yield* encodeSampleFileInSteps(recording));
   }
   assertUnpackedSize(
     [...bytesByName].map(([name, { length }]) => ({ name, unpackedBytes: length })),
@@ -98,14 +98,14 @@ function* readSession(
   entries: ZipEntry[],
   stem: string,
 ): Steps<BundledSession> {
-  const recording = decodeRecording(yield* inflateNamedEntry(entries, `${stem}.kbls`));
+  const recording = yield* decodeRecording(yield* inflateNamedEntry(entries, `${stem}.kbls`));
   const laps = yield* decodeLapFile(yield* inflateNamedEntry(entries, `${stem}.jsonl`));
   return { ...description, laps, recording };
 }
 
-function decodeRecording(bytes: Uint8Array): Recording {
+function* decodeRecording(bytes: Uint8Array): Steps<Recording> {
   try {
-    return decodeSampleFile(bytes);
+    return yield* decodeSampleFileInSteps(bytes);
   } catch (error) {
     const isNewer = error instanceof SampleFileError && error.code === 'newerVersion';
     throw new BundleError(isNewer ? 'bundleNewerVersion' : 'bundleDamaged', String(error));

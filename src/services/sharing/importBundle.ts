@@ -4,8 +4,9 @@ import { insertLaps } from '@/database/lapRepository';
 import { insertSession } from '@/database/sessionRepository';
 import { upsertTrack } from '@/database/trackRepository';
 import type { BundledSession, SessionBundle } from '@/formats/bundle/sessionBundle';
-import { encodeSampleFile } from '@/formats/sampleFile';
+import { encodeSampleFileInSteps } from '@/formats/sampleFile';
 import type { Lap, Session } from '@/types/session';
+import { runCooperatively } from '@/utils/steps';
 
 import type { ServiceContext } from '../serviceContext';
 import { createTrack } from '../sessions/createTrack';
@@ -40,9 +41,14 @@ export function importBundle(
       bundle.track &&
       createTrack({ ...bundle.track, id: context.createId(), number: 0, source: 'received' });
     const origin = { trackId: track?.id ?? null, senderHandle: item.senderHandle };
-    const received = createRecords(context, bundle.session, { ...origin, source: 'received' });
-    const references = bundle.references.map((reference) =>
-      createRecords(context, reference, { ...origin, source: 'receivedReference' }),
+    const received = await createRecords(context, bundle.session, {
+      ...origin,
+      source: 'received',
+    });
+    const references = await Promise.all(
+      bundle.references.map((reference) =>
+        createRecords(context, reference, { ...origin, source: 'receivedReference' }),
+      ),
     );
     const records = [...references, received];
 
@@ -59,13 +65,14 @@ export function importBundle(
   });
 }
 
-function createRecords(
+async function createRecords(
   context: ServiceContext,
   { recording, laps, ...description }: BundledSession,
   origin: Pick<Session, 'trackId' | 'senderHandle' | 'source'>,
-): SessionRecords {
+): Promise<SessionRecords> {
   const sessionId = context.createId();
-  const file = { path: createSampleFilePath(context), bytes: encodeSampleFile(recording) };
+  const bytes = await runCooperatively(encodeSampleFileInSteps(recording));
+  const file = { path: createSampleFilePath(context), bytes };
   return {
     file,
     laps: laps.map((lap) => ({ ...lap, id: context.createId(), sessionId })),
