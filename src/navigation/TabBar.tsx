@@ -16,6 +16,7 @@ import { SyncBanner } from '@/components/banners/SyncBanner';
 import { DarkTheme } from '@/components/common/DarkTheme';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { createStyleHook, useTheme } from '@/hooks/useTheme';
@@ -51,6 +52,10 @@ export function TabBar(props: BottomTabBarProps): ReactElement | null {
       <TabButtons {...props} />
     </View>
   );
+}
+
+function getTabColor(isSelected: boolean): ColorName {
+  return isSelected ? 'accent' : 'secondaryText';
 }
 
 function TabButtons({ state, navigation, insets }: BottomTabBarProps): ReactElement {
