@@ -81,8 +81,6 @@ module.exports = defineConfig([
         'error',
         {
           mode: 'jsx-only',
-          // A list replaces the rule's default one, which names `t`.
-          callees: { exclude: ['t', 'includes', 'startsWith', 'getFieldProps'] },
           'jsx-attributes': {
             include: [
               'aria-label',

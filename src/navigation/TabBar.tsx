@@ -16,7 +16,6 @@ import { SyncBanner } from '@/components/banners/SyncBanner';
 import { DarkTheme } from '@/components/common/DarkTheme';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { createStyleHook, useTheme } from '@/hooks/useTheme';
@@ -52,10 +51,6 @@ export function TabBar(props: BottomTabBarProps): ReactElement | null {
       <TabButtons {...props} />
     </View>
   );
-}
-
-function getTabColor(isSelected: boolean): ColorName {
-  return isSelected ? 'accent' : 'secondaryText';
 }
 
 function TabButtons({ state, navigation, insets }: BottomTabBarProps): ReactElement {
