@@ -42,13 +42,16 @@ export async function listSessionLaps(executor: SqlExecutor, sessionId: string):
 }
 
 /** Returns the newest session's laps first, each session's in the order driven. */
-export function listTrackLaps(executor: SqlExecutor, trackId: string): Promise<LapSummary[]> {
+export function listLapSummaries(
+  executor: SqlExecutor,
+  sessionIds: string[],
+): Promise<LapSummary[]> {
   return executor.getRows(
-    `SELECT ${SUMMARY_COLUMNS}, vehicle_id AS vehicleId,
-      vehicle_name_snapshot AS vehicleNameSnapshot, started_at_ms AS startedAtMs, source
+    `SELECT ${SUMMARY_COLUMNS}, vehicle_id AS vehicleId, started_at_ms AS startedAtMs
     FROM sessions JOIN laps ON session_id = sessions.id
-    WHERE track_id = ? ORDER BY started_at_ms DESC, session_id, number`,
-    [trackId],
+    WHERE sessions.id IN (SELECT value FROM json_each(?))
+    ORDER BY started_at_ms DESC, session_id, number`,
+    [JSON.stringify(sessionIds)],
   );
 }
 

@@ -85,7 +85,7 @@ export interface SessionSummary extends Pick<
 export interface LapSummary
   extends
     Pick<Lap, 'id' | 'sessionId' | 'number' | 'timeMs' | 'invalidReason'>,
-    Pick<Session, 'vehicleId' | 'vehicleNameSnapshot' | 'startedAtMs' | 'source'> {}
+    Pick<Session, 'vehicleId' | 'startedAtMs'> {}
 
 /** The user's override of a lap's validity. */
 export interface LapChoice {

@@ -49,6 +49,7 @@ async function layOutComparison(): Promise<void> {
   ]) {
     await layOutView(label, SIZE);
   }
+  fireEvent(screen.getByLabelText(MAP_LABEL), 'contentSizeChange', SIZE.width, SIZE.height);
 }
 
 async function openComparison(script: RecordingScript, cornerIndex?: number): Promise<void> {

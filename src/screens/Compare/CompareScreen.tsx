@@ -46,7 +46,7 @@ function CompareContent({ catalog, params }: CompareContentProps): ReactElement 
   if (!pair) {
     return (
       <StackScreen {...screenProps}>
-        {lapOptions.isLoadingReceived ? (
+        {lapOptions.isLoading ? (
           <LoadingState />
         ) : (
           <TooFewLaps receivedSessionId={session.source === 'own' ? undefined : session.id} />
@@ -109,7 +109,7 @@ function assignLap(pair: LapPair<LapOption>, side: LapSide, option: LapOption): 
 export function CompareScreen({ route: { params } }: RootScreenProps<'Compare'>): ReactElement {
   const { t } = useTranslation();
   const query = useDatabaseQuery(['lapCatalog', params.sessionId], (context) =>
-    loadLapCatalog(context, params.sessionId),
+    loadLapCatalog(context, params.sessionId, 'references'),
   );
   if (query.data) return <CompareContent catalog={query.data} params={params} />;
   return (

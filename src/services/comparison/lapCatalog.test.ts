@@ -51,6 +51,16 @@ describe('own session', () => {
     ]);
   });
 
+  it("opens with only its own laps and the personal best's session", async () => {
+    await library.saveLaps([{ lapTimeMs: 59_000 }]);
+    await library.saveLaps([{ lapTimeMs: 62_000 }]);
+    const sessionId = await library.saveLaps([{ lapTimeMs: 61_000 }]);
+
+    const catalog = await loadLapCatalog(library.context, sessionId, 'references');
+
+    expect(catalog?.options.map((lap) => Math.round(lap.timeMs / 1000))).toEqual([61, 59]);
+  });
+
   it('does not list laps driven in the other direction', async () => {
     const sessionId = await library.saveLaps([{}, {}]);
     await library.saveRecording(

@@ -1,4 +1,11 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
@@ -32,7 +39,14 @@ export function CompareLayout({
 }: CompareLayoutProps): ReactElement {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
+  // The map and the charts draw once they have a size. The details lie below them, and wait for that.
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const hasDetails = useDeferredValue(isLaidOut);
+  const scrollViewProps = { ref: scrollViewRef, onContentSizeChange: () => setIsLaidOut(true) };
+  const scrolledKeyRef = useRef(scrollKey);
   useEffect(() => {
+    if (scrolledKeyRef.current === scrollKey) return;
+    scrolledKeyRef.current = scrollKey;
     scrollViewRef.current?.scrollTo({ y: 0 });
   }, [scrollKey]);
 
@@ -44,21 +58,21 @@ export function CompareLayout({
           {playbackBar || summary || navigator}
         </View>
         <ScrollView
-          ref={scrollViewRef}
+          {...scrollViewProps}
           style={styles.chartColumn}
           contentContainerStyle={styles.cards}
         >
           {charts}
           {(playbackBar || summary) && navigator}
           {selectors}
-          {details}
+          {hasDetails && details}
         </ScrollView>
       </View>
     );
   }
   return (
     <>
-      <ScrollView ref={scrollViewRef} stickyHeaderIndices={[1]}>
+      <ScrollView {...scrollViewProps} stickyHeaderIndices={[1]}>
         <View style={[styles.margins, styles.header]}>
           {selectors}
           {summary}
@@ -67,7 +81,7 @@ export function CompareLayout({
         <View style={[styles.margins, styles.cards]}>
           {navigator}
           {charts}
-          {details}
+          {hasDetails && details}
         </View>
       </ScrollView>
       {playbackBar && <View style={styles.footer}>{playbackBar}</View>}

@@ -3,14 +3,14 @@ import { useMemo } from 'react';
 
 import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import type { LapCatalog } from '@/services/comparison/lapCatalog';
+import { type LapCatalog, loadLapCatalog } from '@/services/comparison/lapCatalog';
 import { listReceivedSessions, retimeReceivedSession } from '@/services/comparison/receivedLaps';
 import type { TrackLayout } from '@/types/analysis';
 import type { LapOption } from '@/types/comparison';
 
 export interface LapOptions {
   options: LapOption[];
-  isLoadingReceived: boolean;
+  isLoading: boolean;
   hasUnreadableReceived: boolean;
 }
 
@@ -22,34 +22,38 @@ export function getLayoutKey({ startLine, sectorBoundariesM }: TrackLayout): unk
 function combineResults(results: UseQueryResult<LapOption[]>[]): LapOptions {
   return {
     options: results.flatMap((result) => result.data ?? []),
-    isLoadingReceived: results.some((result) => result.isPending),
+    isLoading: results.some((result) => result.isPending),
     hasUnreadableReceived: results.some((result) => result.isError),
   };
 }
 
 /**
- * Returns the stored laps and, once `includesReceived`, the received laps of the same circuit.
- * Timing those reads their whole recordings, so it waits until the user may choose one.
+ * Returns the catalog's laps and, once `includesAll`, the track's other laps and the received laps
+ * of the same circuit. Those are slow to load, so they wait until the user may choose one.
  */
 export function useLapOptions(
-  { track, options }: LapCatalog,
-  includesReceived: boolean,
+  { session, track, options: openingOptions }: LapCatalog,
+  includesAll: boolean,
 ): LapOptions {
   const { context } = useAppRuntime();
-  const sessionsQuery = useDatabaseQuery(
-    ['receivedSessions', track.id, includesReceived],
-    async () => (includesReceived ? listReceivedSessions(context, track) : []),
+  const trackQuery = useDatabaseQuery(['trackLapCatalog', session.id, includesAll], async () =>
+    includesAll ? loadLapCatalog(context, session.id, 'track') : null,
+  );
+  const options = trackQuery.data?.options ?? openingOptions;
+  const sessionsQuery = useDatabaseQuery(['receivedSessions', track.id, includesAll], async () =>
+    includesAll ? listReceivedSessions(context, track) : [],
   );
   const received = useQueries({
-    queries: (sessionsQuery.data ?? []).map((session) => ({
-      queryKey: ['retimedLaps', session.id, getLayoutKey(track.layout)],
-      queryFn: () => retimeReceivedSession(context, session, track.layout),
+    queries: (sessionsQuery.data ?? []).map((receivedSession) => ({
+      queryKey: ['retimedLaps', receivedSession.id, getLayoutKey(track.layout)],
+      queryFn: () => retimeReceivedSession(context, receivedSession, track.layout),
     })),
     combine: combineResults,
   });
   return {
     options: useMemo(() => [...options, ...received.options], [options, received.options]),
-    isLoadingReceived: includesReceived && (sessionsQuery.isPending || received.isLoadingReceived),
+    isLoading:
+      includesAll && (trackQuery.isPending || sessionsQuery.isPending || received.isLoading),
     hasUnreadableReceived: sessionsQuery.isError || received.hasUnreadableReceived,
   };
 }

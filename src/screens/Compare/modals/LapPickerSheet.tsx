@@ -61,7 +61,7 @@ export function LapPickerSheet({
   const { t } = useTranslation();
   const { formatLapTime } = useFormatters();
   const styles = useStyles();
-  const { options, isLoadingReceived, hasUnreadableReceived } = lapOptions;
+  const { options, isLoading, hasUnreadableReceived } = lapOptions;
   const otherSide = getOtherSide(side);
   const sections = groups(options, (option) => option.session.id).map(([key, data]) => ({
     key,
@@ -95,11 +95,9 @@ export function LapPickerSheet({
           />
         )}
         ListFooterComponent={
-          isLoadingReceived || hasUnreadableReceived ? (
+          isLoading || hasUnreadableReceived ? (
             <Text variant="footnote" color="secondaryText" align="center" style={styles.footer}>
-              {isLoadingReceived
-                ? t('compare.picker.loadingReceived')
-                : t('compare.picker.receivedFailed')}
+              {isLoading ? t('compare.picker.loadingMore') : t('compare.picker.receivedFailed')}
             </Text>
           ) : null
         }
