@@ -49,7 +49,6 @@ async function layOutComparison(): Promise<void> {
   ]) {
     await layOutView(label, SIZE);
   }
-  fireEvent(screen.getByLabelText(MAP_LABEL), 'contentSizeChange', SIZE.width, SIZE.height);
 }
 
 async function openComparison(script: RecordingScript, cornerIndex?: number): Promise<void> {

@@ -42,7 +42,7 @@ export function CompareLayout({
   // The map and the charts draw once they have a size. The details lie below them, and wait for that.
   const [isLaidOut, setIsLaidOut] = useState(false);
   const hasDetails = useDeferredValue(isLaidOut);
-  const scrollViewProps = { ref: scrollViewRef, onContentSizeChange: () => setIsLaidOut(true) };
+  const scrollViewProps = { ref: scrollViewRef, onLayout: () => setIsLaidOut(true) };
   const scrolledKeyRef = useRef(scrollKey);
   useEffect(() => {
     if (scrolledKeyRef.current === scrollKey) return;
