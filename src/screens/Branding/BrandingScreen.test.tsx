@@ -65,7 +65,7 @@ describe('BrandingScreen', () => {
   it.each<[string, Partial<PickedImage>, RegExp]>([
     ['is over 20 MB', { sizeBytes: 20_000_001 }, /larger than 20 MB/],
     ['has no dimensions', { widthPx: 0 }, /couldn’t be read/],
-    ['cannot be read', { readBytes: () => Promise.reject(new Error('EIO')) }, /try again/],
+    ['cannot be read', { readBytes: () => Promise.reject(new Error('EIO')) }, /Try again/],
   ])('keeps the current logo and says so when the image %s', async (_fault, changes, message) => {
     pickImage.mockResolvedValue({ ...IMAGE, ...changes });
 
