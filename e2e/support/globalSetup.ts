@@ -13,7 +13,8 @@ type Teardown = () => Promise<void>;
 
 async function serveDevEntry(): Promise<Teardown> {
   const outputDirectory = await mkdtemp(join(tmpdir(), 'kerbline-web-'));
-  execFileSync('npx', ['expo', 'export', 'dev', '-p', 'web', '--output-dir', outputDirectory], {
+  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory], {
+    cwd: join(__dirname, '../../dev'),
     stdio: 'inherit',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
