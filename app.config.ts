@@ -33,7 +33,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: LOCALES,
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    // By default async-storage keeps the settings out of backups.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {
@@ -56,7 +60,9 @@ const config: ExpoConfig = {
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_BACKGROUND },
     ],
     ['expo-localization', { supportedLocales: Object.keys(LOCALES) }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // Its own backup rules leave out the database and every file.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    './plugins/withAndroidBackupRules',
     [
       'expo-image-picker',
       {
