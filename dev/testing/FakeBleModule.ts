@@ -48,9 +48,10 @@ export class FakeBleModule {
     return this.getDevice();
   });
 
-  requestMTUForDevice = jest.fn(async (_deviceId: string, requestedMtu: number) => {
+  /** Like Android 14, ignores the requested value. */
+  requestMTUForDevice = jest.fn(async () => {
     if (this.supportedMtu === null) throw createNativeError(OPERATION_CANCELLED);
-    this.mtu = Math.min(requestedMtu, this.supportedMtu);
+    this.mtu = this.supportedMtu;
     return this.getDevice();
   });
 

@@ -14,6 +14,8 @@ import {
 const CONNECTION_TIMEOUT_MS = 10_000;
 const REQUESTED_MTU = 247;
 const ATT_HEADER_BYTES = 3;
+/** Android 14 asks for an MTU of 517 whatever the app requests, and then refuses a longer write. */
+const MAX_ATTRIBUTE_BYTES = 512;
 const EMPTY_LINE_BASE64 = fromByteArray(Uint8Array.of(0x0a));
 
 /** One connection to a logger, from `open` until it drops or `disconnect` is called. */
@@ -36,7 +38,7 @@ export class BleLink implements LoggerLink {
       this.subscriptions.push(manager.onDeviceDisconnected(deviceId, () => this.handleDrop()));
       if (Platform.OS === 'android') await this.requestFastLink();
       const { mtu } = await manager.discoverAllServicesAndCharacteristicsForDevice(deviceId);
-      this.packetSizeBytes = mtu - ATT_HEADER_BYTES;
+      this.packetSizeBytes = Math.min(mtu - ATT_HEADER_BYTES, MAX_ATTRIBUTE_BYTES);
       await this.waitForBond();
       if (this.state === 'closed') throw new Error(`Device ${deviceId} dropped while connecting`);
       this.monitorNotifications();

@@ -29,7 +29,7 @@ function flushPromises() {
 
 describe('writing', () => {
   it.each([
-    [23, [...Array(25).fill(20)]],
+    [23, Array(25).fill(20)],
     [185, [182, 182, 136]],
     [247, [244, 244, 12]],
   ])('splits 500 bytes to fit an MTU of %i', async (mtu, expectedSizes) => {
@@ -40,6 +40,16 @@ describe('writing', () => {
     await link.writeBytes(new Uint8Array(500));
 
     expect(nativeModule.packets.map((packet) => packet.length)).toEqual(expectedSizes);
+  });
+
+  it('writes at most 512 bytes at an MTU of 517', async () => {
+    const { nativeModule, connectLogger } = setUpTransport();
+    nativeModule.supportedMtu = 517;
+    const link = await connectLogger();
+
+    await link.writeBytes(new Uint8Array(600));
+
+    expect(nativeModule.packets.map((packet) => packet.length)).toEqual([512, 88]);
   });
 
   it('keeps the default MTU when the request fails', async () => {
