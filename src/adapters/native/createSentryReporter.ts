@@ -1,6 +1,11 @@
-import { captureException, init } from '@sentry/react-native';
+import { type Breadcrumb, captureException, init } from '@sentry/react-native';
 
 import type { CrashReporter } from '../deviceServices';
+
+/** Request URLs hold user handles. */
+function isPrivateBreadcrumb({ type }: Breadcrumb): boolean {
+  return type === 'http';
+}
 
 /** Without a `dsn`, Sentry is not started and reports go nowhere. */
 export function createSentryReporter(dsn: string | undefined): CrashReporter {
@@ -8,8 +13,12 @@ export function createSentryReporter(dsn: string | undefined): CrashReporter {
   init({
     dsn,
     sendDefaultPii: false,
-    // Request URLs hold user handles.
-    beforeBreadcrumb: (breadcrumb) => (breadcrumb.type === 'http' ? null : breadcrumb),
+    beforeBreadcrumb: (breadcrumb) => (isPrivateBreadcrumb(breadcrumb) ? null : breadcrumb),
+    // The iOS SDK records requests itself, and its breadcrumbs do not pass `beforeBreadcrumb`.
+    beforeSend: (event) => ({
+      ...event,
+      breadcrumbs: event.breadcrumbs?.filter((breadcrumb) => !isPrivateBreadcrumb(breadcrumb)),
+    }),
   });
   return { reportError: (error) => void captureException(error) };
 }

@@ -9,7 +9,7 @@ import type { TokenStore } from '../deviceServices';
 
 const TOKEN_KEY = 'accountToken';
 
-/** Bluetooth can launch the app while the phone is locked, when the default level is unreadable. */
+/** Bluetooth keeps the app running on a locked phone, where the default level is inaccessible. */
 const KEYCHAIN_OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secureTokenStore: TokenStore = {
