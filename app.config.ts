@@ -18,9 +18,11 @@ const LOCALES = {
   es: { ios: es.ios },
 };
 
-const apiUrl = process.env.KERBLINE_API_URL ?? 'http://localhost:8787';
+const apiUrl = process.env.KERBLINE_API_URL || 'http://localhost:8787';
 const androidMapKey = process.env.KERBLINE_ANDROID_MAP_KEY;
 const sentryDsn = process.env.KERBLINE_SENTRY_DSN;
+/** The plugin uploads source maps and debug symbols, and fails a release build without the token. */
+const sentryPlugins = process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : [];
 
 const config: ExpoConfig = {
   name: 'Kerbline',
@@ -35,8 +37,11 @@ const config: ExpoConfig = {
   locales: LOCALES,
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    // By default async-storage keeps the settings out of backups.
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: {
+      ...en.ios,
+      // By default async-storage keeps the settings out of backups.
+      RCTAsyncStorageExcludeFromBackup: false,
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -63,23 +68,10 @@ const config: ExpoConfig = {
     // Its own backup rules leave out the database and every file.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     './plugins/withAndroidBackupRules',
-    [
-      'expo-image-picker',
-      {
-        photosPermission: en.ios.NSPhotoLibraryUsageDescription,
-        cameraPermission: false,
-        microphonePermission: false,
-      },
-    ],
-    [
-      'react-native-ble-plx',
-      {
-        bluetoothAlwaysPermission: en.ios.NSBluetoothAlwaysUsageDescription,
-        neverForLocation: true,
-        modes: ['central'],
-      },
-    ],
+    ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
+    ['react-native-ble-plx', { neverForLocation: true, modes: ['central'] }],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapKey }],
+    ...sentryPlugins,
   ],
   extra: { apiUrl, sentryDsn, hasAndroidMapKey: Boolean(androidMapKey) },
 };

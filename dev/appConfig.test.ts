@@ -5,6 +5,8 @@ import path from 'node:path';
 
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
+import en from '@/i18n/locales/en.json';
+
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'plugins', 'assets', 'src/i18n/locales'];
 const PREBUILD_TIMEOUT_MS = 180_000;
@@ -32,6 +34,10 @@ afterAll(() => rmSync(projectDirectory, { recursive: true }));
 
 function getPath(relativePath: string): string {
   return path.join(projectDirectory, relativePath);
+}
+
+function readInfoPlist(): string {
+  return readFileSync(getPath('ios/Kerbline/Info.plist'), 'utf8').replace(/>\s+</g, '><');
 }
 
 function readManifest() {
@@ -84,9 +90,11 @@ it.each(['file/exports/1.csv', 'file/firmware/latest.bin', 'file/outbox/1.zip'])
 );
 
 it('keeps the settings in an iOS backup', () => {
-  expect(readFileSync(getPath('ios/Kerbline/Info.plist'), 'utf8')).toMatch(
-    /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/,
-  );
+  expect(readInfoPlist()).toContain('<key>RCTAsyncStorageExcludeFromBackup</key><false/>');
+});
+
+it.each(Object.entries(en.ios))("gives iOS the app's own %s", (key, text) => {
+  expect(readInfoPlist()).toContain(`<key>${key}</key><string>${text}</string>`);
 });
 
 it('declares only the Bluetooth, internet and vibration permissions in the Android manifest', async () => {
