@@ -1,6 +1,7 @@
 import { THREE_LAP_SCRIPT } from '@dev/simulator/scripts';
-import { simulateRecording } from '@dev/simulator/simulateRecording';
+import { simulateRecording, simulateSession } from '@dev/simulator/simulateRecording';
 import { createTestBundle } from '@dev/testing/createTestBundle';
+import { cropRecording } from '@dev/testing/sampleEdits';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
@@ -48,6 +49,26 @@ describe('encoding', () => {
     expect(track).toEqual(BUNDLE.track);
     expect(session.laps).toEqual(BUNDLE.session.laps);
     expect(encodeSampleFile(session.recording)).toEqual(encodeSampleFile(BUNDLE.session.recording));
+  });
+
+  it('round-trips an import that was cut at the start line', () => {
+    const { recording, crossingTimesMs } = simulateSession({ laps: [{}] });
+    const bundle = createTestBundle(
+      cropRecording(recording, crossingTimesMs[0]!, crossingTimesMs[1]!),
+    );
+
+    const { session } = runToCompletion(decodeBundle(runToCompletion(encodeBundle(bundle))));
+
+    expect(session.laps).toMatchObject([{ invalidReason: null }]);
+  });
+
+  it('round-trips a lap in which t wraps at 32 bits', () => {
+    const recording = simulateRecording({ laps: [{}], firstSampleTimeMs: 2 ** 32 - 90_000 });
+    const bytes = runToCompletion(encodeBundle(createTestBundle(recording)));
+
+    const { session } = runToCompletion(decodeBundle(bytes));
+
+    expect(session.laps).toMatchObject([{ invalidReason: null }]);
   });
 
   it("leaves out the sender's note and ids", () => {

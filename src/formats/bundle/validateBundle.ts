@@ -1,7 +1,10 @@
 import { pairs, sum } from 'd3-array';
 
+import { wrapValue } from '@/analysis/geo/closedCurve';
 import { computeDistanceM } from '@/analysis/geo/localFrame';
 import { cleanRecording } from '@/analysis/samples/cleanRecording';
+import { EXTRAPOLATION_MS } from '@/analysis/samples/extrapolateEnds';
+import { CLOCK_PERIOD_MS } from '@/analysis/samples/SampleFilter';
 import type { TrackLayout } from '@/types/analysis';
 import type { Recording } from '@/types/recording';
 import { sliceRecording } from '@/utils/recording';
@@ -96,10 +99,10 @@ function validateLapSamples(lap: BundledLap, { t, sampleCount }: Recording): voi
   );
   // An invalid lap can contain a gap or a restart of the logger's clock.
   if (lap.detectedInvalidReason !== null) return;
-  // The first and last samples lie just outside the two crossings.
-  const spanMs = t[endIndex]! - t[startIndex]!;
+  // Each end's sample lies just outside its crossing, or inside it where that was extrapolated.
+  const spanMs = wrapValue(t[endIndex]! - t[startIndex]!, CLOCK_PERIOD_MS);
   assertIntact(
-    spanMs >= timeMs - 1 && spanMs <= 2 * timeMs,
+    spanMs >= timeMs - 2 * EXTRAPOLATION_MS && spanMs <= 2 * timeMs,
     `Lap ${number} takes ${timeMs} ms, but its samples span ${spanMs} ms`,
   );
 }
