@@ -74,3 +74,10 @@ export const HAIRPIN_BEFORE_LINE = createFieldCircuit('Last hairpin 15 m from th
   [-140, -15, 7],
   [-140, 0, 7],
 ]);
+
+/** `BASE_CIRCUIT`, with the 180th meridian 1 m after its start line. */
+export const ANTIMERIDIAN_CIRCUIT = createCircuit({
+  ...BASE_CIRCUIT,
+  name: 'Across the 180th meridian',
+  origin: { lat: -16.8, lon: 179.99999 },
+});

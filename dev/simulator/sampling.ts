@@ -57,9 +57,10 @@ export function convertToGeoPoint(origin: GeoPoint, point: PathPoint): GeoPoint 
   const factor = 1 - SQUARED_ECCENTRICITY * Math.sin(latitudeRad) ** 2;
   const meridianRadiusM = (EQUATORIAL_RADIUS_M * (1 - SQUARED_ECCENTRICITY)) / factor ** 1.5;
   const parallelRadiusM = (EQUATORIAL_RADIUS_M * Math.cos(latitudeRad)) / Math.sqrt(factor);
+  const lon = origin.lon + (point.eastM / parallelRadiusM) * DEGREES_PER_RADIAN;
   return {
     lat: origin.lat + (point.northM / meridianRadiusM) * DEGREES_PER_RADIAN,
-    lon: origin.lon + (point.eastM / parallelRadiusM) * DEGREES_PER_RADIAN,
+    lon: lon - 360 * Math.round(lon / 360),
   };
 }
 

@@ -1,4 +1,5 @@
 import type { GeoPoint } from '@/types/geo';
+import { interpolateLinear } from '@/utils/math';
 
 /** Metres east (`x`) and north (`y`) of a frame's origin. */
 export interface Point {
@@ -17,6 +18,12 @@ const SEMI_MAJOR_AXIS_M = 6_378_137;
 const ECCENTRICITY_SQUARED = 0.00669437999014;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
+/** Brings a longitude, or the difference of two across the 180th meridian, within ±180°. */
+export function wrapLongitude(degrees: number): number {
+  if (degrees > 180) return degrees - 360;
+  return degrees < -180 ? degrees + 360 : degrees;
+}
+
 export function createLocalFrame(origin: GeoPoint): LocalFrame {
   const latitudeRad = origin.lat * RADIANS_PER_DEGREE;
   const flatteningTerm = 1 - ECCENTRICITY_SQUARED * Math.sin(latitudeRad) ** 2;
@@ -31,7 +38,7 @@ export function createLocalFrame(origin: GeoPoint): LocalFrame {
 
 export function toLocalPoint(frame: LocalFrame, position: GeoPoint): Point {
   return {
-    x: (position.lon - frame.origin.lon) * frame.metresPerDegreeLon,
+    x: wrapLongitude(position.lon - frame.origin.lon) * frame.metresPerDegreeLon,
     y: (position.lat - frame.origin.lat) * frame.metresPerDegreeLat,
   };
 }
@@ -39,7 +46,7 @@ export function toLocalPoint(frame: LocalFrame, position: GeoPoint): Point {
 export function toGeoPoint(frame: LocalFrame, point: Point): GeoPoint {
   return {
     lat: frame.origin.lat + point.y / frame.metresPerDegreeLat,
-    lon: frame.origin.lon + point.x / frame.metresPerDegreeLon,
+    lon: wrapLongitude(frame.origin.lon + point.x / frame.metresPerDegreeLon),
   };
 }
 
@@ -54,4 +61,11 @@ export function shiftFrame(
 export function computeDistanceM(from: GeoPoint, to: GeoPoint): number {
   const { x, y } = toLocalPoint(createLocalFrame(from), to);
   return Math.hypot(x, y);
+}
+
+export function interpolatePosition(from: GeoPoint, to: GeoPoint, fraction: number): GeoPoint {
+  return {
+    lat: interpolateLinear(from.lat, to.lat, fraction),
+    lon: wrapLongitude(from.lon + wrapLongitude(to.lon - from.lon) * fraction),
+  };
 }

@@ -3,7 +3,7 @@ import type { DetectedLap, GpsOffset, TrackLayout } from '@/types/analysis';
 import { scaleProgress } from '@/utils/scaleProgress';
 import type { Steps } from '@/utils/steps';
 
-import { shiftFrame, toLocalPoint, type LocalFrame } from '../geo/localFrame';
+import { shiftFrame, toLocalPoint, wrapLongitude, type LocalFrame } from '../geo/localFrame';
 import { runInChunks } from '../runInChunks';
 import { toSourceIndex, type CleanRecording } from '../samples/cleanRecording';
 import { extrapolateEnds } from '../samples/extrapolateEnds';
@@ -66,7 +66,7 @@ function addSamples(
     const point = {
       index,
       timeMs: t[index]!,
-      x: (lon[index]! - origin.lon) * metresPerDegreeLon,
+      x: wrapLongitude(lon[index]! - origin.lon) * metresPerDegreeLon,
       y: (lat[index]! - origin.lat) * metresPerDegreeLat,
       speedKmh: speedKmh[index]!,
     };

@@ -1,9 +1,8 @@
-import { interpolateLinear } from '@/utils/math';
-
+import { interpolatePosition } from '../geo/localFrame';
+import { getFix, type CleanRecording } from './cleanRecording';
 import { STATIONARY_SPEED_KMH } from './motion';
 import type { Fix } from './SampleFilter';
 import { getGapThresholdMs } from './sampleRate';
-import { getFix, type CleanRecording } from './cleanRecording';
 
 /** Under 1 g, a straight line is at most 0.4 m from the true position after this time. */
 export const EXTRAPOLATION_MS = 200;
@@ -22,11 +21,9 @@ function extrapolateFix(
   if (edge.speedKmh <= STATIONARY_SPEED_KMH || baselineMs > getGapThresholdMs(sampleIntervalMs)) {
     return null;
   }
-  const fraction = -EXTRAPOLATION_MS / baselineMs;
   return {
     t: edge.t - inwardSign * EXTRAPOLATION_MS,
-    lat: interpolateLinear(edge.lat, inner.lat, fraction),
-    lon: interpolateLinear(edge.lon, inner.lon, fraction),
+    ...interpolatePosition(edge, inner, -EXTRAPOLATION_MS / baselineMs),
     speedKmh: edge.speedKmh,
   };
 }

@@ -1,10 +1,13 @@
 import type { GpsOffset, Trace, UnusableRange } from '@/types/analysis';
 import type { Recording } from '@/types/recording';
 
-import { createLocalFrame } from '../geo/localFrame';
+import { createLocalFrame, wrapLongitude } from '../geo/localFrame';
 import type { UnusableSpan } from './projectSamples';
 
-/** Copies the samples, with `gpsOffset` subtracted and times counted from `startTimeMs`. */
+/**
+ * Copies the samples, with `gpsOffset` subtracted and times counted from `startTimeMs`. Longitudes
+ * continue past ±180°, so that they can be interpolated and subtracted.
+ */
 export function createTrace(
   samples: Recording,
   distanceM: Float64Array,
@@ -15,13 +18,14 @@ export function createTrace(
   const frame = createLocalFrame({ lat: sourceLat[sampleCount >> 1] ?? 0, lon: 0 });
   const latOffset = gpsOffset.northM / frame.metresPerDegreeLat;
   const lonOffset = gpsOffset.eastM / frame.metresPerDegreeLon;
+  const firstLon = sourceLon[0] ?? 0;
   const elapsedMs = new Float64Array(sampleCount);
   const lat = new Float64Array(sampleCount);
   const lon = new Float64Array(sampleCount);
   for (let index = 0; index < sampleCount; index++) {
     elapsedMs[index] = t[index]! - startTimeMs;
     lat[index] = sourceLat[index]! - latOffset;
-    lon[index] = sourceLon[index]! - lonOffset;
+    lon[index] = firstLon + wrapLongitude(sourceLon[index]! - firstLon) - lonOffset;
   }
   return {
     sampleCount,

@@ -2,7 +2,7 @@ import type { Trace, TracePoint, TrackRange } from '@/types/analysis';
 import type { GeoPoint } from '@/types/geo';
 import { clampValue, interpolateLinear } from '@/utils/math';
 
-import { createLocalFrame } from '../geo/localFrame';
+import { createLocalFrame, wrapLongitude } from '../geo/localFrame';
 
 /** Returns the fractional index at which the non-decreasing `values` first reach `target`. */
 export function findFractionalIndex(values: ArrayLike<number>, target: number): number {
@@ -59,15 +59,15 @@ export function getElapsedMsAtDistance(trace: Trace, distanceM: number): number 
 export function getTracePath(trace: Trace, { startM, endM }: TrackRange): GeoPoint[] {
   const startIndex = findIndexAtDistance(trace, startM);
   const endIndex = clampValue(findIndexAtDistance(trace, endM), startIndex, trace.sampleCount);
-  const interpolatePosition = (index: number): GeoPoint => ({
+  const getPosition = (index: number): GeoPoint => ({
     lat: interpolateAtIndex(trace.lat, index),
     lon: interpolateAtIndex(trace.lon, index),
   });
-  const positions = [interpolatePosition(startIndex)];
+  const positions = [getPosition(startIndex)];
   for (let index = Math.floor(startIndex) + 1; index < endIndex; index++) {
     positions.push({ lat: trace.lat[index]!, lon: trace.lon[index]! });
   }
-  positions.push(interpolatePosition(endIndex));
+  positions.push(getPosition(endIndex));
   return positions;
 }
 
@@ -78,7 +78,7 @@ export function findNearestTracePoint(trace: Trace, position: GeoPoint): TracePo
   let nearestSquared = Infinity;
   for (let index = 0; index < trace.sampleCount; index++) {
     const northM = (trace.lat[index]! - position.lat) * metresPerDegreeLat;
-    const eastM = (trace.lon[index]! - position.lon) * metresPerDegreeLon;
+    const eastM = wrapLongitude(trace.lon[index]! - position.lon) * metresPerDegreeLon;
     const distanceSquared = eastM * eastM + northM * northM;
     if (distanceSquared < nearestSquared) {
       nearestIndex = index;

@@ -1,7 +1,7 @@
 import type { TrackLayout, UnusableRange } from '@/types/analysis';
 import type { Recording } from '@/types/recording';
 
-import { toLocalPoint, type LocalFrame } from '../geo/localFrame';
+import { toLocalPoint, wrapLongitude, type LocalFrame } from '../geo/localFrame';
 import { MIN_STOP_DURATION_MS, STATIONARY_SPEED_KMH } from '../samples/motion';
 import { getGapThresholdMs } from '../samples/sampleRate';
 import { findCircuitStartM, getTrackTolerance, PathCursor } from '../track/PathCursor';
@@ -86,7 +86,7 @@ export function projectSamples(
     const timeMs = t[index]!;
     if (timeMs - previousMs > gapThresholdMs) cursor.resetPosition();
     previousMs = timeMs;
-    const x = (lon[index]! - originLon) * metresPerDegreeLon;
+    const x = wrapLongitude(lon[index]! - originLon) * metresPerDegreeLon;
     const y = (lat[index]! - originLat) * metresPerDegreeLat;
     if (speedKmh[index]! <= STATIONARY_SPEED_KMH || !cursor.moveTo(x, y)) {
       isInterrupted = true;

@@ -1,3 +1,4 @@
+import { wrapLongitude } from '@/analysis/geo/localFrame';
 import type { Steps } from '@/utils/steps';
 
 import {
@@ -55,7 +56,7 @@ function listColumns(session: ExportedSession): VboColumn[] {
     createColumn('long', 'longitude', (index) => formatSigned(lon[index]! * -60, 5, 6)),
     createColumn('velocity', 'velocity kmh', (index) => formatPadded(speedKmh[index]!, 3, 3)),
     createColumn('heading', 'heading', (index) =>
-      formatPadded(getHeadingDeg(session, index), 3, 2),
+      formatPadded(computeHeadingDeg(session, index), 3, 2),
     ),
     ...(channels.hasGForces
       ? [
@@ -79,11 +80,11 @@ function createColumn(
 }
 
 /** Clockwise from north, between the samples on either side of `index`. */
-function getHeadingDeg({ recording }: ExportedSession, index: number): number {
+function computeHeadingDeg({ recording }: ExportedSession, index: number): number {
   const { lat, lon, sampleCount } = recording;
   const before = Math.max(index - 1, 0);
   const after = Math.min(index + 1, sampleCount - 1);
-  const east = (lon[after]! - lon[before]!) * Math.cos((lat[index]! * Math.PI) / 180);
+  const east = wrapLongitude(lon[after]! - lon[before]!) * Math.cos((lat[index]! * Math.PI) / 180);
   return ((Math.atan2(east, lat[after]! - lat[before]!) * 180) / Math.PI + 360) % 360;
 }
 

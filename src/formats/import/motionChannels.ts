@@ -1,8 +1,5 @@
-import {
-  hasDetailedSampleRate,
-  measureSampleIntervalMs,
-  toSampleRateHz,
-} from '@/analysis/samples/sampleRate';
+import { wrapLongitude } from '@/analysis/geo/localFrame';
+import { isLowSampleRate, measureSampleIntervalMs } from '@/analysis/samples/sampleRate';
 import { KMH_PER_METRE_PER_SECOND, STANDARD_GRAVITY } from '@/constants/units';
 import type { Recording } from '@/types/recording';
 import type { Steps } from '@/utils/steps';
@@ -31,7 +28,7 @@ export function* deriveGForces(recording: Recording, headingsDeg: number[]): Ste
   const halfWindowMs = Math.max(MIN_HALF_WINDOW_MS, MIN_HALF_WINDOW_INTERVALS * intervalMs);
   // A phone's positions scatter by metres, which reads as several g; its Doppler heading does not.
   const measureTurn =
-    !hasDetailedSampleRate(toSampleRateHz(intervalMs)) && headingsDeg.some((heading) => heading > 0)
+    isLowSampleRate(intervalMs) && headingsDeg.some((heading) => heading > 0)
       ? createHeadingTurnMeasure(headingsDeg)
       : createPositionTurnMeasure(recording);
 
@@ -57,9 +54,9 @@ export function* deriveGForces(recording: Recording, headingsDeg: number[]): Ste
 function createPositionTurnMeasure({ lat, lon }: Recording): TurnMeasure {
   const lonScale = Math.cos((lat[0]! * Math.PI) / 180);
   return (before, index, after) => {
-    const entryX = (lon[index]! - lon[before]!) * lonScale;
+    const entryX = wrapLongitude(lon[index]! - lon[before]!) * lonScale;
     const entryY = lat[index]! - lat[before]!;
-    const exitX = (lon[after]! - lon[index]!) * lonScale;
+    const exitX = wrapLongitude(lon[after]! - lon[index]!) * lonScale;
     const exitY = lat[after]! - lat[index]!;
     // The directions of the two chords are half of the window apart.
     return 2 * Math.atan2(entryY * exitX - entryX * exitY, entryX * exitX + entryY * exitY);

@@ -1,9 +1,9 @@
-import { computeDistanceM } from '@/analysis/geo/localFrame';
-import { cleanRecording } from '@/analysis/samples/cleanRecording';
+import { computeDistanceM, interpolatePosition } from '@/analysis/geo/localFrame';
+import { cleanRecording, getFix } from '@/analysis/samples/cleanRecording';
 import { findSession, listSessionSummaries } from '@/database/sessionRepository';
 import { SampleFileError } from '@/formats/sampleFile';
 import type { Recording } from '@/types/recording';
-import { clampValue, interpolateLinear } from '@/utils/math';
+import { clampValue } from '@/utils/math';
 
 import type { ServiceContext } from '../serviceContext';
 import { readSessionRecording } from '../sessions/sampleFiles';
@@ -28,7 +28,7 @@ export async function findDuplicateSessionId(
       Math.abs(summary.durationS - durationS) <= MAX_DURATION_DIFFERENCE_S,
   );
   for (const { id } of candidates) {
-    const storedRecording = await readRecordingIfSound(context, id);
+    const storedRecording = await readRecordingOrNull(context, id);
     if (storedRecording && isSameRun(cleanRecording(recording), cleanRecording(storedRecording))) {
       return id;
     }
@@ -37,7 +37,7 @@ export async function findDuplicateSessionId(
 }
 
 /** A session whose samples are lost must not block importing them again. */
-async function readRecordingIfSound(
+async function readRecordingOrNull(
   context: ServiceContext,
   sessionId: string,
 ): Promise<Recording | null> {
@@ -53,19 +53,18 @@ async function readRecordingIfSound(
 function isSameRun(imported: Recording, stored: Recording): boolean {
   if (stored.sampleCount < 2) return false;
   const stride = Math.ceil(imported.sampleCount / MAX_COMPARED_SAMPLE_COUNT);
-  const { t, lat, lon } = stored;
+  const { t } = stored;
   let end = 1;
   for (let index = 0; index < imported.sampleCount; index += stride) {
     const timeMs = t[0]! + imported.t[index]! - imported.t[0]!;
     while (end < stored.sampleCount - 1 && t[end]! < timeMs) end++;
     const fraction = clampValue((timeMs - t[end - 1]!) / (t[end]! - t[end - 1]!), 0, 1);
-    const distanceM = computeDistanceM(
-      { lat: imported.lat[index]!, lon: imported.lon[index]! },
-      {
-        lat: interpolateLinear(lat[end - 1]!, lat[end]!, fraction),
-        lon: interpolateLinear(lon[end - 1]!, lon[end]!, fraction),
-      },
+    const storedPosition = interpolatePosition(
+      getFix(stored, end - 1),
+      getFix(stored, end),
+      fraction,
     );
+    const distanceM = computeDistanceM(getFix(imported, index), storedPosition);
     if (distanceM > MAX_POSITION_DIFFERENCE_M) return false;
   }
   return true;
