@@ -10,8 +10,8 @@ export const LIGHT_COLORS = {
   scrim: 'rgba(2, 6, 23, 0.5)',
   shadow: 'rgba(15, 23, 42, 0.12)',
   text: '#0f172a',
-  secondaryText: '#64748b',
-  /** Secondary text on `fill`, where `secondaryText` falls below a contrast of 4.5. */
+  secondaryText: '#5a6980',
+  /** Between `text` and `secondaryText`: field labels, and text on `fill`. */
   neutral: '#475569',
   neutralBackground: '#eef2f7',
   accent: '#2563eb',
