@@ -2,15 +2,13 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { SHARE_CARD_COLORS } from '@/constants/shareCardColors';
-import { FONTS } from '@/constants/typography';
+import { FONTS, NATURAL_LINE_HEIGHT_RATIO } from '@/constants/typography';
 
 interface CardTextProps extends TextProps {
   variant: keyof typeof styles;
   /** Replaces the variant's font size. */
   size?: number;
 }
-
-const LINE_HEIGHT_RATIO = 1.2;
 
 /** One line by default. It ignores the system's font size, so that every phone makes the same card. */
 export function CardText({ variant, size, style, ...textProps }: CardTextProps): ReactElement {
@@ -21,7 +19,7 @@ export function CardText({ variant, size, style, ...textProps }: CardTextProps):
       numberOfLines={1}
       style={[
         styles[variant],
-        { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) },
+        { fontSize, lineHeight: Math.round(fontSize * NATURAL_LINE_HEIGHT_RATIO) },
         style,
       ]}
       {...textProps}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DEFAULT_ACCELERATION_TESTS } from '@/constants/acceleration';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAssignedVehicleId } from '@/hooks/useLogger';
@@ -31,8 +32,8 @@ export function VehicleCard({ record, onPress }: VehicleCardProps): ReactElement
   const { vehicle, sessionCount, lapCount, accelerationBests } = record;
   const isAssigned = useAssignedVehicleId() === vehicle.id;
 
-  const usualTest = unitSystem === 'metric' ? '0-100' : '0-60mph';
-  const best = accelerationBests.find(({ test }) => test === usualTest) ?? accelerationBests[0];
+  const defaultTest = DEFAULT_ACCELERATION_TESTS[unitSystem];
+  const best = accelerationBests.find(({ test }) => test === defaultTest) ?? accelerationBests[0];
   const description = joinDetails([
     formatVehicleModel(vehicle) || t(`garage.type.${vehicle.type}`),
     vehicle.powerHp !== null &&
@@ -61,7 +62,7 @@ export function VehicleCard({ record, onPress }: VehicleCardProps): ReactElement
         <Stat label={t('garage.sessions')} value={formatNumber(sessionCount)} />
         <Stat label={t('garage.laps')} value={formatNumber(lapCount)} />
         <Stat
-          label={t(`acceleration.test.${best?.test ?? usualTest}`)}
+          label={t(`acceleration.test.${best?.test ?? defaultTest}`)}
           value={best ? formatNumber(best.resultMs / 1000, 2) : NO_VALUE}
           unit={best && 's'}
         />

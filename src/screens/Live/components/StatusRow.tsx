@@ -15,10 +15,10 @@ import { useTelemetry } from '@/hooks/useLive';
 import { useLoggerConnection } from '@/hooks/useLogger';
 import { useTheme } from '@/hooks/useTheme';
 import { isLinkUp } from '@/services/logger/loggerConnection';
+import { LOW_BATTERY_PCT } from '@/services/logger/loggerReadiness';
 
 import { classifyGpsQuality, type GpsQuality } from '../gpsQuality';
 
-const LOW_BATTERY_PCT = 20;
 const GPS_COLORS: Record<GpsQuality, ColorName> = {
   good: 'success',
   weak: 'warning',

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { DEFAULT_ACCELERATION_TESTS } from '@/constants/acceleration';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAssignedVehicleId } from '@/hooks/useLogger';
 import { useVehicles } from '@/hooks/useVehicles';
@@ -24,6 +25,6 @@ export function useTestSelection(): TestSelection {
     vehicles.find(({ id }) => id === selectedVehicleId) ??
     vehicles.find(({ id }) => id === assignedVehicleId) ??
     (vehicles.length === 1 ? vehicles[0]! : null);
-  const test = selectedTest ?? (unitSystem === 'imperial' ? '0-60mph' : '0-100');
+  const test = selectedTest ?? DEFAULT_ACCELERATION_TESTS[unitSystem];
   return { test, vehicle, selectTest, selectVehicle };
 }
