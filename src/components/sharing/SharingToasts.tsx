@@ -6,6 +6,12 @@ import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { isTransientFailure } from '@/services/sharing/sharingFailure';
 import { showToast } from '@/stores/toastStore';
 
+/**
+ * The inbox shows an arrival itself, a rider on track must not be distracted, and the toast's
+ * action would lead away from a running firmware update.
+ */
+const ROUTES_WITHOUT_ARRIVAL_TOAST = ['Inbox', 'Live', 'FirmwareUpdate'];
+
 /** Announces the sharing runtime's events, whichever screen is open. */
 export function SharingToasts(): null {
   const { t } = useTranslation();
@@ -27,8 +33,7 @@ export function SharingToasts(): null {
       });
     });
     events.on('sessionArrived', ({ senderHandle }) => {
-      // The inbox shows the arrival itself, and a rider on track must not be distracted.
-      if (['Inbox', 'Live'].includes(navigation?.getCurrentRoute()?.name ?? '')) return;
+      if (ROUTES_WITHOUT_ARRIVAL_TOAST.includes(navigation?.getCurrentRoute()?.name ?? '')) return;
       showToast({
         tone: 'neutral',
         message: t('inbox.arrived', { handle: senderHandle }),

@@ -31,14 +31,9 @@ export function UnsavedRecordingCard({ recording }: UnsavedRecordingCardProps): 
   const discard = useAction(() => recorder.discardRecording(recording.id));
   const needsVehicle = recording.failure === 'vehicleNotFound';
 
-  function saveWithVehicle(vehicleId: string): void {
-    setModal(null);
-    save.mutate(vehicleId);
-  }
-
   return (
     <Card style={styles.card}>
-      <Text variant="bodyStrong" color="warning">
+      <Text role="alert" variant="bodyStrong" color="warning">
         {t('live.unsaved.title')}
       </Text>
       <Text variant="footnote" color="neutral">
@@ -65,7 +60,7 @@ export function UnsavedRecordingCard({ recording }: UnsavedRecordingCardProps): 
         isVisible={modal === 'vehicle'}
         title={t('live.vehicleTitle')}
         selectedVehicleId={null}
-        onSelect={saveWithVehicle}
+        onSelect={(vehicleId) => save.mutate(vehicleId)}
         onClose={() => setModal(null)}
       />
       <ConfirmDialog
