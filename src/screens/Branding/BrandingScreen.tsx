@@ -1,26 +1,25 @@
-import Contrast from 'lucide-react-native/icons/contrast';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 
 import { ListCard } from '@/components/common/Card';
 import { SectionHeader } from '@/components/common/SectionHeader';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { StackScreen } from '@/components/common/StackScreen';
 import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
 import { useBranding } from '@/hooks/useBranding';
-import { useTheme } from '@/hooks/useTheme';
 import { MAX_BRANDING_TEXT_LENGTH, updateSettings, useSettingsStore } from '@/stores/settingsStore';
 
 import { BrandingPreview } from './components/BrandingPreview';
 import { useLogoActions } from './hooks/useLogoActions';
 
+const LOGO_BACKGROUNDS = ['none', 'white'] as const;
+
 export function BrandingScreen(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const branding = useBranding();
   const text = useSettingsStore((settings) => settings.brandingText);
   const logo = useSettingsStore((settings) => settings.brandingLogo);
@@ -58,24 +57,6 @@ export function BrandingScreen(): ReactElement {
         />
         {logo && (
           <SettingsRow
-            icon={Contrast}
-            label={t('branding.whiteBackground')}
-            description={t('branding.whiteBackgroundHint')}
-            accessory={
-              <Switch
-                aria-label={t('branding.whiteBackground')}
-                trackColor={{ true: colors.accentFill, false: colors.secondaryText }}
-                thumbColor={colors.onFill}
-                value={logo.hasWhiteBackground}
-                onValueChange={(hasWhiteBackground) =>
-                  updateSettings({ brandingLogo: { ...logo, hasWhiteBackground } })
-                }
-              />
-            }
-          />
-        )}
-        {logo && (
-          <SettingsRow
             isDestructive
             icon={Trash}
             label={t('branding.removeLogo')}
@@ -84,6 +65,25 @@ export function BrandingScreen(): ReactElement {
           />
         )}
       </ListCard>
+      {logo && (
+        <>
+          <SectionHeader
+            title={t('branding.background.title')}
+            detail={t('branding.background.hint')}
+          />
+          <SegmentedControl
+            label={t('branding.background.title')}
+            options={LOGO_BACKGROUNDS.map((value) => ({
+              value,
+              label: t(`branding.background.${value}`),
+            }))}
+            value={logo.hasWhiteBackground ? 'white' : 'none'}
+            onChange={(value) =>
+              updateSettings({ brandingLogo: { ...logo, hasWhiteBackground: value === 'white' } })
+            }
+          />
+        </>
+      )}
     </StackScreen>
   );
 }

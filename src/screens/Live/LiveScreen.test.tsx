@@ -12,6 +12,7 @@ import type { Text } from '@/components/common/Text';
 import { AppRuntimeContext } from '@/hooks/useAppRuntime';
 import type { LiveSource } from '@/services/live/liveSource';
 import type { ConnectionSnapshot } from '@/services/logger/loggerConnection';
+import { createSyncStore } from '@/services/sync/syncQueue';
 import type { AppRuntime } from '@/stores/appRuntime';
 import { createLiveRuntime } from '@/stores/live/liveRuntime';
 import type { TabParamList } from '@/types/navigation';
@@ -52,7 +53,13 @@ async function renderLiveScreen() {
   };
   const keepScreenAwake = jest.fn(() => jest.fn());
   const live = await createLiveRuntime(context, logger);
-  const runtime = { context, logger, live, adapters: { deviceControls: { keepScreenAwake } } };
+  const sync = { store: createSyncStore() };
+  const runtime = {
+    context,
+    logger: { ...logger, sync },
+    live,
+    adapters: { deviceControls: { keepScreenAwake } },
+  };
   await renderInApp(
     <AppRuntimeContext value={runtime as unknown as AppRuntime}>
       <NavigationContainer>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/common/QueryView';
 import { SessionScreenLoader } from '@/components/common/SessionScreenLoader';
 import { StackScreen } from '@/components/common/StackScreen';
+import { useNameTrackRow } from '@/components/sharing/useNameTrackRow';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSessionLabels } from '@/hooks/useSessionLabels';
 import { useSessionTrace } from '@/hooks/useSessionTrace';
@@ -32,6 +33,7 @@ function SessionCard({ scoring }: SessionCardProps): ReactElement {
   const { getTrackName, getSessionErrorMessage } = useSessionLabels();
   const { session, track, bestLap } = scoring;
   const traceQuery = useSessionTrace(session, track, bestLap);
+  const nameTrackRow = useNameTrackRow(scoring);
   return (
     <StackScreen isScrollable={false} title={t('shareCard.title')}>
       <QueryView query={traceQuery} getErrorMessage={getSessionErrorMessage}>
@@ -39,6 +41,7 @@ function SessionCard({ scoring }: SessionCardProps): ReactElement {
           <CardEditor
             content={createCardContent(scoring, track && getTrackName(track), t, formatters)}
             route={{ trace, startLine: track?.layout.startLine ?? null }}
+            nameTrackRow={nameTrackRow}
           />
         )}
       </QueryView>

@@ -11,6 +11,7 @@ import { Notice } from '@/components/common/Notice';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { useLoggerConnection, useLoggerSync } from '@/hooks/useLogger';
 import type { LoggerReadiness } from '@/services/logger/loggerReadiness';
+import { isItemFinished } from '@/services/sync/syncQueue';
 
 import { useBluetoothProblem } from '../hooks/useBluetoothProblem';
 
@@ -36,11 +37,9 @@ export function ReadinessNotice({
   onFreeUpStorage,
 }: ReadinessNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  // The sync card then asks for a vehicle, and the answer assigns it.
-  const isAskedBySync = useLoggerSync(({ items }) =>
-    items.some(({ status }) => status === 'needsVehicle'),
-  );
-  if (readiness === 'noVehicle' && isAskedBySync) return null;
+  // The sync asks for the vehicle of a session without one, and the answer assigns it.
+  const hasPendingSync = useLoggerSync(({ items }) => !items.every(isItemFinished));
+  if (readiness === 'noVehicle' && hasPendingSync) return null;
   if (readiness === 'ready' || readiness === 'updating') return null;
   if (readiness === 'disconnected') return <DisconnectedNotice />;
 

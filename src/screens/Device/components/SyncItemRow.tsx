@@ -10,12 +10,11 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SettingsRow } from '@/components/common/SettingsRow';
 import { Text } from '@/components/common/Text';
+import { useSyncItemLabels } from '@/components/sync/useSyncItemLabels';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTheme } from '@/hooks/useTheme';
 import type { SyncItem, SyncItemStatus } from '@/services/sync/syncQueue';
-
-import { useSyncItemLabels } from '../hooks/useSyncItemLabels';
 
 const ICON_SIZE = 20;
 

@@ -51,7 +51,7 @@ export function ImportFooter({ flow, onConfirm }: ImportFooterProps): ReactEleme
       return (
         <>
           <Button
-            label={t('import.openSession')}
+            label={t('common.openSession')}
             onPress={() => navigation.navigate('SessionDetail', { sessionId: state.sessionId })}
           />
           {anotherFileButton}

@@ -14,7 +14,7 @@ export interface RecordingControl {
   requestStart(): void;
   /** Also assigns the vehicle to the logger. */
   startWithVehicle(vehicleId: string): void;
-  cancelVehicleChoice(): void;
+  closeVehiclePicker(): void;
   stopRecording(): void;
 }
 
@@ -37,11 +37,8 @@ export function useRecordingControl(): RecordingControl {
       if (assignedVehicleId === null) setIsChoosingVehicle(true);
       else start.mutate(assignedVehicleId);
     },
-    startWithVehicle(vehicleId) {
-      setIsChoosingVehicle(false);
-      start.mutate(vehicleId);
-    },
-    cancelVehicleChoice: () => setIsChoosingVehicle(false),
+    startWithVehicle: (vehicleId) => start.mutate(vehicleId),
+    closeVehiclePicker: () => setIsChoosingVehicle(false),
     stopRecording: () => stop.mutate(),
   };
 }

@@ -5,12 +5,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
+import { Card, ListCard } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { StackScreen } from '@/components/common/StackScreen';
 import { HandleField } from '@/components/sharing/HandleField';
 import { SessionPreview } from '@/components/sharing/SessionPreview';
+import { SettingsRow } from '@/components/common/SettingsRow';
+import { useNameTrackRow } from '@/components/sharing/useNameTrackRow';
 import { usePendingSends } from '@/hooks/usePendingSends';
 import { useSessionLabels } from '@/hooks/useSessionLabels';
 import type { SessionScoring } from '@/services/sessions/sessionScoring';
@@ -31,6 +33,7 @@ export function SendForm({ account, scoring }: SendFormProps): ReactElement {
   const { session, track, laps, bestLap } = scoring;
   const { fieldProps, submit, isPending } = useRecipientField(session.id, account.handle);
   const pendingSends = usePendingSends();
+  const nameTrackRow = useNameTrackRow(scoring);
   return (
     <StackScreen
       title={t('send.title')}
@@ -48,6 +51,11 @@ export function SendForm({ account, scoring }: SendFormProps): ReactElement {
           bestLapMs={bestLap?.timeMs ?? null}
         />
       </Card>
+      {nameTrackRow && (
+        <ListCard>
+          <SettingsRow {...nameTrackRow} />
+        </ListCard>
+      )}
       {!track && (
         <Notice
           icon={TriangleAlert}

@@ -17,6 +17,7 @@ import {
   type CardFormat,
 } from '@/components/shareCard/cardFormats';
 import { CardFrame } from '@/components/shareCard/CardFrame';
+import type { NameTrackRow } from '@/components/sharing/useNameTrackRow';
 import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { useAction } from '@/hooks/useAction';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
@@ -30,9 +31,10 @@ import type { Route } from './CardRoute';
 interface CardEditorProps {
   content: CardContent;
   route: Route;
+  nameTrackRow: NameTrackRow | null;
 }
 
-export function CardEditor({ content, route }: CardEditorProps): ReactElement {
+export function CardEditor({ content, route, nameTrackRow }: CardEditorProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { viewCapture, shareSheet } = useAppRuntime().adapters;
@@ -73,6 +75,7 @@ export function CardEditor({ content, route }: CardEditorProps): ReactElement {
         <Layout content={content} route={route} branding={branding} />
       </CardFrame>
       <ListCard>
+        {nameTrackRow && <SettingsRow {...nameTrackRow} />}
         <SettingsRow
           icon={Palette}
           label={t('branding.title')}

@@ -71,7 +71,7 @@ function StartLineRow({ layout, session, onChange }: LayoutControlsProps): React
   return (
     <StepperRow
       title={t('tracks.setup.startLine')}
-      value={distance}
+      value={`±${distance}`}
       decrement={{
         icon: ChevronLeft,
         label: t('tracks.setup.moveBack', { distance }),
@@ -161,5 +161,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   // The button's touch target overhangs its label, which lines up with the title.
   link: { alignItems: 'flex-start', marginLeft: -SPACING.md, marginVertical: -10 },
-  value: { minWidth: 48 },
+  value: { minWidth: 56 },
 });

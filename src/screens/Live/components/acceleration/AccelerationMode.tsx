@@ -112,10 +112,7 @@ export function AccelerationMode({
         title={t('live.vehicleTitle')}
         subtitle={t('acceleration.vehicleSubtitle')}
         selectedVehicleId={vehicleId}
-        onSelect={(selectedVehicleId) => {
-          setIsChoosingVehicle(false);
-          selectVehicle(selectedVehicleId);
-        }}
+        onSelect={selectVehicle}
         onClose={() => setIsChoosingVehicle(false)}
       />
       {openRun && (

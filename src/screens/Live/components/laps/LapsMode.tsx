@@ -71,7 +71,7 @@ export function LapsMode({ modeSelector, isFocused }: LapsModeProps): ReactEleme
         subtitle={t('live.vehicleSubtitle')}
         selectedVehicleId={null}
         onSelect={control.startWithVehicle}
-        onClose={control.cancelVehicleChoice}
+        onClose={control.closeVehiclePicker}
       />
     </LiveLayout>
   );

@@ -1,44 +1,76 @@
+import { greatest } from 'd3-array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/common/Text';
-import { useRecorder, useTelemetry } from '@/hooks/useLive';
-import { useLoggerConnection } from '@/hooks/useLogger';
+import { useRecorder, useRecordingKind, useTelemetry } from '@/hooks/useLive';
+import { useLoggerConnection, useLoggerSync } from '@/hooks/useLogger';
+import { isLinkUp } from '@/services/logger/loggerConnection';
+import type { SyncItem, SyncSnapshot } from '@/services/sync/syncQueue';
 
 import { selectTimingDisplay } from '../../timingDisplay';
 import { TintedPanel } from '../TintedPanel';
 import { DeltaReadout } from './DeltaReadout';
 import { FinishedLap } from './FinishedLap';
+import { SyncedSession } from './SyncedSession';
 
-type StaleReason = 'linkLost' | 'linkLostWhileRecording' | 'syncing' | 'updating' | 'noData';
+const MESSAGE_TONES = {
+  findingTrack: undefined,
+  outLap: undefined,
+  noReference: undefined,
+  noDelta: undefined,
+  syncing: 'accent',
+  noData: 'warning',
+  linkLost: 'warning',
+  linkLostWhileRecording: 'warning',
+} as const;
 
-function useStaleReason(): StaleReason {
+type MessageName = keyof typeof MESSAGE_TONES;
+
+function useStaleReason(): MessageName {
   const state = useLoggerConnection((snapshot) => snapshot.state);
   const isRecording = useRecorder(({ activeRecording }) => activeRecording !== null);
-  if (state === 'connected') return 'noData';
-  if (state === 'syncing' || state === 'updating') return state;
+  if (state === 'syncing') return state;
+  if (isLinkUp(state)) return 'noData';
   return isRecording ? 'linkLostWhileRecording' : 'linkLost';
 }
 
-/** The gap to the best lap, the lap that just ended, or the reason why there is neither. */
+function selectNewestImportedItem({ items }: SyncSnapshot): SyncItem | undefined {
+  const importedItems = items.filter(({ status }) => status === 'imported');
+  return greatest(importedItems, ({ download }) => download.startedAtMs);
+}
+
+/**
+ * The gap to the best lap, the lap that just ended, or the reason why there is neither. Between
+ * two recordings it shows the session that was synced last.
+ */
 export function TimingReadout(): ReactElement {
-  const { t } = useTranslation();
   const display = useTelemetry(selectTimingDisplay);
   const lastLap = useTelemetry(({ timing }) => timing?.lastLap);
   const staleReason = useStaleReason();
+  const importedItem = useLoggerSync(selectNewestImportedItem);
+  const isRecording = useRecordingKind() !== null;
 
   if (display === 'delta') return <DeltaReadout />;
   if (display === 'finishedLap') return <FinishedLap lap={lastLap!} />;
 
-  const message = display === 'stale' ? staleReason : display;
-  const tone = display === 'stale' ? 'warning' : undefined;
+  const message = <TimingMessage name={display === 'stale' ? staleReason : display} />;
+  const isBetweenRecordings = !isRecording && (display === 'findingTrack' || display === 'outLap');
+  if (isBetweenRecordings && importedItem)
+    return <SyncedSession item={importedItem} fallback={message} />;
+  return message;
+}
+
+function TimingMessage({ name }: { name: MessageName }): ReactElement {
+  const { t } = useTranslation();
+  const tone = MESSAGE_TONES[name];
   return (
     <TintedPanel tone={tone}>
       <Text variant="title" color={tone} align="center">
-        {t(`live.message.${message}.title`)}
+        {t(`live.message.${name}.title`)}
       </Text>
       <Text variant="footnote" color="neutral" align="center">
-        {t(`live.message.${message}.detail`)}
+        {t(`live.message.${name}.detail`)}
       </Text>
     </TintedPanel>
   );
