@@ -59,28 +59,37 @@ test('after a wrong code, a resent code signs in when pasted with its text', asy
   await expect(app.getText(t('account.failure.incorrectCode'))).toBeVisible();
   await page.clock.fastForward(30_000);
   await app.getButton(t('account.code.resend')).click();
-  await sharing.dismissToast(t('account.code.resent'));
+  await app.dismissToast(t('account.code.resent'));
   await sharing.enterCode(`Your code for 10 minutes: ${await readMailedCode(identity.email)}.`);
 
-  await expect(
-    sharing.getToast(t('account.signedInAs', { handle: identity.handle })),
-  ).toBeVisible();
+  await expect(app.getToast(t('account.signedInAs', { handle: identity.handle }))).toBeVisible();
 });
 
-test('a changed handle is found by other users, and a taken one is refused', async ({ app, t }) => {
-  const sharing = new SharingDriver(app, t);
-  const otherUser = await createApiUser(createIdentity('other'));
-  const { handle } = createIdentity('apex');
-  await app.open();
-  await sharing.openAccount(await sharing.signIn('rider'));
+test.describe('changing the handle', () => {
+  test.beforeEach(async ({ app, t }) => {
+    const sharing = new SharingDriver(app, t);
+    await app.open();
+    await sharing.openAccount(await sharing.signIn('rider'));
+    await app.getButton(t('account.handle.change')).click();
+  });
 
-  await app.getButton(t('account.handle.change')).click();
-  await sharing.submitOwnHandle(otherUser.handle);
-  await expect(app.getText(t('account.failure.handleTaken'))).toBeVisible();
-  await sharing.submitOwnHandle(handle);
+  test('lets other users find the new one', async ({ app, t }) => {
+    const otherUser = await createApiUser(createIdentity('other'));
+    const { handle } = createIdentity('apex');
 
-  await expect(app.getText(`@${handle}`)).toBeVisible();
-  expect(await findUser(otherUser.client, handle)).not.toBeNull();
+    await new SharingDriver(app, t).submitOwnHandle(handle);
+
+    await expect(app.getText(`@${handle}`)).toBeVisible();
+    expect(await findUser(otherUser.client, handle)).not.toBeNull();
+  });
+
+  test('refuses a taken one', async ({ app, t }) => {
+    const otherUser = await createApiUser(createIdentity('other'));
+
+    await new SharingDriver(app, t).submitOwnHandle(otherUser.handle);
+
+    await expect(app.getText(t('account.failure.handleTaken'))).toBeVisible();
+  });
 });
 
 test('deleting the account removes it from the server', async ({ app, t }) => {
@@ -91,7 +100,7 @@ test('deleting the account removes it from the server', async ({ app, t }) => {
   await sharing.openAccount(identity);
 
   await app.getButton(t('account.delete')).click();
-  await sharing.confirmDialog(t('account.delete'));
+  await app.getDialogButton(t('account.delete')).click();
 
   await expect(app.getText(t('account.signedOutTitle'))).toBeVisible();
   expect(await findUser(otherUser.client, identity.handle)).toBeNull();
@@ -105,7 +114,7 @@ test('a 401 signs out of the account only', async ({ app, t }) => {
   await deleteOwnUser(sameUserElsewhere.client);
   await app.openTab('sessions');
 
-  await sharing.dismissToast(t('account.signInExpired'));
+  await app.dismissToast(t('account.signInExpired'));
   await sharing.openInbox();
   await expect(app.getText(t('inbox.signedOutTitle'))).toBeVisible();
   await app.goBack();

@@ -5,7 +5,7 @@ import type { Locator } from '@playwright/test';
 
 import { CompareDriver } from './support/compareSteps';
 import { expect, test as baseTest } from './support/fixtures';
-import { getCenter } from './support/getCenter';
+import { getCenter } from './support/gestures';
 import { BIKE, createSeedSession } from './support/seeds';
 import { matchSubstring } from './support/sessionSteps';
 

@@ -1,9 +1,13 @@
-import { createTextFile, pickFile } from './support/files';
-import { OLDER_IMAGE_FILE, openFirmwareUpdate, pairEmptyLogger } from './support/firmwareSteps';
+import { createTextFile } from './support/files';
+import {
+  OLDER_IMAGE_FILE,
+  openFirmwareUpdate,
+  pairEmptyLogger,
+  UPDATE_TIMEOUT,
+  pickFirmwareFile,
+} from './support/firmwareSteps';
 import { expect, test } from './support/fixtures';
 import { callLogger } from './support/loggerSteps';
-
-const UPDATE_TIMEOUT = { timeout: 60_000 };
 
 test('acceptance check 9: an update at 20% battery is refused with a message', async ({
   app,
@@ -67,7 +71,7 @@ test('an older image from a file installs after confirmation', async ({ app, t }
   await pairEmptyLogger(app, t);
   await openFirmwareUpdate(app, t);
 
-  await pickFile(app.getButton(new RegExp(t('firmware.installFromFile'))), OLDER_IMAGE_FILE);
+  await pickFirmwareFile(app, t, OLDER_IMAGE_FILE);
   await app.getButton(t('firmware.notNewer.confirm')).click();
 
   const message = t('firmware.succeededMessage', { version: '1.2.3' });
@@ -79,7 +83,7 @@ test('a file that is not firmware is refused', async ({ app, t }) => {
   await openFirmwareUpdate(app, t);
 
   const file = createTextFile('laps.csv', 'lap,time');
-  await pickFile(app.getButton(new RegExp(t('firmware.installFromFile'))), file);
+  await pickFirmwareFile(app, t, file);
 
   await expect(app.getText(t('firmware.refusal.notAnImage'))).toBeVisible();
 });

@@ -25,7 +25,7 @@ test('an import shows what was found, asks for the vehicle and becomes a session
   await expect(app.getText(BEST_LAP_TEXT)).toBeVisible();
   await app.getButton(t('import.confirm')).click();
   await page.getByRole('radio', { name: CAR.name }).click();
-  await app.getButton(t('import.openSession')).click();
+  await app.getButton(t('common.openSession')).click();
 
   await expect(app.getText(new RegExp(CAR.name)).first()).toBeVisible();
   await expect(app.getText('1:01.237')).toBeVisible();

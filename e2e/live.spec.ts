@@ -4,8 +4,10 @@ import type { TFunction } from 'i18next';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { openLive, runZeroTo100, startRecording } from './support/liveSteps';
-import { callLogger, playScript } from './support/loggerSteps';
+import { assignVehicle, callLogger, playScript } from './support/loggerSteps';
 import { BIKE } from './support/seeds';
+import { matchSubstring } from './support/sessionSteps';
+import { failFileWrites } from './support/storageFaults';
 
 const PLAYBACK_RATE = 40;
 const LAP_TIME_TOLERANCE_MS = 10;
@@ -105,6 +107,31 @@ test('an automatic recording shows an indicator in place of Start', async ({ app
 
   await expect(app.getText(new RegExp(`^${t('live.status.automatic')}`))).toBeVisible();
   await expect(app.getButton(t('live.start'))).toBeHidden();
+});
+
+test('the session of an automatic recording opens from Live', async ({ app, t }) => {
+  await openLive(app, t, { logger: { recordsAutomatically: true } });
+  await app.openTab('device');
+  await assignVehicle(app, t, BIKE.name);
+  await app.openTab('live');
+  await playScript(app, { name: 'threeLaps' }, 100);
+
+  await app.getButton(t('common.openSession')).click();
+
+  await expectLapTimes(app, THREE_LAP_TIMES_MS);
+});
+
+test('a failed save is explained by its card, with no toast over it', async ({ app, page, t }) => {
+  await openLive(app, t);
+  await startRecording(app, t);
+  await failFileWrites(page);
+  await playScript(app, { name: 'zeroTo100' }, PLAYBACK_RATE);
+
+  await app.getButton(t('live.stop')).click();
+
+  await expect(app.getText(matchSubstring(t('live.unsaved.reason.storageFull')))).toBeVisible();
+  await expect(app.getButton(t('live.start'))).toBeVisible();
+  expect(await page.getByRole('status').count()).toBe(0);
 });
 
 test('acceptance check 8: a 0–100 run of 4.20 s is saved under the vehicle', async ({

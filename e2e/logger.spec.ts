@@ -46,10 +46,7 @@ test('a first sync adds a vehicle and brings in the track day once', async ({ ap
   await app.open({ logger: FAST_LINK });
   await pairLogger(app, t);
 
-  await app
-    .getDialog()
-    .getByRole('button', { name: t('garage.addVehicle') })
-    .click();
+  await app.getDialogButton(t('garage.addVehicle')).click();
   await app.page.getByRole('textbox').first().fill('Rental 9');
   await app.getButton(t('common.save')).click();
 

@@ -1,16 +1,13 @@
-import {
-  simulateRecording,
-  simulateRoute,
-  simulateSession,
-} from '@dev/simulator/simulateRecording';
+import { simulateRecording, simulateSession } from '@dev/simulator/simulateRecording';
 import type { Locator } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
-import { getCenter } from './support/getCenter';
-import { BIKE, CAR, createSeedSession } from './support/seeds';
-import { deleteStoredFiles, openSessionCard } from './support/sessionSteps';
+import { getCenter } from './support/gestures';
+import { BIKE, CAR, createSeedSession, simulateRoad } from './support/seeds';
+import { openSessionCard } from './support/sessionSteps';
+import { deleteStoredFiles } from './support/storageFaults';
 
 const { recording: RECORDING, crossingTimesMs } = simulateSession({
   laps: [{}, { lapTimeMs: 62_000 }],
@@ -96,12 +93,7 @@ test('choosing another lap starts it from the line', async ({ app, page, t }) =>
 });
 
 test('a session without laps plays as a whole', async ({ app, t }) => {
-  const route = simulateRoute([
-    [0, 0, 0],
-    [400, 0, 40],
-    [500, 300, 0],
-  ]);
-  await app.open({ vehicles: [BIKE], sessions: [createSeedSession(route)] });
+  await app.open({ vehicles: [BIKE], sessions: [createSeedSession(simulateRoad())] });
   await openReplay(app, t);
 
   await app.getButton(t('chart.play')).click();

@@ -6,7 +6,8 @@ import { MAP_COLORS } from '@/constants/mapColors';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { BIKE, createSeedSession } from './support/seeds';
-import { deleteStoredFiles, matchSubstring, openSessionCard } from './support/sessionSteps';
+import { matchSubstring, openSessionCard } from './support/sessionSteps';
+import { deleteStoredFiles } from './support/storageFaults';
 
 /** Stores a 60.000 s personal best, then opens a later session with the script's last lap. */
 async function openAfterPersonalBest(app: AppDriver, { laps }: RecordingScript) {

@@ -2,10 +2,10 @@ import { ASHDOWN_PARK } from '@dev/simulator/circuits';
 import { simulateRecording } from '@dev/simulator/simulateRecording';
 
 import { expect, test } from './support/fixtures';
-import { BIKE, CAR, createSeedSession } from './support/seeds';
-import { matchSubstring, openSessionCard, swipeToReveal } from './support/sessionSteps';
+import { BIKE, CAR, createSeedSession, DAY_MS } from './support/seeds';
+import { matchSubstring, openSessionCard } from './support/sessionSteps';
+import { swipeToReveal } from './support/gestures';
 
-const DAY_MS = 86_400_000;
 const SESSION_CARD = /\d:\d\d\.\d{3}/;
 
 function createSeed() {
@@ -72,10 +72,7 @@ test('a swipe deletes a session after a confirmation, and the best passes on', a
 
   await swipeToReveal(page, app.getButton(/1:00\.000/), app.getButton(t('common.delete')));
   await app.getButton(t('common.delete')).click();
-  await app
-    .getDialog()
-    .getByRole('button', { name: t('common.delete') })
-    .click();
+  await app.getDialogButton(t('common.delete')).click();
 
   await expect(app.getButton(SESSION_CARD)).toHaveCount(2);
   await expect(app.getButton(/1:01\.000/)).toContainText(t('sessions.personalBestShort'));

@@ -1,10 +1,11 @@
 import { THREE_LAP_SCRIPT } from '@dev/simulator/scripts';
 import { simulateRecording } from '@dev/simulator/simulateRecording';
 
-import { createLogoFile, pickFile, receiveSharedFile } from './support/files';
+import { receiveSharedFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { BIKE, createSeedSession } from './support/seeds';
 import { openSessionCard } from './support/sessionSteps';
+import { chooseLogo } from './support/brandingSteps';
 
 const SEED = {
   vehicles: [BIKE],
@@ -28,11 +29,7 @@ test('acceptance check 11: the square card has the logo and the best lap, and is
   t,
 }) => {
   await app.getButton(new RegExp(t('branding.title'))).click();
-  await pickFile(
-    app.getButton(new RegExp(t('branding.chooseLogo'))),
-    await createLogoFile(page, 'round'),
-  );
-  await expect(app.getButton(t('branding.removeLogo'))).toBeVisible();
+  await chooseLogo(app, t, 'round');
   await app.goBack();
 
   await page.getByRole('radio', { name: t('shareCard.format.square') }).click();
@@ -61,11 +58,7 @@ for (const [format, heightPx] of [
 
 test('the logo and 30 characters of text survive a relaunch', async ({ app, page, t }) => {
   await app.getButton(new RegExp(t('branding.title'))).click();
-  await pickFile(
-    app.getButton(new RegExp(t('branding.chooseLogo'))),
-    await createLogoFile(page, 'wide'),
-  );
-  await expect(app.getButton(t('branding.removeLogo'))).toBeVisible();
+  await chooseLogo(app, t, 'wide');
   await app.getField(t('branding.text')).pressSequentially('0123456789'.repeat(4));
 
   await app.relaunch();
@@ -76,4 +69,13 @@ test('the logo and 30 characters of text survive a relaunch', async ({ app, page
   await expect(
     page.getByTestId('shareCard').getByText('0123456789'.repeat(3), { exact: true }),
   ).toBeVisible();
+});
+
+test('an unnamed track is named from the card', async ({ app, page, t }) => {
+  await app.getButton(t('tracks.nameTrack')).click();
+  await app.getField(t('tracks.name')).fill('Poznań');
+  await app.getButton(t('common.save')).click();
+
+  await expect(page.getByTestId('shareCard')).toContainText('Poznań');
+  await expect(app.getButton(t('tracks.nameTrack'))).toBeHidden();
 });

@@ -14,7 +14,7 @@ import {
 import type { AppDriver } from './support/AppDriver';
 import { CompareDriver } from './support/compareSteps';
 import { expect, test } from './support/fixtures';
-import { BIKE, createSeedSession } from './support/seeds';
+import { BIKE, createSeedSession, DAY_MS } from './support/seeds';
 import { matchSubstring, openSessionCard } from './support/sessionSteps';
 
 const TRACK_NAME = 'Home circuit';
@@ -26,7 +26,7 @@ function openWithTwoSessions(app: AppDriver) {
   const sessions = [
     createSeedSession(THREE_LAPS.recording, {
       trackName: TRACK_NAME,
-      startedAtMs: Date.now() - 86_400_000,
+      startedAtMs: Date.now() - DAY_MS,
     }),
     createSeedSession(earlyBraking),
   ];
@@ -58,7 +58,7 @@ test('a session arrives live, and opens offline with its tip in Compare and in R
 
   await sender.openSend(TRACK_NAME);
   await sender.submitRecipient(`@${coach.handle.toUpperCase()}`);
-  await expect(sender.getToast(t('send.delivered', { handle: coach.handle }))).toBeVisible();
+  await expect(app.getToast(t('send.delivered', { handle: coach.handle }))).toBeVisible();
 
   await recipient.getInboxButton(1).click();
   await expect(secondApp.getText(`@${senderIdentity.handle}`)).toBeVisible();
@@ -128,11 +128,11 @@ test('an offline send stays pending, and goes out when the network returns', asy
   await context.setOffline(true);
 
   await sharing.submitRecipient(coach.handle);
-  await sharing.dismissToast(t('account.failure.unreachable'));
+  await app.dismissToast(t('account.failure.unreachable'));
   await expect(app.getText(t('send.to', { handle: coach.handle }))).toBeVisible();
   await context.setOffline(false);
 
-  await expect(sharing.getToast(t('send.delivered', { handle: coach.handle }))).toBeVisible();
+  await expect(app.getToast(t('send.delivered', { handle: coach.handle }))).toBeVisible();
   expect((await fetchInboxPage(coach.client)).pendingCount).toBe(1);
 });
 
@@ -144,7 +144,7 @@ test('an upload that times out offers "Try again", and resumes after a restart',
   await sharing.interceptRequests('/media', () => undefined);
 
   await sharing.submitRecipient(coach.handle);
-  await expect(sharing.getToast(t('account.failure.timeout'))).toBeVisible({ timeout: 40_000 });
+  await expect(app.getToast(t('account.failure.timeout'))).toBeVisible({ timeout: 40_000 });
   await sharing.restoreRequests();
   await app.relaunch();
 
@@ -166,7 +166,7 @@ test('a bundle of a newer version is explained, imports nothing, and can be decl
   await app.getButton(t('inbox.accept')).click();
   await expect(app.getText(t('account.failure.bundleNewerVersion'))).toBeVisible();
   await app.getButton(t('inbox.decline')).click();
-  await sharing.confirmDialog(t('inbox.decline'));
+  await app.getDialogButton(t('inbox.decline')).click();
 
   await app.getButton(t('inbox.emptyAction')).click();
   await expect(app.getText(t('sessions.list.emptyTitle'))).toBeVisible();

@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 import { SharingDriver } from './support/accountSteps';
 import type { AppDriver } from './support/AppDriver';
 import { CompareDriver } from './support/compareSteps';
-import { pickFile, receiveSharedFile } from './support/files';
-import { OLDER_IMAGE_FILE, openFirmwareUpdate } from './support/firmwareSteps';
+import { receiveSharedFile } from './support/files';
+import { OLDER_IMAGE_FILE, openFirmwareUpdate, pickFirmwareFile } from './support/firmwareSteps';
 import { expect, test } from './support/fixtures';
 import { runZeroTo100 } from './support/liveSteps';
 import { pairLogger, pickVehicle } from './support/loggerSteps';
@@ -78,7 +78,7 @@ test('a new rider goes through a whole track day', async ({ app, secondApp, t })
     await rider.signIn('rider');
     await rider.openSend(VEHICLE_NAME);
     await rider.submitRecipient(handle);
-    await rider.dismissToast(t('send.delivered', { handle }));
+    await app.dismissToast(t('send.delivered', { handle }));
     await coach.openInbox(1);
     await secondApp.getButton(t('inbox.accept')).click();
     await expect(secondApp.getText(t('sessions.detail.receivedMessage'))).toBeVisible();
@@ -91,7 +91,7 @@ test('a new rider goes through a track day offline', async ({ app, context, t })
   await context.setOffline(true);
 
   await runTrackDay(app, t, async () => {
-    await pickFile(app.getButton(matchSubstring(t('firmware.installFromFile'))), OLDER_IMAGE_FILE);
+    await pickFirmwareFile(app, t, OLDER_IMAGE_FILE);
     await app.getButton(t('firmware.notNewer.confirm')).click();
   });
 

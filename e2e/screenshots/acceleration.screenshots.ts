@@ -2,7 +2,7 @@ import { createRealisticRun, simulateAcceleration } from '@dev/simulator/simulat
 
 import { expect, test } from '../support/fixtures';
 import { openLive, selectAccelerationMode } from '../support/liveSteps';
-import { captureBothOrientations, createPlayer, MANUAL_STREAM } from '../support/liveTourSteps';
+import { createPlayer, MANUAL_STREAM } from '../support/liveTourSteps';
 import { pickVehicle } from '../support/loggerSteps';
 import { BIKE, CAR } from '../support/seeds';
 import { failSqlStatements } from '../support/storageFaults';
@@ -52,7 +52,7 @@ test('acceleration tests', async ({ app, page, t }) => {
   playUntil = createRunPlayer(0.8);
   await playUntil(2000);
   await expect(getHeading(t('acceleration.state.armed.title'))).toBeVisible();
-  await captureBothOrientations(app, 'acceleration-armed');
+  await app.captureBothOrientations('acceleration-armed');
 
   await playUntil(5500);
   await expect(app.getText(t('acceleration.running'))).toBeVisible();
@@ -60,7 +60,7 @@ test('acceleration tests', async ({ app, page, t }) => {
 
   await playUntil(8000);
   await expect(runRows).toHaveCount(3);
-  await captureBothOrientations(app, 'acceleration-result');
+  await app.captureBothOrientations('acceleration-result');
 
   await app.getButton(t('acceleration.test.quarter-mile')).click();
   await createRunPlayer(0.8)(17_000);

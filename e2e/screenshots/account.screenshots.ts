@@ -59,11 +59,11 @@ test('account', async ({ app, t }) => {
 
   await app.getButton(t('account.delete')).click();
   await app.captureScreen('account-delete');
-  await sharing.confirmDialog(t('common.cancel'));
+  await app.getDialogButton(t('common.cancel')).click();
 
   await app.getButton(t('account.signOut')).click();
   await app.captureScreen('account-sign-out');
-  await sharing.confirmDialog(t('account.signOut'));
+  await app.getDialogButton(t('account.signOut')).click();
   await expect(app.getText(t('account.signedOutTitle'))).toBeVisible();
   await app.captureScreen('account-signed-out');
 });

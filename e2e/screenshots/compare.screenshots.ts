@@ -2,26 +2,18 @@ import { ASHDOWN_PARK, FOXHOLLOW_KART_TRACK } from '@dev/simulator/circuits';
 import { simulateRecording, type RecordingScript } from '@dev/simulator/simulateRecording';
 import { createRealisticScript } from '@dev/simulator/trackDay';
 
-import type { AppDriver, OpenOptions } from '../support/AppDriver';
+import type { OpenOptions } from '../support/AppDriver';
 import { CompareDriver } from '../support/compareSteps';
 import { expect, test } from '../support/fixtures';
-import { BIKE, CAR, createSeedSession, createTrackDaySeed } from '../support/seeds';
-import { deleteStoredFiles } from '../support/sessionSteps';
+import { BIKE, CAR, createSeedSession, createTrackDaySeed, DAY_MS } from '../support/seeds';
+import { deleteStoredFiles } from '../support/storageFaults';
 
 const TRACK_NAME = FOXHOLLOW_KART_TRACK.name;
-const DAY_MS = 86_400_000;
 
 function createCarSeed(script: RecordingScript): OpenOptions {
   const recording = simulateRecording({ circuit: FOXHOLLOW_KART_TRACK, ...script });
   const session = createSeedSession(recording, { trackName: TRACK_NAME, vehicleId: CAR.id });
   return { vehicles: [BIKE, CAR], sessions: [session] };
-}
-
-async function captureBothOrientations(app: AppDriver, stateName: string) {
-  await app.captureScreen(`compare-${stateName}`);
-  await app.rotateScreen();
-  await app.captureScreen(`compare-landscape-${stateName}`);
-  await app.rotateScreen();
 }
 
 test('whole lap, focus, picker and playback', async ({ app, page, t }) => {
@@ -90,7 +82,7 @@ test('pit stop and GPS gap in imperial units', async ({ app, t }) => {
   await app.open({ ...seed, settings: { unitSystem: 'imperial' } });
   await compare.openFromSession(TRACK_NAME);
   await compare.scrubTo(0.37);
-  await captureBothOrientations(app, 'gps-gap');
+  await app.captureBothOrientations('compare-gps-gap');
 
   await compare.chooseLap('b', 3);
   await expect(app.getText(t('compare.summary.mostInUnusable'))).toBeVisible();
@@ -133,7 +125,7 @@ test('one lap', async ({ app, t }) => {
   await app.open(createCarSeed({ laps: [{}] }));
   await new CompareDriver(app, t).openFromSession(TRACK_NAME);
   await expect(app.getText(t('compare.empty.title'))).toBeVisible();
-  await captureBothOrientations(app, 'one-lap');
+  await app.captureBothOrientations('compare-one-lap');
 });
 
 test('missing recording', async ({ app, page, t }) => {
@@ -144,7 +136,7 @@ test('missing recording', async ({ app, page, t }) => {
   await deleteStoredFiles(page);
   await compare.chooseLap('b', 3);
   await expect(app.getButton(t('compare.unreadable.action'))).toBeVisible();
-  await captureBothOrientations(app, 'missing-recording');
+  await app.captureBothOrientations('compare-missing-recording');
 });
 
 function scrollToMiddle(element: Element): void {

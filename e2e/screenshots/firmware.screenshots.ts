@@ -1,9 +1,12 @@
-import { pickFile } from '../support/files';
-import { OLDER_IMAGE_FILE, openFirmwareUpdate, pairEmptyLogger } from '../support/firmwareSteps';
+import {
+  OLDER_IMAGE_FILE,
+  openFirmwareUpdate,
+  pairEmptyLogger,
+  UPDATE_TIMEOUT,
+  pickFirmwareFile,
+} from '../support/firmwareSteps';
 import { expect, test } from '../support/fixtures';
 import { callLogger } from '../support/loggerSteps';
-
-const UPDATE_TIMEOUT = { timeout: 60_000 };
 
 test('firmware update', async ({ app, context, page, t }) => {
   await pairEmptyLogger(app, t, { batteryPct: 20, firmwareFault: 'uploadRefused' });
@@ -16,7 +19,7 @@ test('firmware update', async ({ app, context, page, t }) => {
   await app.captureScreen('firmware-refused');
 
   await callLogger(app, 'configure', { batteryPct: 82 });
-  await pickFile(app.getButton(new RegExp(t('firmware.installFromFile'))), OLDER_IMAGE_FILE);
+  await pickFirmwareFile(app, t, OLDER_IMAGE_FILE);
   await expect(app.getButton(t('firmware.notNewer.confirm'))).toBeVisible();
   await app.captureScreen('firmware-not-newer');
 
@@ -58,4 +61,16 @@ test('firmware update with unsynced sessions', async ({ app, t }) => {
   await app.getButton(t('firmware.install')).click();
   await expect(app.getButton(t('firmware.unsynced.syncFirst'))).toBeVisible();
   await app.captureScreen('firmware-unsynced');
+});
+
+test('firmware update of a logger that does not reconnect', async ({ app, page, t }) => {
+  await page.clock.install();
+  await pairEmptyLogger(app, t);
+  await openFirmwareUpdate(app, t);
+  await callLogger(app, 'configure', { acceptsConnections: false });
+  await app.getButton(t('firmware.install')).click();
+  await expect(app.getText(t('firmware.stepTitle.restart'))).toBeVisible(UPDATE_TIMEOUT);
+  await page.clock.fastForward('02:00');
+  await expect(app.getText(t('firmware.restartTimedOutMessage'))).toBeVisible();
+  await app.captureScreen('firmware-restart-timeout');
 });

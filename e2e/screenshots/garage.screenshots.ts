@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { assignVehicle, pairLogger } from '../support/loggerSteps';
 import { BIKE, CAR, createAccelerationRuns, createTrackDaySeed } from '../support/seeds';
-import { scrollToTop } from '../support/sessionSteps';
+import { scrollToTop } from '../support/gestures';
 
 test('empty garage and vehicle form', async ({ app, page, t }) => {
   await app.open();

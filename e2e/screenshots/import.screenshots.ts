@@ -1,5 +1,5 @@
 import { ASHDOWN_PARK } from '@dev/simulator/circuits';
-import { simulateRecording, simulateRoute } from '@dev/simulator/simulateRecording';
+import { simulateRecording } from '@dev/simulator/simulateRecording';
 import { createRealisticScript } from '@dev/simulator/trackDay';
 import {
   formatPosition,
@@ -9,7 +9,7 @@ import {
 
 import { createTextFile, openImport, pickFile } from '../support/files';
 import { expect, test } from '../support/fixtures';
-import { BIKE, CAR } from '../support/seeds';
+import { BIKE, CAR, simulateRoad } from '../support/seeds';
 
 test('import and export', async ({ app, page, t }) => {
   const script = createRealisticScript({
@@ -23,12 +23,7 @@ test('import and export', async ({ app, page, t }) => {
     formatRaceBoxCsv(simulateRecording(script), ASHDOWN_PARK.name),
   );
   const undatedRouteText = formatRecordingLines(
-    simulateRoute([
-      [0, 0, 0],
-      [400, 0, 40],
-      [500, 300, 60],
-      [900, 200, 0],
-    ]),
+    simulateRoad(),
     ['Record,Time,Latitude,Longitude,KPH'],
     (sample, index) =>
       `1,${sample.t / 1000},${formatPosition(sample)},${index === 9 ? '#N/A' : sample.speedKmh}`,
@@ -75,7 +70,7 @@ test('import and export', async ({ app, page, t }) => {
   await expect(app.getText(t('import.duplicateTitle'))).toBeVisible();
   await app.captureScreen('import-duplicate');
 
-  await app.getButton(t('import.openSession')).click();
+  await app.getButton(t('common.openSession')).click();
   await app.getButton(t('common.moreActions')).click();
   await app.getButton(t('sessions.menu.export')).click();
   await expect(app.getText(t('export.title'))).toBeVisible();

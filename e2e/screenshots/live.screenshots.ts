@@ -4,7 +4,7 @@ import { createRealisticScript } from '@dev/simulator/trackDay';
 
 import { expect, test } from '../support/fixtures';
 import { openLive, selectAccelerationMode, startRecording } from '../support/liveSteps';
-import { captureBothOrientations, createPlayer, MANUAL_STREAM } from '../support/liveTourSteps';
+import { createPlayer, MANUAL_STREAM } from '../support/liveTourSteps';
 import { assignVehicle, callLogger } from '../support/loggerSteps';
 import { BIKE, CAR, createSeedSession } from '../support/seeds';
 import { failFileWrites } from '../support/storageFaults';
@@ -13,7 +13,7 @@ test('live without a logger', async ({ app, t }) => {
   await app.open();
   await app.openTab('live');
   await expect(app.getButton(t('live.connect.action'))).toBeVisible();
-  await captureBothOrientations(app, 'live-connect');
+  await app.captureBothOrientations('live-connect');
 
   await selectAccelerationMode(app, t);
   await expect(app.getText(t('acceleration.emptyHistory'))).toBeVisible();
@@ -54,11 +54,11 @@ test('live laps', async ({ app, page, t }) => {
 
   await playUntil(getLapTime(2, 33_000));
   await expect(app.getText(/^0:33/)).toBeVisible();
-  await captureBothOrientations(app, 'live-delta-faster');
+  await app.captureBothOrientations('live-delta-faster');
 
   await playUntil(getLapTime(3, 2000));
   await expect(page.getByText(t('live.newBest'))).toBeVisible();
-  await captureBothOrientations(app, 'live-new-best');
+  await app.captureBothOrientations('live-new-best');
 
   await app.openTab('garage');
   await expect(app.getText(t('live.banner.manual'))).toBeVisible();
@@ -93,29 +93,29 @@ test('live in a car that records automatically', async ({ app, page, t }) => {
   await app.captureScreen('live-automatic');
 });
 
-test('live during a sync', async ({ app, t }) => {
+test('live during and after a sync', async ({ app, t }) => {
   const storedSessions = [{ name: 'bikeSession' as const, vehicleId: BIKE.id }];
   await openLive(app, t, { logger: { storedSessions, bandwidthBytesPerS: 6000 } });
 
   await expect(app.getText(t('live.message.syncing.detail'))).toBeVisible();
   await app.captureScreen('live-syncing');
+
+  await callLogger(app, 'configure', { bandwidthBytesPerS: 2_000_000, roundTripMs: 4 });
+  await expect(app.getButton(t('common.openSession'))).toBeVisible({ timeout: 60_000 });
+  await app.captureBothOrientations('live-synced-session');
 });
 
-test('a recording that could not be saved', async ({ app, page, t }) => {
+test('a recording that could not be saved', async ({ app, t }) => {
   await openLive(app, t);
   await startRecording(app, t);
   await app.openTab('garage');
   await app.getButton(new RegExp(`^${BIKE.name}`)).click();
   await app.getButton(t('garage.detail.delete')).click();
-  await app
-    .getDialog()
-    .getByRole('button', { name: t('common.delete') })
-    .click();
+  await app.getDialogButton(t('common.delete')).click();
   await app.openTab('live');
   await app.getButton(t('live.stop')).click();
 
   await expect(app.getText(t('live.unsaved.title'))).toBeVisible();
-  await page.getByRole('status').click();
   await app.captureScreen('live-unsaved');
 });
 
@@ -126,7 +126,7 @@ test('live in imperial units on a full disk', async ({ app, page, t }) => {
   await failFileWrites(page);
   await playUntil(40_000);
   await expect(app.getText(t('live.writeFailed'))).toBeVisible();
-  await captureBothOrientations(app, 'live-write-failed');
+  await app.captureBothOrientations('live-write-failed');
 
   await app.openTab('garage');
   await expect(app.getText(t('live.banner.writeFailed'))).toBeVisible();
@@ -135,7 +135,6 @@ test('live in imperial units on a full disk', async ({ app, page, t }) => {
   await app.openTab('live');
   await app.getButton(t('live.stop')).click();
   await expect(app.getText(t('live.unsaved.title'))).toBeVisible();
-  await page.getByRole('status').click();
   await app.captureScreen('live-unsaved-storage-full');
 
   await app.getButton(t('common.discard')).click();

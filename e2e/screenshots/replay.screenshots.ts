@@ -1,10 +1,11 @@
 import { ASHDOWN_PARK } from '@dev/simulator/circuits';
-import { simulateRecording, simulateRoute } from '@dev/simulator/simulateRecording';
+import { simulateRecording } from '@dev/simulator/simulateRecording';
 import { createRealisticScript } from '@dev/simulator/trackDay';
 
 import { expect, test } from '../support/fixtures';
-import { BIKE, CAR, createSeedSession } from '../support/seeds';
-import { deleteStoredFiles, openSessionCard } from '../support/sessionSteps';
+import { BIKE, CAR, createSeedSession, simulateRoad } from '../support/seeds';
+import { openSessionCard } from '../support/sessionSteps';
+import { deleteStoredFiles } from '../support/storageFaults';
 
 const SCRIPT = createRealisticScript({
   circuit: ASHDOWN_PARK,
@@ -66,19 +67,15 @@ test('replay of a lap in imperial units', async ({ app, page, t }) => {
 });
 
 test('replay of a received route with speed only, in imperial units', async ({ app, page, t }) => {
-  const route = simulateRoute([
-    [0, 0, 0],
-    [400, 0, 40],
-    [500, 300, 60],
-    [200, 500, 25],
-    [700, 700, 0],
-  ]);
   const channels = { hasLean: false, hasGForces: false, hasHdop: false };
   await app.open({
     settings: { unitSystem: 'imperial' },
     vehicles: [CAR],
     sessions: [
-      createSeedSession({ ...route, channels }, { vehicleId: CAR.id, senderHandle: 'rider_22' }),
+      createSeedSession(
+        { ...simulateRoad(), channels },
+        { vehicleId: CAR.id, senderHandle: 'rider_22' },
+      ),
     ],
   });
   await openSessionCard(app, 'rider_22');

@@ -1,31 +1,26 @@
 import { FOXHOLLOW_KART_TRACK } from '@dev/simulator/circuits';
-import { simulateRecording, simulateRoute } from '@dev/simulator/simulateRecording';
+import { simulateRecording } from '@dev/simulator/simulateRecording';
 import { createRealisticScript } from '@dev/simulator/trackDay';
 
 import { expect, test } from '../support/fixtures';
-import { BIKE, CAR, createSeedSession, createTrackDaySeed } from '../support/seeds';
 import {
-  deleteStoredFiles,
-  matchSubstring,
-  openSessionCard,
-  scrollToTop,
-  swipeToReveal,
-} from '../support/sessionSteps';
+  BIKE,
+  CAR,
+  createSeedSession,
+  createTrackDaySeed,
+  DAY_MS,
+  simulateRoad,
+} from '../support/seeds';
+import { matchSubstring, openSessionCard } from '../support/sessionSteps';
+import { swipeToReveal, scrollToTop } from '../support/gestures';
+import { deleteStoredFiles, suspendFileReads } from '../support/storageFaults';
 
-const DAY_MS = 86_400_000;
 const KART_SCRIPT = createRealisticScript({
   circuit: FOXHOLLOW_KART_TRACK,
   lapCount: 5,
   faultScale: 0.8,
   seed: 5,
 });
-const ROAD = simulateRoute([
-  [0, 0, 0],
-  [400, 60, 80],
-  [520, 380, 60],
-  [900, 300, 90],
-  [1200, 620, 0],
-]);
 
 /** Matches `text` with any number in place of its 0. */
 function createNumberPattern(text: string): RegExp {
@@ -46,7 +41,7 @@ test('empty session and track lists', async ({ app, t }) => {
 test('session list and a received session', async ({ app, page, t }) => {
   const seed = createTrackDaySeed();
   seed.sessions.push(
-    createSeedSession(ROAD, { vehicleId: CAR.id }),
+    createSeedSession(simulateRoad(), { vehicleId: CAR.id }),
     createSeedSession(simulateRecording(KART_SCRIPT), {
       trackName: 'Kartódromo Internacional do Algarve',
       senderHandle: 'rider_22',
@@ -207,10 +202,27 @@ test('tracks and track setup', async ({ app, page, t }) => {
   await app.captureScreen('track-setup-preview');
 
   await app.getButton(t('common.save')).click();
-  await app.page.getByRole('status').getByText(t('tracks.setup.saved')).click();
+  await app.dismissToast(t('tracks.setup.saved'));
   await app.getButton(matchSubstring(t('sessions.personalBestShort'))).click();
   await expect(app.getText(t('tips.title'))).toBeAttached();
   await app.captureScreen('session-ten-sectors');
   await scrollToTop(app.getText(t('sessions.laps.title')));
   await app.captureScreen('session-ten-sectors-laps');
+});
+
+test('track setup while it saves', async ({ app, page, t }) => {
+  const session = createSeedSession(simulateRecording(KART_SCRIPT), { copyCount: 4 });
+  await app.open({ vehicles: [BIKE], sessions: [session] });
+  await openSessionCard(app, BIKE.name);
+  await app.getText(t('sessions.detail.confirmTrackAction')).click();
+  await app.getButton(t('tracks.setup.moreSectors')).click();
+  await expect(app.getText(t('sessions.sectorShort', { number: 4 }))).toBeAttached();
+
+  await suspendFileReads(page, 4);
+  await app.getButton(t('common.save')).click();
+  await expect(page.getByRole('progressbar', { name: t('tracks.setup.saving') })).toHaveAttribute(
+    'aria-valuenow',
+    /^[1-9]\d$/,
+  );
+  await app.captureScreen('track-setup-saving');
 });

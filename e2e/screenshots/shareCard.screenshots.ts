@@ -1,16 +1,17 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 
 import { ASHDOWN_PARK, FOXHOLLOW_KART_TRACK, VALLE_SERENA } from '@dev/simulator/circuits';
-import { simulateRecording, simulateRoute } from '@dev/simulator/simulateRecording';
+import { simulateRecording } from '@dev/simulator/simulateRecording';
 import { createRealisticScript } from '@dev/simulator/trackDay';
 
 import { CARD_FORMATS } from '@/components/shareCard/cardFormats';
 import type { Recording } from '@/types/recording';
 
-import { createLogoFile, pickFile, receiveSharedFile } from '../support/files';
+import { receiveSharedFile } from '../support/files';
 import { expect, test } from '../support/fixtures';
-import { BIKE, CAR, createSeedSession } from '../support/seeds';
+import { BIKE, CAR, createSeedSession, simulateRoad } from '../support/seeds';
 import { openSessionCard } from '../support/sessionSteps';
+import { chooseLogo } from '../support/brandingSteps';
 
 function simulateLaps(circuit: typeof ASHDOWN_PARK): Recording {
   return simulateRecording(createRealisticScript({ circuit, lapCount: 4, faultScale: 1, seed: 5 }));
@@ -45,22 +46,15 @@ const STATES = [
     name: 'no-laps',
     vehicle: BIKE,
     trackName: undefined,
-    createRecording: () =>
-      simulateRoute([
-        [0, 0, 0],
-        [400, 0, 40],
-        [500, 300, 60],
-        [200, 500, 25],
-        [700, 700, 0],
-      ]),
+    createRecording: simulateRoad,
     settings: { brandingText: '@rider_22' },
     logo: 'dark',
   },
 ] as const;
 
 for (const { name, vehicle, trackName, createRecording, settings, logo } of STATES) {
-  test(`share card: ${name}`, async ({ app, page, t }, testInfo) => {
-    const imageDirectory = `screenshots/${testInfo.project.name.replace('screenshots-', '')}/cards`;
+  test(`share card: ${name}`, async ({ app, page, t }) => {
+    const imageDirectory = `${app.screenshotSettings.directory}/cards`;
     await mkdir(imageDirectory, { recursive: true });
     const session = createSeedSession(createRecording(), { vehicleId: vehicle.id, trackName });
     await app.open({ settings, vehicles: [vehicle], sessions: [session] });
@@ -69,11 +63,9 @@ for (const { name, vehicle, trackName, createRecording, settings, logo } of STAT
 
     await app.getButton(new RegExp(t('branding.title'))).click();
     if (logo) {
-      await pickFile(
-        app.getButton(new RegExp(t('branding.chooseLogo'))),
-        await createLogoFile(page, logo),
-      );
-      await page.getByRole('switch').setChecked(logo === 'dark');
+      await chooseLogo(app, t, logo);
+      const background = t(`branding.background.${logo === 'dark' ? 'white' : 'none'}`);
+      await page.getByRole('radio', { name: background }).click();
     }
     await expect(app.getField(t('branding.text'))).toBeVisible();
     await app.captureScreen(`branding-${name}`);

@@ -1,5 +1,5 @@
 import { ASHDOWN_PARK, FOXHOLLOW_KART_TRACK, VALLE_SERENA } from '@dev/simulator/circuits';
-import { simulateRecording, simulateRoute } from '@dev/simulator/simulateRecording';
+import { simulateRecording } from '@dev/simulator/simulateRecording';
 import { createRealisticScript } from '@dev/simulator/trackDay';
 
 import {
@@ -9,7 +9,7 @@ import {
   SharingDriver,
 } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
-import { createSeedSession, createTrackDaySeed } from '../support/seeds';
+import { createSeedSession, createTrackDaySeed, simulateRoad } from '../support/seeds';
 
 function createSession(circuit: typeof ASHDOWN_PARK, lapCount: number, trackName = circuit.name) {
   const script = createRealisticScript({ circuit, lapCount, faultScale: 1, seed: 3 });
@@ -34,12 +34,12 @@ test('send', async ({ app, context, page, t }) => {
   await app.captureScreen('send-no-such-user');
 
   await sharing.submitRecipient(coach.handle);
-  await expect(sharing.getToast(t('send.delivered', { handle: coach.handle }))).toBeVisible();
+  await expect(app.getToast(t('send.delivered', { handle: coach.handle }))).toBeVisible();
   await app.captureScreen('send-delivered');
 
   await context.setOffline(true);
   await sharing.submitRecipient(friend.handle);
-  await expect(sharing.getToast(t('account.failure.unreachable'))).toBeVisible();
+  await expect(app.getToast(t('account.failure.unreachable'))).toBeVisible();
   await app.captureScreen('send-offline');
   await expect(page.getByRole('status')).toBeHidden();
   await app.goBack();
@@ -68,7 +68,7 @@ test('send', async ({ app, context, page, t }) => {
   );
   await page.getByRole('radio', { name: coach.handle }).click();
   await app.getButton(t('send.submit')).click();
-  await sharing.dismissToast(t('account.failure.quotaExceeded'));
+  await app.dismissToast(t('account.failure.quotaExceeded'));
   await app.captureScreen('send-refused');
   await app.goBack();
   await expect(app.getText(t('send.bannerFailed', { handle: coach.handle }))).toBeVisible();
@@ -77,12 +77,7 @@ test('send', async ({ app, context, page, t }) => {
 
 test('send without a track', async ({ app, t }) => {
   const sharing = new SharingDriver(app, t);
-  const road = simulateRoute([
-    [0, 0, 0],
-    [500, 100, 90],
-    [700, 600, 0],
-  ]);
-  await app.open({ ...createTrackDaySeed(), sessions: [createSeedSession(road)] });
+  await app.open({ ...createTrackDaySeed(), sessions: [createSeedSession(simulateRoad())] });
   await sharing.signIn('rider');
   await sharing.openSend(t('sessions.noTrack'));
   await expect(app.getText(t('send.wholeRouteTitle'))).toBeVisible();
@@ -128,7 +123,7 @@ test('inbox', async ({ app, context, page, t }) => {
 
   await app.getButton(t('inbox.decline')).first().click();
   await app.captureScreen('inbox-decline');
-  await sharing.confirmDialog(t('common.cancel'));
+  await app.getDialogButton(t('common.cancel')).click();
 
   await app.goBack();
   await context.setOffline(true);

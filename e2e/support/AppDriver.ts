@@ -23,7 +23,7 @@ export class AppDriver {
   constructor(
     readonly page: Page,
     private readonly t: TFunction,
-    private readonly screenshotSettings: ScreenshotSettings,
+    readonly screenshotSettings: ScreenshotSettings,
   ) {}
 
   /** Launches a fresh installation, past the welcome screen unless `settings` says otherwise. */
@@ -92,6 +92,20 @@ export class AppDriver {
     return this.page.locator('[aria-modal="true"]').last();
   }
 
+  getDialogButton(name: string): Locator {
+    return this.getDialog().getByRole('button', { name });
+  }
+
+  getToast(message: string): Locator {
+    return this.page.getByRole('status').getByText(message, { exact: true });
+  }
+
+  /** Waits for the toast, and closes it so that it covers nothing. */
+  async dismissToast(message: string) {
+    await this.getToast(message).click();
+    await expect(this.getToast(message)).toBeHidden();
+  }
+
   async rotateScreen() {
     const { width, height } = this.page.viewportSize()!;
     await this.page.setViewportSize({ width: height, height: width });
@@ -101,6 +115,15 @@ export class AppDriver {
   /** Writes screenshots/<project>/<name>-<colour scheme>.png. */
   async captureScreen(name: string) {
     await captureScreenshots(this.page, name, this.screenshotSettings);
+  }
+
+  /** For the screens that have a landscape layout, which has no tab bar. */
+  async captureBothOrientations(name: string) {
+    await this.captureScreen(name);
+    await this.rotateScreen();
+    await expect(this.page.getByRole('tablist')).toBeHidden();
+    await this.captureScreen(`${name}-landscape`);
+    await this.rotateScreen();
   }
 
   private async waitForFirstScreen() {

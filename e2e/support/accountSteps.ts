@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 import { readSignInCode } from '@dev/backend/mailDev';
 import { signInTestUser, type TestUser, uploadTestBytes } from '@dev/fakeApi/testUsers';
 import { createTestBundle } from '@dev/testing/createTestBundle';
-import { expect, type Locator, type Route } from '@playwright/test';
+import type { Locator, Route } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { updateOwnUser } from '@/api/accountApi';
@@ -78,7 +78,7 @@ export class SharingDriver {
     await this.submitEmail(email);
     await this.enterCode(await readMailedCode(email));
     await this.submitOwnHandle(handle);
-    await this.dismissToast(this.t('account.signedInAs', { handle }));
+    await this.app.dismissToast(this.t('account.signedInAs', { handle }));
   }
 
   /** Creates an account from the Settings tab. */
@@ -114,20 +114,6 @@ export class SharingDriver {
   async openInbox(count = 0) {
     await this.app.openTab('sessions');
     await this.getInboxButton(count).click();
-  }
-
-  async confirmDialog(label: string) {
-    await this.app.getDialog().getByRole('button', { name: label }).click();
-  }
-
-  getToast(message: string): Locator {
-    return this.app.page.getByRole('status').getByText(message, { exact: true });
-  }
-
-  /** Waits for the toast, and closes it so that it covers nothing. */
-  async dismissToast(message: string) {
-    await this.getToast(message).click();
-    await expect(this.getToast(message)).toBeHidden();
   }
 
   /** Handles the app's API requests whose path starts with `path`, until `restoreRequests`. */

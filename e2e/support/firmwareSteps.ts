@@ -4,9 +4,12 @@ import { expect } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { AppDriver } from './AppDriver';
-import type { TestFile } from './files';
+import { pickFile, type TestFile } from './files';
 import { pairLogger } from './loggerSteps';
 import { BIKE } from './seeds';
+import { matchSubstring } from './sessionSteps';
+
+export const UPDATE_TIMEOUT = { timeout: 60_000 };
 
 /** Version 1.2.3, which is older than the fake logger's. */
 export const OLDER_IMAGE_FILE: TestFile = {
@@ -25,4 +28,8 @@ export async function pairEmptyLogger(app: AppDriver, t: TFunction, logger?: Dev
 /** Needs the Device tab with a paired logger. */
 export async function openFirmwareUpdate(app: AppDriver, t: TFunction) {
   await app.getButton(new RegExp(`^${t('device.firmwareVersion', { version: '' })}`)).click();
+}
+
+export async function pickFirmwareFile(app: AppDriver, t: TFunction, file: TestFile) {
+  await pickFile(app.getButton(matchSubstring(t('firmware.installFromFile'))), file);
 }

@@ -1,5 +1,4 @@
 import { formatSampleLine } from '@dev/simulator/loggerLines';
-import { expect } from '@playwright/test';
 
 import type { Recording } from '@/types/recording';
 import { listSamples } from '@/utils/recording';
@@ -37,12 +36,4 @@ export function createPlayer(app: AppDriver, recording: Recording) {
     await streamSamples(app, recording, positionMs, timeMs);
     positionMs = timeMs;
   };
-}
-
-export async function captureBothOrientations(app: AppDriver, name: string) {
-  await app.captureScreen(name);
-  await app.rotateScreen();
-  await expect(app.page.getByRole('tablist')).toBeHidden();
-  await app.captureScreen(`${name}-landscape`);
-  await app.rotateScreen();
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Seed, SeedSession } from '@dev/seed/applySeed';
 import { createSampleVehicle } from '@dev/seed/createSampleVehicle';
 import { createRealisticRun, simulateAcceleration } from '@dev/simulator/simulateAcceleration';
-import { simulateRecording } from '@dev/simulator/simulateRecording';
+import { simulateRecording, simulateRoute } from '@dev/simulator/simulateRecording';
 import { createTrackDaySessions } from '@dev/simulator/trackDay';
 import { fromByteArray } from 'base64-js';
 
@@ -13,7 +13,7 @@ import { ACCELERATION_TESTS, type AccelerationRun } from '@/types/acceleration';
 import type { Recording } from '@/types/recording';
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export const BIKE = createSampleVehicle({
   id: '0b0e7c52-6f0c-4a53-9a55-0d8f3c1b0001',
@@ -31,6 +31,17 @@ export const CAR = createSampleVehicle({
   powerHp: 160,
   weightKg: 1058,
 });
+
+/** An open road, on which no track is found. */
+export function simulateRoad(): Recording {
+  return simulateRoute([
+    [0, 0, 0],
+    [400, 0, 40],
+    [500, 300, 60],
+    [200, 500, 25],
+    [700, 700, 0],
+  ]);
+}
 
 /** By default the session is on `BIKE` and began an hour ago. */
 export function createSeedSession(

@@ -19,3 +19,28 @@ export function failSqlStatements(sqlFragment: string) {
     Reflect.apply(postMessage, this, parameters);
   };
 }
+
+/** Empties the browser's stand-in for the phone's file storage. */
+export async function deleteStoredFiles(page: Page) {
+  await page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const request = indexedDB.open('kerbline-files');
+        request.onsuccess = () => {
+          const transaction = request.result.transaction('files', 'readwrite');
+          transaction.objectStore('files').clear();
+          transaction.oncomplete = resolve;
+        };
+      }),
+  );
+}
+
+/** Lets `readCount` file reads through; later ones stay pending until the next launch. */
+export async function suspendFileReads(page: Page, readCount: number) {
+  await page.evaluate((remainingCount) => {
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (query) {
+      return remainingCount-- > 0 ? get.call(this, query) : ({} as IDBRequest);
+    };
+  }, readCount);
+}
