@@ -2,12 +2,7 @@
 
 use std::{io, path::Path};
 
-use axum::{
-    body::Body,
-    extract::Request,
-    http::{HeaderValue, StatusCode, header},
-    response::Response,
-};
+use axum::{body::Body, extract::Request, http::StatusCode, response::Response};
 use futures_util::TryStreamExt;
 use sha2::{Digest, Sha256};
 use tokio::fs::File;
@@ -47,10 +42,5 @@ pub async fn serve_file(path: &Path, request: Request) -> io::Result<Option<Resp
     let response = ignore_not_found(ServeFile::new(path).try_call(request).await)?;
     Ok(response
         .filter(|response| response.status() != StatusCode::NOT_FOUND)
-        .map(|mut response| {
-            response
-                .headers_mut()
-                .insert(header::CACHE_CONTROL, HeaderValue::from_static("no-store"));
-            response.map(Body::new)
-        }))
+        .map(|response| response.map(Body::new)))
 }

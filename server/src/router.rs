@@ -3,11 +3,12 @@ use std::time::Duration;
 use axum::{
     Router,
     extract::{DefaultBodyLimit, MatchedPath, Request},
-    http::{Method, StatusCode, header},
+    http::{HeaderValue, Method, StatusCode, header},
     middleware,
 };
 use tower_http::{
     cors::CorsLayer,
+    set_header::SetResponseHeaderLayer,
     timeout::TimeoutLayer,
     trace::{DefaultOnResponse, TraceLayer},
 };
@@ -51,6 +52,11 @@ pub fn create_routes() -> OpenApiRouter<AppState> {
 pub fn create_router(state: AppState) -> Router {
     Router::from(create_routes())
         .layer(middleware::map_response(convert_framework_error))
+        // The phones' HTTP stacks otherwise keep responses, tokens included, in a disk cache.
+        .layer(SetResponseHeaderLayer::overriding(
+            header::CACHE_CONTROL,
+            HeaderValue::from_static("no-store"),
+        ))
         .layer(create_cors_layer(&state.config))
         .layer(
             TraceLayer::new_for_http()

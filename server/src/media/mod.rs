@@ -8,7 +8,7 @@ mod upload_writer;
 use axum::{
     body::Body,
     extract::{Path, Request, State},
-    http::{HeaderMap, HeaderName, StatusCode, header},
+    http::{HeaderMap, HeaderName, StatusCode},
     response::{IntoResponse, Response},
 };
 use tracing::Instrument;
@@ -62,13 +62,10 @@ async fn get_upload_offset(
     .fetch_optional(&state.pool)
     .await?
     .ok_or_else(create_media_not_found_error)?;
-    Ok((
-        [
-            (UPLOAD_OFFSET, media.offset_bytes),
-            (UPLOAD_LENGTH, media.size_bytes),
-        ],
-        [(header::CACHE_CONTROL, "no-store")],
-    ))
+    Ok([
+        (UPLOAD_OFFSET, media.offset_bytes),
+        (UPLOAD_LENGTH, media.size_bytes),
+    ])
 }
 
 /// Appends the body to an upload. The first request, at offset 0, creates it.

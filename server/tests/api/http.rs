@@ -60,6 +60,18 @@ async fn internal_error_hides_its_cause() {
 }
 
 #[tokio::test]
+async fn no_response_may_be_cached() {
+    let app = TestApp::start().await;
+    let [user] = app.create_users().await;
+    let media_path = format!("/media/{}", user.upload(b"abcd").await);
+
+    for path in ["/inbox", "/users/nobody", &media_path] {
+        let response = user.get(path).await;
+        assert_eq!(get_header(&response, "Cache-Control"), "no-store", "{path}");
+    }
+}
+
+#[tokio::test]
 async fn framework_rejections_are_json_errors() {
     let app = TestApp::start().await;
     let [user] = app.create_users().await;

@@ -1,7 +1,7 @@
 use futures_util::future::join_all;
 use serde_json::json;
 
-use crate::support::{SmtpMode, TestApp, wait_until};
+use crate::support::{FakeSmtpServer, SmtpMode, TestApp, wait_until};
 
 const EMAIL: &str = "rider@example.test";
 
@@ -156,6 +156,18 @@ async fn two_instances_send_each_mail_once() {
     let mut recipients = app.smtp.list_recipients();
     recipients.sort();
     assert_eq!(recipients, emails);
+}
+
+#[tokio::test]
+async fn relay_without_starttls_gets_no_mail_when_tls_is_required() {
+    let relay = FakeSmtpServer::start().await;
+    let smtp_url = format!("smtp://127.0.0.1:{}?tls=required", relay.port);
+    let app = TestApp::start_with(&[("SMTP_URL", &smtp_url)]).await;
+
+    request_code_and_wait_for_failure(&app).await;
+
+    assert!(app.server.read_log().contains("STARTTLS is not supported"));
+    assert!(relay.list_recipients().is_empty());
 }
 
 #[tokio::test]

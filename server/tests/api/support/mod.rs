@@ -14,7 +14,7 @@ pub use self::{
         read_error, read_json,
     },
     server::{ServerProcess, create_server_command},
-    smtp::SmtpMode,
+    smtp::{FakeSmtpServer, SmtpMode},
     socket::EventSocket,
 };
 
