@@ -40,7 +40,7 @@ async fn expired_token_is_refused() {
 
 #[tokio::test]
 async fn token_signed_with_another_key_is_refused() {
-    let app = TestApp::start_with(&[("SECRET_KEY", &"x".repeat(32))]).await;
+    let app = TestApp::start_with_environment(&[("SECRET_KEY", &"x".repeat(32))]).await;
     let [mut user] = app.create_users().await;
 
     user.token = create_token(user.id, 600);
@@ -69,13 +69,13 @@ async fn deleted_accounts_token_is_refused_even_after_its_address_signs_in_again
 async fn deleting_an_account_removes_only_its_files() {
     let app = TestApp::start().await;
     let [user, other_user] = app.create_users().await;
-    user.upload(b"first").await;
-    let other_media_id = other_user.upload(b"second").await;
+    user.upload_bytes(b"first").await;
+    let other_media_id = other_user.upload_bytes(b"second").await;
 
     user.delete_account().await;
 
     assert_eq!(app.list_media_files().len(), 1);
-    assert_eq!(other_user.download(other_media_id).await, b"second");
+    assert_eq!(other_user.download_bytes(other_media_id).await, b"second");
 }
 
 #[tokio::test]

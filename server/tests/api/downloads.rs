@@ -18,7 +18,10 @@ async fn recipient_downloads_the_sent_bytes() {
 
     let session = sender.send_session(&recipient).await;
 
-    assert_eq!(recipient.download(session.media_id).await, session.bytes);
+    assert_eq!(
+        recipient.download_bytes(session.media_id).await,
+        session.bytes
+    );
 }
 
 #[tokio::test]
@@ -88,7 +91,7 @@ async fn incomplete_upload_cannot_be_downloaded() {
 async fn range_selects_part_of_the_file() {
     let app = TestApp::start().await;
     let [user] = app.create_users().await;
-    let media_id = user.upload(b"0123456789").await;
+    let media_id = user.upload_bytes(b"0123456789").await;
 
     let response = get_range(&user, media_id, "bytes=2-5").await;
 
@@ -101,7 +104,7 @@ async fn range_selects_part_of_the_file() {
 async fn range_that_ends_beyond_the_file_is_truncated() {
     let app = TestApp::start().await;
     let [user] = app.create_users().await;
-    let media_id = user.upload(b"0123456789").await;
+    let media_id = user.upload_bytes(b"0123456789").await;
 
     let response = get_range(&user, media_id, "bytes=8-262143").await;
 
@@ -112,7 +115,7 @@ async fn range_that_ends_beyond_the_file_is_truncated() {
 async fn range_that_starts_beyond_the_file_gives_416() {
     let app = TestApp::start().await;
     let [user] = app.create_users().await;
-    let media_id = user.upload(b"0123456789").await;
+    let media_id = user.upload_bytes(b"0123456789").await;
 
     let response = get_range(&user, media_id, "bytes=10-20").await;
 

@@ -130,7 +130,7 @@ async fn oversized_message_closes_the_socket() {
 
 #[tokio::test]
 async fn open_socket_of_a_deleted_account_is_closed_with_4401() {
-    let app = TestApp::start_with(&[FAST_HEARTBEAT]).await;
+    let app = TestApp::start_with_environment(&[FAST_HEARTBEAT]).await;
     let [user] = app.create_users().await;
     let mut socket = EventSocket::subscribe(&app.server.client, &user).await;
 
@@ -141,7 +141,7 @@ async fn open_socket_of_a_deleted_account_is_closed_with_4401() {
 
 #[tokio::test]
 async fn socket_that_answers_pings_keeps_receiving_heartbeats() {
-    let app = TestApp::start_with(&[FAST_HEARTBEAT]).await;
+    let app = TestApp::start_with_environment(&[FAST_HEARTBEAT]).await;
     let [user] = app.create_users().await;
 
     let mut socket = EventSocket::subscribe(&app.server.client, &user).await;

@@ -63,7 +63,7 @@ async fn internal_error_hides_its_cause() {
 async fn no_response_may_be_cached() {
     let app = TestApp::start().await;
     let [user] = app.create_users().await;
-    let media_path = format!("/media/{}", user.upload(b"abcd").await);
+    let media_path = format!("/media/{}", user.upload_bytes(b"abcd").await);
 
     for path in ["/inbox", "/users/nobody", &media_path] {
         let response = user.get(path).await;
@@ -132,7 +132,7 @@ async fn blocked_request_times_out_with_a_json_error() {
 
 #[tokio::test]
 async fn allowed_origin_may_send_the_transfer_headers() {
-    let app = TestApp::start_with(&[("CORS_ORIGINS", ALLOWED_ORIGIN)]).await;
+    let app = TestApp::start_with_environment(&[("CORS_ORIGINS", ALLOWED_ORIGIN)]).await;
 
     let response = send_from_origin(&app, Method::OPTIONS, ALLOWED_ORIGIN).await;
 
@@ -148,7 +148,7 @@ async fn allowed_origin_may_send_the_transfer_headers() {
 
 #[tokio::test]
 async fn allowed_origin_may_read_the_transfer_headers() {
-    let app = TestApp::start_with(&[("CORS_ORIGINS", ALLOWED_ORIGIN)]).await;
+    let app = TestApp::start_with_environment(&[("CORS_ORIGINS", ALLOWED_ORIGIN)]).await;
 
     let response = send_from_origin(&app, Method::HEAD, ALLOWED_ORIGIN).await;
 

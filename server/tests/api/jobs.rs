@@ -65,7 +65,7 @@ async fn uploads_are_kept_for_23_hours() {
     let app = TestApp::start().await;
     let [user] = app.create_users().await;
     user.put_media(Uuid::new_v4(), 0, 4, b"ab").await;
-    user.upload(b"abcd").await;
+    user.upload_bytes(b"abcd").await;
 
     remove_unused_media_after(&app, 23).await;
 
@@ -98,7 +98,7 @@ async fn file_is_kept_while_any_item_is_pending() {
     remove_unused_media_after(&app, 1000).await;
 
     assert_eq!(
-        second_recipient.download(session.media_id).await,
+        second_recipient.download_bytes(session.media_id).await,
         session.bytes
     );
 }
@@ -107,7 +107,7 @@ async fn file_is_kept_while_any_item_is_pending() {
 async fn files_that_no_pending_item_needs_are_removed_after_24_hours() {
     let app = TestApp::start().await;
     let [sender, recipient] = app.create_users().await;
-    sender.upload(b"never sent").await;
+    sender.upload_bytes(b"never sent").await;
     recipient
         .accept_item(&sender.send_session(&recipient).await.item_id)
         .await;
@@ -170,7 +170,7 @@ async fn only_items_answered_over_30_days_ago_are_removed() {
 async fn only_old_media_files_without_a_row_are_removed_as_orphans() {
     let app = TestApp::start().await;
     let [user] = app.create_users().await;
-    user.upload(b"abcd").await;
+    user.upload_bytes(b"abcd").await;
     let directory = app.media_directory.path();
     let files = [
         (app.list_media_files().remove(0), 25, true),

@@ -162,7 +162,7 @@ async fn two_instances_send_each_mail_once() {
 async fn relay_without_starttls_gets_no_mail_when_tls_is_required() {
     let relay = FakeSmtpServer::start().await;
     let smtp_url = format!("smtp://127.0.0.1:{}?tls=required", relay.port);
-    let app = TestApp::start_with(&[("SMTP_URL", &smtp_url)]).await;
+    let app = TestApp::start_with_environment(&[("SMTP_URL", &smtp_url)]).await;
 
     request_code_and_wait_for_failure(&app).await;
 

@@ -10,7 +10,7 @@ const BYTES: &[u8] = b"bundle";
 async fn unknown_recipient_gives_404() {
     let app = TestApp::start().await;
     let [sender] = app.create_users().await;
-    let media_id = sender.upload(BYTES).await;
+    let media_id = sender.upload_bytes(BYTES).await;
 
     let response = sender
         .post_send(&create_send_request("nobody", media_id, BYTES))
@@ -23,7 +23,8 @@ async fn unknown_recipient_gives_404() {
 async fn recipient_id_takes_precedence_over_a_handle_that_changed_owner() {
     let app = TestApp::start().await;
     let [sender, recipient, third_user] = app.create_users().await;
-    let mut request = create_send_request(&recipient.handle, sender.upload(BYTES).await, BYTES);
+    let mut request =
+        create_send_request(&recipient.handle, sender.upload_bytes(BYTES).await, BYTES);
     request["recipientId"] = json!(recipient.id);
     read_json(recipient.change_handle("new_handle").await).await;
     read_json(third_user.change_handle(&recipient.handle).await).await;
@@ -39,7 +40,8 @@ async fn recipient_id_takes_precedence_over_a_handle_that_changed_owner() {
 async fn deleted_recipient_gives_404_even_if_the_handle_has_a_new_owner() {
     let app = TestApp::start().await;
     let [sender, recipient, third_user] = app.create_users().await;
-    let mut request = create_send_request(&recipient.handle, sender.upload(BYTES).await, BYTES);
+    let mut request =
+        create_send_request(&recipient.handle, sender.upload_bytes(BYTES).await, BYTES);
     request["recipientId"] = json!(recipient.id);
     recipient.delete_account().await;
     read_json(third_user.change_handle(&recipient.handle).await).await;
@@ -53,7 +55,7 @@ async fn deleted_recipient_gives_404_even_if_the_handle_has_a_new_owner() {
 async fn concurrent_repeats_deliver_one_item() {
     let app = TestApp::start().await;
     let [sender, recipient] = app.create_users().await;
-    let media_id = sender.upload(BYTES).await;
+    let media_id = sender.upload_bytes(BYTES).await;
 
     let bodies = join_all(
         (0..8).map(async |_| read_json(sender.send_media(&recipient, media_id, BYTES).await).await),
@@ -91,7 +93,7 @@ async fn one_upload_can_be_sent_to_several_recipients() {
         .await;
 
     assert_eq!(
-        second_recipient.download(session.media_id).await,
+        second_recipient.download_bytes(session.media_id).await,
         session.bytes
     );
 }
@@ -100,7 +102,7 @@ async fn one_upload_can_be_sent_to_several_recipients() {
 async fn another_users_upload_cannot_be_sent() {
     let app = TestApp::start().await;
     let [owner, other_user] = app.create_users().await;
-    let media_id = owner.upload(BYTES).await;
+    let media_id = owner.upload_bytes(BYTES).await;
 
     let response = other_user.send_media(&other_user, media_id, BYTES).await;
 
@@ -125,7 +127,7 @@ async fn incomplete_upload_cannot_be_sent() {
 async fn corrupt_upload_is_discarded_and_reaches_no_inbox() {
     let app = TestApp::start().await;
     let [sender, recipient] = app.create_users().await;
-    let media_id = sender.upload(b"bungle").await;
+    let media_id = sender.upload_bytes(b"bungle").await;
 
     let response = sender.send_media(&recipient, media_id, BYTES).await;
 
@@ -146,7 +148,7 @@ async fn wrong_digest_does_not_discard_an_upload_that_was_delivered() {
 
     assert_eq!(read_error(response).await, "409 checksumMismatch");
     assert_eq!(
-        first_recipient.download(session.media_id).await,
+        first_recipient.download_bytes(session.media_id).await,
         session.bytes
     );
 }
@@ -155,7 +157,7 @@ async fn wrong_digest_does_not_discard_an_upload_that_was_delivered() {
 async fn upload_whose_file_is_lost_is_reported_as_missing() {
     let app = TestApp::start().await;
     let [sender, recipient] = app.create_users().await;
-    let media_id = sender.upload(BYTES).await;
+    let media_id = sender.upload_bytes(BYTES).await;
     std::fs::remove_file(&app.list_media_files()[0]).unwrap();
 
     let response = sender.send_media(&recipient, media_id, BYTES).await;
@@ -168,7 +170,7 @@ async fn upload_whose_file_is_lost_is_reported_as_missing() {
 async fn concurrent_sends_stop_at_twenty_unanswered_items() {
     let app = TestApp::start().await;
     let [sender, recipient] = app.create_users().await;
-    let media_ids = join_all((0..25).map(|_| sender.upload(BYTES))).await;
+    let media_ids = join_all((0..25).map(|_| sender.upload_bytes(BYTES))).await;
 
     let responses = join_all(
         media_ids
@@ -205,7 +207,7 @@ async fn answered_items_and_other_senders_do_not_count_towards_the_limit() {
 async fn values_out_of_bounds_are_refused() {
     let app = TestApp::start().await;
     let [sender, recipient] = app.create_users().await;
-    let media_id = sender.upload(BYTES).await;
+    let media_id = sender.upload_bytes(BYTES).await;
 
     for (pointer, value) in [
         ("/sha256", json!("abc")),
@@ -232,7 +234,8 @@ async fn values_out_of_bounds_are_refused() {
 async fn session_without_a_track_or_a_lap_can_be_sent() {
     let app = TestApp::start().await;
     let [sender, recipient] = app.create_users().await;
-    let mut request = create_send_request(&recipient.handle, sender.upload(BYTES).await, BYTES);
+    let mut request =
+        create_send_request(&recipient.handle, sender.upload_bytes(BYTES).await, BYTES);
     request["summary"]["trackName"] = json!(null);
     request["summary"]["bestLapMs"] = json!(null);
     request["summary"]["trackOutline"] = json!("");

@@ -165,8 +165,11 @@ async fn no_plaintext_code_stays_in_the_database_after_sending() {
 
 #[tokio::test]
 async fn log_holds_no_code_token_or_address() {
-    let mut app =
-        TestApp::start_with(&[("RUST_LOG", "info,kerbline_server=trace,tower_http=trace")]).await;
+    let mut app = TestApp::start_with_environment(&[(
+        "RUST_LOG",
+        "info,kerbline_server=trace,tower_http=trace",
+    )])
+    .await;
     let code = app.receive_code(EMAIL).await;
     let user = app.sign_in(EMAIL).await;
     app.server.client.verify_code(EMAIL, &code).await;

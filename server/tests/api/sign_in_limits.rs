@@ -9,18 +9,18 @@ const EMAIL: &str = "rider@example.test";
 const ONE_CODE_PER_CLIENT: (&str, &str) = ("CODES_PER_CLIENT_PER_HOUR", "1");
 const TRUST_LOOPBACK: (&str, &str) = ("TRUSTED_PROXIES", "127.0.0.1");
 
-fn create_wrong_code(code: &str) -> String {
+fn create_incorrect_code(code: &str) -> String {
     format!("{:06}", (code.parse::<u32>().unwrap() + 1) % 1_000_000)
 }
 
-/// Requests a code, guesses wrongly `guess_count` times, and returns the code.
-async fn guess_wrongly(app: &TestApp, guess_count: usize) -> String {
+/// Requests a code, submits `guess_count` incorrect ones, and returns the code.
+async fn submit_incorrect_codes(app: &TestApp, guess_count: usize) -> String {
     let code = app.receive_code(EMAIL).await;
     for _ in 0..guess_count {
         let response = app
             .server
             .client
-            .verify_code(EMAIL, &create_wrong_code(&code))
+            .verify_code(EMAIL, &create_incorrect_code(&code))
             .await;
         assert_eq!(read_error(response).await, "400 incorrectCode");
     }
@@ -31,12 +31,12 @@ async fn guess_wrongly(app: &TestApp, guess_count: usize) -> String {
 async fn count_evaluated_guesses(app: &TestApp, code: &str) -> usize {
     let second_instance = app.start_instance().await;
     let clients = [&app.server.client, &second_instance.client];
-    let wrong_code = create_wrong_code(code);
+    let incorrect_code = create_incorrect_code(code);
     let guesses = clients
         .iter()
         .cycle()
         .take(40)
-        .map(async |client| read_error(client.verify_code(EMAIL, &wrong_code).await).await);
+        .map(async |client| read_error(client.verify_code(EMAIL, &incorrect_code).await).await);
     join_all(guesses)
         .await
         .iter()
@@ -59,7 +59,7 @@ async fn request_code_for_client(app: &TestApp, forwarded_for: &str) -> Response
 async fn code_survives_four_wrong_guesses() {
     let app = TestApp::start().await;
 
-    let code = guess_wrongly(&app, 4).await;
+    let code = submit_incorrect_codes(&app, 4).await;
 
     assert_eq!(
         app.server.client.verify_code(EMAIL, &code).await.status(),
@@ -71,7 +71,7 @@ async fn code_survives_four_wrong_guesses() {
 async fn five_wrong_guesses_end_a_code() {
     let app = TestApp::start().await;
 
-    let code = guess_wrongly(&app, 5).await;
+    let code = submit_incorrect_codes(&app, 5).await;
 
     let response = app.server.client.verify_code(EMAIL, &code).await;
     assert_eq!(read_error(response).await, "400 codeExpired");
@@ -88,8 +88,8 @@ async fn concurrent_guesses_cannot_pass_the_limit_of_a_code() {
 #[tokio::test]
 async fn concurrent_guesses_cannot_pass_the_limit_of_an_address() {
     let app = TestApp::start().await;
-    guess_wrongly(&app, 4).await;
-    guess_wrongly(&app, 4).await;
+    submit_incorrect_codes(&app, 4).await;
+    submit_incorrect_codes(&app, 4).await;
     let code = app.receive_code(EMAIL).await;
 
     assert_eq!(count_evaluated_guesses(&app, &code).await, 2);
@@ -98,8 +98,8 @@ async fn concurrent_guesses_cannot_pass_the_limit_of_an_address() {
 #[tokio::test]
 async fn new_code_does_not_reset_the_failures_of_an_address() {
     let app = TestApp::start().await;
-    guess_wrongly(&app, 5).await;
-    guess_wrongly(&app, 5).await;
+    submit_incorrect_codes(&app, 5).await;
+    submit_incorrect_codes(&app, 5).await;
     let code = app.receive_code(EMAIL).await;
 
     let response = app.server.client.verify_code(EMAIL, &code).await;
@@ -110,12 +110,12 @@ async fn new_code_does_not_reset_the_failures_of_an_address() {
 #[tokio::test]
 async fn failures_stop_counting_after_an_hour() {
     let app = TestApp::start().await;
-    guess_wrongly(&app, 5).await;
-    guess_wrongly(&app, 5).await;
+    submit_incorrect_codes(&app, 5).await;
+    submit_incorrect_codes(&app, 5).await;
     app.execute_sql("UPDATE rate_limits SET expires_at = expires_at - interval '1 hour'")
         .await;
 
-    let code = guess_wrongly(&app, 1).await;
+    let code = submit_incorrect_codes(&app, 1).await;
 
     assert_eq!(
         app.server.client.verify_code(EMAIL, &code).await.status(),
@@ -147,7 +147,7 @@ async fn address_gets_ten_codes_an_hour() {
 
 #[tokio::test]
 async fn client_over_its_limit_is_told_when_to_retry() {
-    let app = TestApp::start_with(&[ONE_CODE_PER_CLIENT]).await;
+    let app = TestApp::start_with_environment(&[ONE_CODE_PER_CLIENT]).await;
     app.receive_code(EMAIL).await;
 
     let response = app.server.client.request_code("other@example.test").await;
@@ -158,7 +158,7 @@ async fn client_over_its_limit_is_told_when_to_retry() {
 
 #[tokio::test]
 async fn forwarded_address_from_an_untrusted_peer_is_ignored() {
-    let app = TestApp::start_with(&[ONE_CODE_PER_CLIENT]).await;
+    let app = TestApp::start_with_environment(&[ONE_CODE_PER_CLIENT]).await;
     request_code_for_client(&app, "192.0.2.1").await;
 
     assert_eq!(
@@ -169,7 +169,7 @@ async fn forwarded_address_from_an_untrusted_peer_is_ignored() {
 
 #[tokio::test]
 async fn clients_behind_a_trusted_proxy_have_separate_limits() {
-    let app = TestApp::start_with(&[ONE_CODE_PER_CLIENT, TRUST_LOOPBACK]).await;
+    let app = TestApp::start_with_environment(&[ONE_CODE_PER_CLIENT, TRUST_LOOPBACK]).await;
     request_code_for_client(&app, "192.0.2.1").await;
 
     assert_eq!(
@@ -180,7 +180,7 @@ async fn clients_behind_a_trusted_proxy_have_separate_limits() {
 
 #[tokio::test]
 async fn addresses_that_the_client_prepends_are_ignored() {
-    let app = TestApp::start_with(&[ONE_CODE_PER_CLIENT, TRUST_LOOPBACK]).await;
+    let app = TestApp::start_with_environment(&[ONE_CODE_PER_CLIENT, TRUST_LOOPBACK]).await;
     request_code_for_client(&app, "192.0.2.1").await;
 
     assert_eq!(
@@ -193,7 +193,7 @@ async fn addresses_that_the_client_prepends_are_ignored() {
 
 #[tokio::test]
 async fn addresses_in_one_ipv6_prefix_share_a_limit() {
-    let app = TestApp::start_with(&[ONE_CODE_PER_CLIENT, TRUST_LOOPBACK]).await;
+    let app = TestApp::start_with_environment(&[ONE_CODE_PER_CLIENT, TRUST_LOOPBACK]).await;
     request_code_for_client(&app, "2001:db8::1").await;
 
     assert_eq!(

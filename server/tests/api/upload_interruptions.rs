@@ -50,7 +50,7 @@ async fn resume_upload(user: &TestUser, media_id: Uuid, bytes: &[u8]) -> usize {
         204
     );
     assert!(
-        user.download(media_id).await == bytes,
+        user.download_bytes(media_id).await == bytes,
         "content differs after resuming at {offset}"
     );
     offset
@@ -200,5 +200,5 @@ async fn upload_whose_file_is_lost_starts_again_at_zero() {
 
     assert_eq!(get_header(&response, "Upload-Offset"), "0");
     user.put_media(media_id, 0, 4, b"abcd").await;
-    assert_eq!(user.download(media_id).await, b"abcd");
+    assert_eq!(user.download_bytes(media_id).await, b"abcd");
 }

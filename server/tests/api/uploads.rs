@@ -23,7 +23,7 @@ async fn chunks_are_appended_and_each_returns_the_new_offset() {
         assert_eq!(get_header(&response, "Upload-Offset"), end.to_string());
     }
 
-    assert!(user.download(media_id).await == bytes);
+    assert!(user.download_bytes(media_id).await == bytes);
 }
 
 #[tokio::test]
@@ -102,12 +102,12 @@ async fn malformed_upload_headers_are_refused() {
 async fn complete_upload_is_immutable() {
     let app = TestApp::start().await;
     let [user] = app.create_users().await;
-    let media_id = user.upload(b"abcd").await;
+    let media_id = user.upload_bytes(b"abcd").await;
 
     assert_eq!(user.put_media(media_id, 0, 4, b"wxyz").await.status(), 409);
     assert_eq!(user.put_media(media_id, 4, 4, b"wxyz").await.status(), 409);
 
-    assert_eq!(user.download(media_id).await, b"abcd");
+    assert_eq!(user.download_bytes(media_id).await, b"abcd");
 }
 
 #[tokio::test]
@@ -124,7 +124,7 @@ async fn another_user_can_neither_see_nor_write_an_upload() {
     }
 
     owner.put_media(media_id, 2, 4, b"cd").await;
-    assert_eq!(owner.download(media_id).await, b"abcd");
+    assert_eq!(owner.download_bytes(media_id).await, b"abcd");
 }
 
 #[tokio::test]

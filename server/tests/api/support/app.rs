@@ -26,10 +26,10 @@ pub struct TestApp {
 
 impl TestApp {
     pub async fn start() -> Self {
-        Self::start_with(&[]).await
+        Self::start_with_environment(&[]).await
     }
 
-    pub async fn start_with(overrides: &[(&'static str, &str)]) -> Self {
+    pub async fn start_with_environment(overrides: &[(&'static str, &str)]) -> Self {
         let database = TestDatabase::create().await;
         let smtp = FakeSmtpServer::start().await;
         let media_directory = TempDir::new().unwrap();

@@ -132,7 +132,7 @@ impl TestUser {
         (response.status() != 404).then(|| get_header(&response, "Upload-Offset").parse().unwrap())
     }
 
-    pub async fn upload(&self, bytes: &[u8]) -> Uuid {
+    pub async fn upload_bytes(&self, bytes: &[u8]) -> Uuid {
         let media_id = Uuid::new_v4();
         assert_eq!(
             self.put_media(media_id, 0, bytes.len(), bytes)
@@ -147,7 +147,7 @@ impl TestUser {
         self.get(&format!("/media/{media_id}")).await
     }
 
-    pub async fn download(&self, media_id: Uuid) -> Vec<u8> {
+    pub async fn download_bytes(&self, media_id: Uuid) -> Vec<u8> {
         self.get_media(media_id)
             .await
             .error_for_status()
@@ -173,7 +173,7 @@ impl TestUser {
 
     pub async fn send_session(&self, recipient: &TestUser) -> SentSession {
         let bytes = create_bytes(100);
-        let media_id = self.upload(&bytes).await;
+        let media_id = self.upload_bytes(&bytes).await;
         let body = read_json(self.send_media(recipient, media_id, &bytes).await).await;
         SentSession {
             item_id: body["itemId"].as_str().unwrap().to_owned(),

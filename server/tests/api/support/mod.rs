@@ -22,7 +22,10 @@ const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
 const POLL_INTERVAL: Duration = Duration::from_millis(10);
 
 /// Polls until `get_value` returns `Some`.
-pub async fn wait_for<T>(description: &str, mut get_value: impl AsyncFnMut() -> Option<T>) -> T {
+pub async fn wait_for_value<T>(
+    description: &str,
+    mut get_value: impl AsyncFnMut() -> Option<T>,
+) -> T {
     let mut polls = tokio::time::interval(POLL_INTERVAL);
     let polling = async {
         loop {
@@ -38,5 +41,5 @@ pub async fn wait_for<T>(description: &str, mut get_value: impl AsyncFnMut() -> 
 }
 
 pub async fn wait_until(description: &str, mut is_satisfied: impl AsyncFnMut() -> bool) {
-    wait_for(description, async || is_satisfied().await.then_some(())).await;
+    wait_for_value(description, async || is_satisfied().await.then_some(())).await;
 }

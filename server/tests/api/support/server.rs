@@ -5,7 +5,7 @@ use std::{
 
 use tempfile::NamedTempFile;
 
-use super::{ApiClient, wait_for};
+use super::{ApiClient, wait_for_value};
 
 pub fn create_server_command() -> Command {
     let mut command = Command::new(env!("CARGO_BIN_EXE_kerbline-server"));
@@ -31,7 +31,7 @@ impl ServerProcess {
             .stderr(create_output())
             .spawn()
             .unwrap();
-        let address = wait_for("the server to listen", async || {
+        let address = wait_for_value("the server to listen", async || {
             let exit_status = child.try_wait().unwrap();
             let log = fs::read_to_string(&log_file).unwrap();
             assert!(exit_status.is_none(), "the server exited:\n{log}");
@@ -70,7 +70,7 @@ impl ServerProcess {
                 .unwrap()
                 .success()
         );
-        wait_for("the server to exit", async || {
+        wait_for_value("the server to exit", async || {
             self.child.try_wait().unwrap()
         })
         .await

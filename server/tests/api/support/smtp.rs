@@ -10,7 +10,7 @@ use tokio::{
     sync::watch,
 };
 
-use super::wait_for;
+use super::wait_for_value;
 
 #[derive(Clone, Copy, PartialEq)]
 pub enum SmtpMode {
@@ -77,7 +77,7 @@ impl FakeSmtpServer {
 
     /// Waits for a mail to `recipient` and removes it from the received ones.
     pub async fn take_mail(&self, recipient: &str) -> ReceivedMail {
-        wait_for("a mail", async || {
+        wait_for_value("a mail", async || {
             let mut mails = self.mails.lock().unwrap();
             let index = mails.iter().position(|mail| mail.recipient == recipient)?;
             Some(mails.remove(index))
