@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync } from 'node:fs';
 
 import { FIRMWARE_DIRECTORY } from './paths';
 
@@ -26,7 +25,7 @@ export function createServerEnvironment(settings: ServerSettings): NodeJS.Proces
     SMTP_URL: `smtp://127.0.0.1:${settings.smtpPort}`,
     MAIL_FROM: 'Kerbline <sign-in@kerbline.test>',
     MEDIA_DIRECTORY: settings.mediaDirectory,
-    FIRMWARE_DIRECTORY: existsSync(FIRMWARE_DIRECTORY) ? FIRMWARE_DIRECTORY : '',
+    FIRMWARE_DIRECTORY,
     CORS_ORIGINS: settings.corsOrigins,
     // Every sign-in comes from one address here.
     CODES_PER_CLIENT_PER_HOUR: '1000000',

@@ -1,6 +1,7 @@
+import { LOGGER_SAMPLE_RATE_HZ } from '@/logger/messages';
 import type { Sample } from '@/types/recording';
 
-const SAMPLE_INTERVAL_MS = 50;
+const SAMPLE_INTERVAL_MS = 1000 / LOGGER_SAMPLE_RATE_HZ;
 
 const INITIAL_REST_SAMPLE: Sample = {
   t: 0,

@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 
+import type { PickedFile } from '@/adapters/deviceServices';
 import type { Recording, Sample } from '@/types/recording';
 import { listSamples } from '@/utils/recording';
 
@@ -48,10 +49,7 @@ export function formatRaceBoxCsv(recording: Recording, trackName = 'Test Ring'):
 }
 
 /** Returns what the file picker gives for a file with `text`. */
-export function createPickedFile(
-  text: string,
-  name = 'session.csv',
-): { name: string; sizeBytes: number; readBytes(): Promise<Uint8Array> } {
+export function createPickedFile(text: string, name = 'session.csv'): PickedFile {
   const bytes = strToU8(text);
   return { name, sizeBytes: bytes.length, readBytes: () => Promise.resolve(bytes) };
 }

@@ -1,11 +1,12 @@
 import { encodeSampleFile } from '@/formats/sampleFile';
+import { LOGGER_SAMPLE_RATE_HZ } from '@/logger/messages';
 import type { Sample } from '@/types/recording';
 import { createRecording } from '@/utils/recording';
 
 import type { NewSession } from '../fakeLogger/FakeStorage';
 import type { LoggerHarness } from './LoggerHarness';
 
-const SAMPLE_INTERVAL_MS = 50;
+const SAMPLE_INTERVAL_MS = 1000 / LOGGER_SAMPLE_RATE_HZ;
 const DEGREES_PER_SAMPLE = 0.000009;
 
 /** A straight run north at 72 km/h, whose samples depend only on their `t`. */

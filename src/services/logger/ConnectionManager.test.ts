@@ -66,7 +66,7 @@ describe('pairing', () => {
     expect([harness.state, harness.logger.link]).toEqual(['unpaired', null]);
   });
 
-  it('leaves Bluetooth alone at launch while no logger is paired', async () => {
+  it('does not access Bluetooth at launch while no logger is paired', async () => {
     const subscribe = jest.spyOn(harness.transport, 'subscribeToBluetoothState');
 
     await harness.restartApp();

@@ -23,6 +23,13 @@ async function deliverRecording(recording = RECORDING, startedAtMs?: number): Pr
   return sessionId;
 }
 
+/** The sender's personal best is in an earlier session, which is not sent. */
+async function deliverSlowerSession(): Promise<string> {
+  await fixture.sender.saveRecording(RECORDING);
+  const recording = simulateRecording({ laps: EARLY_BRAKING_SCRIPT.laps.slice(1) });
+  return deliverRecording(recording, SESSION_START_MS + HOUR_MS);
+}
+
 async function acceptAndScore() {
   const { recipient } = fixture;
   return (await loadSessionScoring(recipient.context, await recipient.acceptItem()))!;
@@ -49,26 +56,33 @@ describe('a received session', () => {
     });
     expect(track?.name).toBe('Home');
     expect(laps.map((lap) => lap.timeMs)).toEqual([61_237, 60_000, 60_684]);
+  });
+
+  it('leaves the inbox', async () => {
+    await deliverRecording();
+
+    await fixture.recipient.acceptItem();
+
     expect(await fixture.recipient.fetchInboxItems()).toEqual([]);
   });
 
-  it("has the sender's tips, and the samples of the lap that they refer to", async () => {
-    const { sender, recipient } = fixture;
-    await sender.saveRecording(RECORDING);
-    const slowerRecording = simulateRecording({ laps: EARLY_BRAKING_SCRIPT.laps.slice(1) });
-    const sentSessionId = await deliverRecording(slowerRecording, SESSION_START_MS + HOUR_MS);
+  it("has the sender's tips", async () => {
+    const sentSessionId = await deliverSlowerSession();
 
-    const { tips, tipReferenceLap, track } = await acceptAndScore();
+    const { tips } = await acceptAndScore();
 
     expect(tips).toMatchObject([{ kind: 'earlyBraking', sectorIndex: 0 }]);
-    expect(tips).toEqual((await loadSessionScoring(sender.context, sentSessionId))!.tips);
-    const reference = await findSession(recipient.context.database, tipReferenceLap!.sessionId);
-    const trace = await readLapTrace(
-      recipient.context,
-      reference!,
-      tipReferenceLap!,
-      track!.layout,
-    );
+    expect(tips).toEqual((await loadSessionScoring(fixture.sender.context, sentSessionId))!.tips);
+  });
+
+  it('has the samples of the lap that its tips refer to', async () => {
+    const { context } = fixture.recipient;
+    await deliverSlowerSession();
+
+    const { tipReferenceLap, track } = await acceptAndScore();
+
+    const reference = await findSession(context.database, tipReferenceLap!.sessionId);
+    const trace = await readLapTrace(context, reference!, tipReferenceLap!, track!.layout);
     expect([trace.timeMs, trace.unusableRanges]).toEqual([60_000, []]);
     expect(reference!.durationS).toBeCloseTo(60, 0);
   });
@@ -110,7 +124,7 @@ describe('a received session', () => {
     expect(session).toMatchObject({ trackId: null, sampleCount: recording.sampleCount });
   });
 
-  it('cannot be sent on', async () => {
+  it('cannot be forwarded', async () => {
     const { recipient } = fixture;
     await deliverRecording();
 

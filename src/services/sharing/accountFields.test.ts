@@ -21,6 +21,6 @@ it.each([
   ['józef@przykład.pl', true],
   ['rider', false],
   ['rider @example.com', false],
-])('judges whether %s is an email address', (email, isValid) => {
+])('validates %s as an email address', (email, isValid) => {
   expect(isValidEmail(email)).toBe(isValid);
 });

@@ -5,6 +5,7 @@ import { simulateRecording } from '@dev/simulator/simulateRecording';
 import { setUpSharingFixture } from '@dev/testing/SharingHarness';
 
 import { deleteSession } from '../sessions/deleteSession';
+import { getBundlePath } from './outbox';
 
 const UPLOAD = 'PUT /media/{}';
 const DELIVERY = 'POST /sessions/send';
@@ -30,6 +31,11 @@ async function sendUntilFailure() {
 async function retryUntilDelivered(sendId: string): Promise<void> {
   await fixture.sender.runtime.sendQueue.retrySend(sendId);
   await fixture.sender.takeEvent('sendDelivered');
+}
+
+async function expectOneDelivery(): Promise<void> {
+  await fixture.sender.takeEvent('sendDelivered');
+  expect(await fixture.recipient.fetchInboxItems()).toHaveLength(1);
 }
 
 async function startStalledUpload() {
@@ -78,7 +84,7 @@ describe('failures', () => {
 
     fixture.sender.setOnline(true);
 
-    await fixture.sender.takeEvent('sendDelivered');
+    await expectOneDelivery();
   });
 
   it('keeps the send pending after a timeout of 15 s', async () => {
@@ -98,7 +104,7 @@ describe('failures', () => {
 
     await jest.advanceTimersByTimeAsync(5000);
 
-    await fixture.sender.takeEvent('sendDelivered');
+    await expectOneDelivery();
   });
 
   it('waits for the user after a refusal, while later sends go ahead', async () => {
@@ -121,7 +127,7 @@ describe('failures', () => {
 
     await sender.signIn();
 
-    await sender.takeEvent('sendDelivered');
+    await expectOneDelivery();
   });
 
   it('reports a full disk', async () => {
@@ -144,9 +150,7 @@ describe('resuming', () => {
       const { fakeApi, sender } = fixture;
       fakeApi.injectFaults(UPLOAD, { kind: 'disconnect', bodyBytes });
       const { bundle } = await sendUntilFailure();
-      const expectedBytes = await sender.context.fileStore.readFile(
-        `outbox/${bundle!.mediaId}.zip`,
-      );
+      const expectedBytes = await sender.context.fileStore.readFile(getBundlePath(bundle!));
 
       await sender.launch();
       await sender.takeEvent('sendDelivered');
@@ -175,11 +179,22 @@ describe('resuming', () => {
     await expect(fixture.recipient.acceptItem()).resolves.toBeDefined();
   });
 
+  it('builds the bundle again when a restored backup lacks its file', async () => {
+    const { fakeApi, sender } = fixture;
+    fakeApi.injectFaults(UPLOAD, { kind: 'disconnect', bodyBytes: 100 });
+    const { bundle } = await sendUntilFailure();
+    await sender.context.fileStore.deleteFile(getBundlePath(bundle!));
+
+    await sender.launch();
+
+    await expectOneDelivery();
+  });
+
   it('builds the bundle again when its file was damaged', async () => {
     const { fakeApi, sender, recipient } = fixture;
     fakeApi.injectFaults(UPLOAD, { kind: 'disconnect', bodyBytes: 0 });
     const { id, bundle } = await sendUntilFailure();
-    sender.context.fileStore.files.get(`outbox/${bundle!.mediaId}.zip`)!.fill(0, 100, 200);
+    sender.context.fileStore.files.get(getBundlePath(bundle!))!.fill(0, 100, 200);
     await sender.runtime.sendQueue.retrySend(id);
     await sender.takeEvent('sendFailed');
 
@@ -209,7 +224,7 @@ describe('resuming', () => {
 
     await sender.launch();
 
-    await sender.takeEvent('sendDelivered');
+    await expectOneDelivery();
     fakeApi.disconnectRequests();
     await lookup;
     killedRuntime.dispose();

@@ -165,7 +165,7 @@ describe('a running sync', () => {
     expect(await harness.listSessions()).toHaveLength(1);
   });
 
-  it('gives the link back to the samples during a hold', async () => {
+  it('resumes the sample stream during a hold', async () => {
     const handleSample = jest.fn();
     harness.runtime.connection.subscribeToSamples(handleSample);
     harness.logger.settings.setState({ streamsAtRest: true });

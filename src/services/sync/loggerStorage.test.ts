@@ -15,7 +15,7 @@ function fetchGroups(): Promise<ErasableGroup[]> {
   return harness.waitForResult(fetchErasableGroups(harness.context, harness.runtime.connection));
 }
 
-it('is not erased by a sync', async () => {
+it('erases nothing from the logger in a sync', async () => {
   storeSession(harness, { vehicleId: vehicle.id });
 
   await harness.pairAndSync();
@@ -23,7 +23,7 @@ it('is not erased by a sync', async () => {
   expect(harness.logger.storage.sessions).toHaveLength(1);
 });
 
-it('loses only the imported sessions to "Free up storage"', async () => {
+it('erases the imported sessions only', async () => {
   storeSession(harness, { vehicleId: vehicle.id });
   const unansweredSid = storeSession(harness);
   await harness.pairAndSync();
@@ -44,7 +44,7 @@ it('offers a session that the user has deleted from the phone', async () => {
   expect(await fetchGroups()).toMatchObject([{ kind: 'imported', sessions: [{ sid }] }]);
 });
 
-it('keeps a session whose copy on the phone is damaged', async () => {
+it('does not offer a session whose copy on the phone is damaged', async () => {
   storeSession(harness, { vehicleId: vehicle.id });
   await harness.pairAndSync();
   const [session] = await harness.listSessions();

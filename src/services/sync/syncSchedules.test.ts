@@ -35,7 +35,7 @@ const linkFaultArbitrary = fc.record({
 const flashFaultArbitrary = fc.record({ type: fc.constant('corruptFlashRead'), seq: seqArbitrary });
 
 const scheduleArbitrary: fc.Arbitrary<Schedule> = fc.record({
-  // The app gives up on a session whose third download is corrupt too.
+  // The app skips a session whose third download is corrupt too.
   transferFaults: fc
     .tuple(
       fc.array(linkFaultArbitrary, { maxLength: 10 }),

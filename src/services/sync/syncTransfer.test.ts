@@ -23,10 +23,6 @@ async function syncWithFaults(...transferFaults: TransferFault[]): Promise<void>
   await harness.pairAndSync();
 }
 
-function syncNow(): Promise<void> {
-  return harness.waitForResult(harness.runtime.sync.syncNow());
-}
-
 async function expectOneIdenticalSession(): Promise<void> {
   expect(await harness.readSessionFiles()).toEqual([EIGHTY_CHUNK_FILE]);
 }
@@ -92,7 +88,7 @@ describe('a transfer', () => {
 
     await syncWithFaults();
 
-    const statuses = harness.runtime.sync.store.getState().items.map(({ status }) => status);
+    const statuses = harness.syncSnapshot.items.map(({ status }) => status);
     expect(statuses).toEqual(['rejected', 'imported']);
   });
 
@@ -113,7 +109,7 @@ describe.each([
   });
 
   it('stops the sync with the reason', async () => {
-    expect(harness.runtime.sync.store.getState().problem).toBe('storageFull');
+    expect(harness.syncSnapshot.problem).toBe('storageFull');
     expect(await harness.listSessions()).toEqual([]);
   });
 
@@ -132,10 +128,10 @@ describe('a retry', () => {
   it('takes effect while the stopped sync is still ending', async () => {
     harness.context.fileStore.capacityBytes = 5000;
     await harness.pairLogger();
-    await harness.waitUntil(() => harness.runtime.sync.store.getState().problem !== null);
+    await harness.waitUntil(() => harness.syncSnapshot.problem !== null);
     harness.context.fileStore.capacityBytes = Infinity;
 
-    await syncNow();
+    await harness.syncNow();
 
     await expectOneIdenticalSession();
   });
@@ -156,7 +152,7 @@ describe('an imported session', () => {
     const [session] = await harness.listSessions();
     await deleteSession(harness.context, session!.id);
 
-    await syncNow();
+    await harness.syncNow();
 
     expect(await harness.listSessions()).toEqual([]);
   });
@@ -165,7 +161,7 @@ describe('an imported session', () => {
     Object.assign(harness.logger.storage, { sessions: [], nextSid: 1 });
     storeSession(harness, { sampleFileBytes: createRunFile(0, 9000), vehicleId: vehicle.id });
 
-    await syncNow();
+    await harness.syncNow();
 
     expect(await harness.listSessions()).toHaveLength(2);
   });

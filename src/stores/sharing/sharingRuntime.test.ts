@@ -7,6 +7,7 @@ import { QueryObserver } from '@tanstack/react-query';
 import { updateOwnUser } from '@/api/accountApi';
 import { deleteAccountRow, findAccount } from '@/database/accountRepository';
 import { findSession } from '@/database/sessionRepository';
+import type { Account } from '@/types/sharing';
 
 import { INBOX_QUERY_KEY } from './sharingRuntime';
 
@@ -14,6 +15,13 @@ const fixture = setUpSharingFixture();
 
 function getSenderAccount() {
   return fixture.sender.runtime.accounts.store.getState().account;
+}
+
+function waitForChangedHandle(readAccount: () => Promise<Account | null>): Promise<string> {
+  return waitUntil('a changed handle', async () => {
+    const handle = (await readAccount())?.handle;
+    return handle === 'sender' ? undefined : handle;
+  });
 }
 
 describe('account', () => {
@@ -33,6 +41,14 @@ describe('account', () => {
     await sender.launch();
 
     expect([sender.token, getSenderAccount()]).toEqual([null, null]);
+  });
+
+  it('starts signed out on a restored database, whose token was not backed up', async () => {
+    fixture.sender.token = null;
+
+    await fixture.sender.launch();
+
+    expect(getSenderAccount()).toBeNull();
   });
 
   it('signs out of the account only after a 401', async () => {
@@ -63,7 +79,7 @@ describe('account', () => {
 
     await updateOwnUser(otherPhone.client, { handle: 'new_handle' });
 
-    await waitUntil('the handle', () => getSenderAccount()?.handle === 'new_handle' || undefined);
+    expect(await waitForChangedHandle(async () => getSenderAccount())).toBe('new_handle');
   });
 
   it('stores a handle that was set while the app was closed', async () => {
@@ -72,10 +88,8 @@ describe('account', () => {
 
     await sender.launch();
 
-    await waitUntil('the stored handle', async () => {
-      const account = await findAccount(sender.context.database);
-      return account?.handle === 'new_handle' || undefined;
-    });
+    const storedHandle = await waitForChangedHandle(() => findAccount(sender.context.database));
+    expect(storedHandle).toBe('new_handle');
   });
 
   it('forgets the fetched inbox at sign-out', async () => {
