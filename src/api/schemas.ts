@@ -70,7 +70,7 @@ export const sendSessionResponseSchema: z.ZodType<SendSessionResponse> = z.objec
   recipientHandle: z.string().min(1),
 });
 
-/** The sender writes the summary, and one odd item must not fail a whole page. */
+/** The sender writes the summary, and one malformed item must not fail a whole page. */
 const sessionSummarySchema: z.ZodType<SessionSummary> = z.object({
   trackName: z.string().nullable(),
   vehicleName: z.string(),

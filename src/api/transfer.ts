@@ -9,7 +9,7 @@ const TRANSFER_CHUNK_BYTES = 256 * 1024;
 
 const uploadOffsetSchema = z.coerce.number().int().nonnegative();
 
-export interface TransferOptions {
+interface TransferOptions {
   signal?: AbortSignal;
   /** Receives the transferred fraction, from 0 to 1. */
   onProgress?: (progress: number) => void;

@@ -13,8 +13,7 @@ import { runCooperatively } from '@/utils/steps';
 import type { ServiceContext } from '../serviceContext';
 import { importBundle } from './importBundle';
 
-/** The part of the progress that the download takes. */
-const DOWNLOAD_SHARE = 0.8;
+const DOWNLOAD_PROGRESS_FRACTION = 0.8;
 
 /**
  * Downloads, validates and imports the item, and only then tells the server, which may delete the
@@ -42,7 +41,7 @@ async function downloadBundle(
 ): Promise<SessionBundle> {
   assertSizeLimit('The bundle', item.sizeBytes, MAX_BUNDLE_BYTES);
   const bytes = await downloadMedia(client, item, {
-    onProgress: (progress) => onProgress(progress * DOWNLOAD_SHARE),
+    onProgress: (progress) => onProgress(progress * DOWNLOAD_PROGRESS_FRACTION),
   });
   const sha256 = await runCooperatively(computeSha256Hex(bytes));
   assertIntact(sha256 === item.sha256, `Expected SHA-256 ${item.sha256}, computed ${sha256}`);

@@ -1,3 +1,4 @@
+import { deleteUnusedFiles } from '@/adapters/deleteUnusedFiles';
 import {
   listPendingSends,
   type OutgoingBundle,
@@ -48,8 +49,6 @@ export async function prepareBundle(
 /** Must not run during `prepareBundle`, which writes the file before its row. */
 export async function deleteUnusedBundles({ database, fileStore }: ServiceContext): Promise<void> {
   const sends = await listPendingSends(database);
-  const usedPaths = sends.map(({ bundle }) => bundle && getBundlePath(bundle));
-  for (const path of await fileStore.listFiles(OUTBOX_DIRECTORY)) {
-    if (!usedPaths.includes(path)) await fileStore.deleteFile(path);
-  }
+  const usedPaths = sends.flatMap(({ bundle }) => (bundle ? [getBundlePath(bundle)] : []));
+  await deleteUnusedFiles(fileStore, OUTBOX_DIRECTORY, usedPaths);
 }

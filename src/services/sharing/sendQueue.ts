@@ -135,7 +135,7 @@ export class SendQueue {
     await updateSendFailure(this.context.database, send.id, failure);
     const isTransient = isTransientFailure(failure);
     if (isTransient) this.scheduleRetry();
-    // An automatic retry that fails again is no news to the user.
+    // A transient failure is announced once, not at each automatic retry.
     if (!isTransient || send.failure === null) {
       this.events.emit('sendFailed', { sendId: send.id, failure });
     }

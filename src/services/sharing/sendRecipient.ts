@@ -40,7 +40,8 @@ export async function bindRecipient(
   signal?: AbortSignal,
 ): Promise<string> {
   const recipient = await findUser(client, send.recipientHandle, signal);
-  if (!recipient) throw new ApiError('userNotFound', 'No user has recipientHandle');
+  if (!recipient)
+    throw new ApiError('userNotFound', `The recipientHandle of send ${send.id} is unknown`);
   await updateSendRecipient(database, send.id, recipient);
   return recipient.userId;
 }

@@ -16,8 +16,8 @@ import type { ServiceContext } from '../serviceContext';
 import { getBundlePath, prepareBundle } from './outbox';
 import { bindRecipient } from './sendRecipient';
 
-/** The part of the progress that building the bundle takes; the upload takes the rest. */
-const PREPARATION_SHARE = 0.1;
+/** The fraction of the progress that building the bundle takes; the upload takes the rest. */
+const PREPARATION_FRACTION = 0.1;
 
 interface Transmission {
   client: HttpClient;
@@ -38,7 +38,7 @@ export async function transmitSend(
   const { client, send, signal, onProgress } = transmission;
   const recipientId = send.recipientId ?? (await bindRecipient(context, client, send, signal));
   const bundle = await prepareBundle(context, send, (progress) =>
-    onProgress(progress * PREPARATION_SHARE),
+    onProgress(progress * PREPARATION_FRACTION),
   );
   const handle = await uploadAndDeliver(context, transmission, bundle, recipientId).catch(
     async (error: unknown) => {
@@ -85,7 +85,8 @@ async function uploadAndDeliver(
     { mediaId, sizeBytes, readRange },
     {
       signal,
-      onProgress: (progress) => onProgress(PREPARATION_SHARE + progress * (1 - PREPARATION_SHARE)),
+      onProgress: (progress) =>
+        onProgress(PREPARATION_FRACTION + progress * (1 - PREPARATION_FRACTION)),
     },
   );
   await assertSendExists();

@@ -8,7 +8,7 @@ import { computeCrc32 } from '@/utils/crc32';
 
 import type { LoggerConnection } from '../logger/loggerConnection';
 import { getPartialFilePath } from './partialFiles';
-import { TransferInbox } from './TransferInbox';
+import { TransferEventQueue } from './TransferEventQueue';
 
 /** Long enough for a 3,072-byte chunk at 1 kB/s, the slowest usable link. */
 const CHUNK_TIMEOUT_MS = 5000;
@@ -31,7 +31,7 @@ export class TransferAbortedError extends Error {
 
 /** Completes one partial file. Each chunk is checked, appended and only then acknowledged. */
 export class ChunkReceiver {
-  private readonly inbox = new TransferInbox();
+  private readonly eventQueue = new TransferEventQueue();
   private startAttemptCount = 0;
   /** True while chunks of the previous `startSync` may still be in flight. */
   private isAwaitingStart = false;
@@ -46,11 +46,12 @@ export class ChunkReceiver {
   async receiveChunks({ signal, onProgress }: TransferOptions): Promise<void> {
     const { sid, sizeBytes } = this.download;
     const abortError = new TransferAbortedError(`The transfer of sid ${sid} was aborted`);
-    const handleAbort = (): void => this.inbox.pushEvent({ type: 'failed', error: abortError });
+    const handleAbort = (): void =>
+      this.eventQueue.pushEvent({ type: 'failed', error: abortError });
     if (signal.aborted) throw abortError;
     signal.addEventListener('abort', handleAbort);
     const unsubscribe = this.connection.subscribeToChunks((chunk) => {
-      if (chunk.sid === sid) this.inbox.pushEvent({ type: 'chunk', chunk });
+      if (chunk.sid === sid) this.eventQueue.pushEvent({ type: 'chunk', chunk });
     });
     try {
       this.requestChunks();
@@ -69,7 +70,7 @@ export class ChunkReceiver {
   }
 
   private async handleNextEvent(): Promise<void> {
-    const event = await this.inbox.takeEvent(CHUNK_TIMEOUT_MS);
+    const event = await this.eventQueue.takeEvent(CHUNK_TIMEOUT_MS);
     if (event.type === 'failed') throw event.error;
     if (event.type === 'chunk') await this.handleChunk(event.chunk);
     else if (event.type === 'started') this.isAwaitingStart = false;
@@ -86,10 +87,10 @@ export class ChunkReceiver {
     }
     this.isAwaitingStart = true;
     this.connection.sendRequest('startSync', { sid, fromSeq }).then(
-      () => this.inbox.pushEvent({ type: 'started' }),
+      () => this.eventQueue.pushEvent({ type: 'started' }),
       (error: unknown) => {
-        // A lost reply does no harm: either the chunks arrive, or their own timeout expires.
-        if (!isTimeout(error)) this.inbox.pushEvent({ type: 'failed', error });
+        // A reply timeout is ignored: either the chunks arrive, or their own timeout expires.
+        if (!isTimeout(error)) this.eventQueue.pushEvent({ type: 'failed', error });
       },
     );
   }

@@ -23,7 +23,7 @@ export class SyncEngine {
 
   private readonly importer: DownloadImporter;
   private activeRun: { controller: AbortController; completion: Promise<void> } | null = null;
-  /** An automatic sync is owed, and starts as soon as nothing prevents it. */
+  /** An automatic sync is pending, and starts as soon as nothing blocks it. */
   private isSyncDue = false;
   private holdCount = 0;
 

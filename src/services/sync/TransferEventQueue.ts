@@ -8,7 +8,7 @@ export type TransferEvent =
   | { type: 'failed'; error: unknown };
 
 /** Buffers the events of a transfer, so that they are handled in order between file writes. */
-export class TransferInbox {
+export class TransferEventQueue {
   private readonly events: TransferEvent[] = [];
   private notifyReader: (() => void) | null = null;
 

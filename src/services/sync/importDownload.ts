@@ -54,7 +54,7 @@ async function saveDownload(context: ServiceContext, download: Download): Promis
   return { status: 'imported', sessionId };
 }
 
-/** Rethrows every error that a later attempt, or a newer app, might not meet. */
+/** Rethrows every error that may not recur in a later attempt or a newer app. */
 function classifyRefusal(error: unknown): ImportOutcome {
   const code =
     error instanceof SessionError || error instanceof SampleFileError ? error.code : null;

@@ -1,3 +1,4 @@
+import { deleteUnusedFiles } from '@/adapters/deleteUnusedFiles';
 import type { Download } from '@/types/logger';
 
 import type { ServiceContext } from '../serviceContext';
@@ -20,8 +21,6 @@ export async function deleteUnusedPartialFiles(
   { fileStore }: ServiceContext,
   unfinishedDownloads: Download[],
 ): Promise<void> {
-  const usedPaths = new Set(unfinishedDownloads.map(getPartialFilePath));
-  for (const path of await fileStore.listFiles(PARTIAL_FILE_DIRECTORY)) {
-    if (!usedPaths.has(path)) await fileStore.deleteFile(path);
-  }
+  const usedPaths = unfinishedDownloads.map(getPartialFilePath);
+  await deleteUnusedFiles(fileStore, PARTIAL_FILE_DIRECTORY, usedPaths);
 }

@@ -11,7 +11,7 @@ import { isAwaitingTransfer, sumReceivedBytes } from './syncSummary';
 
 /** A shorter measurement of the link's rate gives an erratic estimate. */
 const MIN_ESTIMATE_INTERVAL_MS = 1000;
-/** The rate changes as the user walks about, so the estimate uses only its recent past. */
+/** The rate varies with the distance to the logger, so the estimate uses a sliding window. */
 const RATE_WINDOW_MS = 8000;
 /** Limits how often the screens render during a transfer. */
 const PROGRESS_INTERVAL_MS = 200;
