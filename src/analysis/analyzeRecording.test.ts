@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
 import { listSamples } from '@/utils/recording';
+import { runToCompletion } from '@/utils/steps';
 import { BASE_CIRCUIT } from '@dev/simulator/circuits';
 import type { LapChange } from '@dev/simulator/lapChanges';
-import { THREE_LAP_SCRIPT } from '@dev/simulator/scripts';
+import { createStandardLaps, THREE_LAP_SCRIPT } from '@dev/simulator/scripts';
 import { simulateRecording, type RecordingScript } from '@dev/simulator/simulateRecording';
 import {
   analyzeSamples,
@@ -14,7 +15,10 @@ import {
 
 import { analyzeRecording } from './analyzeRecording';
 import { LiveLapTimer } from './live/LiveLapTimer';
+import { cleanRecording, cleanRecordingInSteps } from './samples/cleanRecording';
 import { compareLaps, getDeltaAtDistance } from './trace/compareLaps';
+import { measurePeaksInSteps } from './trace/measurePeaks';
+import { findLoops } from './track/selectLoop';
 
 const track = createKnownTrack(BASE_CIRCUIT);
 const RUN_COUNT = 20;
@@ -141,5 +145,27 @@ describe('analysis invariants', () => {
 
     expect(isNonDecreasing(progress)).toBe(true);
     expect(progress.at(-1)).toBe(1);
+  });
+});
+
+describe('a recording of 90 minutes', () => {
+  const recording = simulateRecording({ laps: createStandardLaps(88), sampleRateHz: 10 });
+
+  it('is cleaned in steps', () => {
+    expect([...cleanRecordingInSteps(recording)].length).toBeGreaterThan(20);
+  });
+
+  it('has its peaks measured in steps', () => {
+    expect([...measurePeaksInSteps(recording)].length).toBeGreaterThan(20);
+  });
+
+  it('leaves at most 10,000 loops to choose from in one step', () => {
+    const { loops } = runToCompletion(findLoops(cleanRecording(recording)));
+
+    expect(loops.length).toBeLessThanOrEqual(10_000);
+  });
+
+  it('has all of its laps at a new track', () => {
+    expect(analyzeSamples(recording).lapTimesMs).toEqual(Array(88).fill(60_000));
   });
 });

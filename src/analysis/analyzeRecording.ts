@@ -5,9 +5,13 @@ import type { Steps } from '@/utils/steps';
 
 import { detectLaps, timeLaps, type LapDetection } from './laps/detectLaps';
 import { measureLap } from './laps/measureLap';
-import { cleanRecording, getDurationMs, type CleanRecording } from './samples/cleanRecording';
+import {
+  cleanRecordingInSteps,
+  getDurationMs,
+  type CleanRecording,
+} from './samples/cleanRecording';
 import { toSampleRateHz } from './samples/sampleRate';
-import { measurePeaks } from './trace/measurePeaks';
+import { measurePeaksInSteps } from './trace/measurePeaks';
 import { detectCleanTrackLayout } from './track/detectTrackLayout';
 import { ZERO_GPS_OFFSET } from './track/gpsOffset';
 import {
@@ -45,7 +49,7 @@ function* findTrackTiming(
   const layout = yield* scaleProgress(detectCleanTrackLayout(recording), 0.2, 0.9);
   const match = layout
     ? candidates.find(({ track }) => isSameCircuit(track.layout, layout))
-    : selectMatchByCoverage(recording, candidates);
+    : yield* scaleProgress(selectMatchByCoverage(recording, candidates), 0.9, 1);
   if (match) return toTrackTiming(match);
   if (!layout) return NO_TRACK;
 
@@ -53,20 +57,26 @@ function* findTrackTiming(
   return detection.laps.length > 0 ? { ...detection, matchedTrackId: null, layout } : NO_TRACK;
 }
 
-function* measureSession(
-  recording: Recording,
-  clean: CleanRecording,
-  timing: TrackTiming,
-): Steps<SessionAnalysis> {
+function* measureLaps(recording: Recording, timing: TrackTiming): Steps<MeasuredLap[]> {
   const laps: MeasuredLap[] = [];
   for (const lap of timing.laps) {
     laps.push(measureLap(recording, lap, timing.layout!, timing.gpsOffset));
     yield laps.length / timing.laps.length;
   }
+  return laps;
+}
+
+function* measureSession(
+  recording: Recording,
+  clean: CleanRecording,
+  timing: TrackTiming,
+): Steps<SessionAnalysis> {
+  const peaks = yield* scaleProgress(measurePeaksInSteps(clean), 0, 0.1);
+  const laps = yield* scaleProgress(measureLaps(recording, timing), 0.1, 1);
   return {
     ...timing,
     laps,
-    peaks: measurePeaks(clean),
+    peaks,
     durationS: getDurationMs(clean) / 1000,
     sampleRateHz: toSampleRateHz(clean.sampleIntervalMs),
     usableSampleCount: clean.sampleCount,
@@ -78,15 +88,15 @@ export function* analyzeRecording(
   recording: Recording,
   knownTracks: readonly KnownTrack[],
 ): Steps<SessionAnalysis> {
-  const clean = cleanRecording(recording);
-  const timing = yield* scaleProgress(findTrackTiming(clean, knownTracks), 0, 0.5);
+  const clean = yield* scaleProgress(cleanRecordingInSteps(recording), 0, 0.05);
+  const timing = yield* scaleProgress(findTrackTiming(clean, knownTracks), 0.05, 0.5);
   return yield* scaleProgress(measureSession(recording, clean, timing), 0.5, 1);
 }
 
 /** Times and measures the recording's laps on `layout`, whether or not it would match. */
 export function* analyzeOnTrack(recording: Recording, layout: TrackLayout): Steps<SessionAnalysis> {
-  const clean = cleanRecording(recording);
-  const detection = yield* scaleProgress(detectLaps(clean, layout), 0, 0.2);
+  const clean = yield* scaleProgress(cleanRecordingInSteps(recording), 0, 0.05);
+  const detection = yield* scaleProgress(detectLaps(clean, layout), 0.05, 0.2);
   const timing = { ...detection, matchedTrackId: null, layout };
   return yield* scaleProgress(measureSession(recording, clean, timing), 0.2, 1);
 }

@@ -1,6 +1,6 @@
 import type { Steps } from '@/utils/steps';
 
-const CHUNK_SIZE = 2048;
+export const CHUNK_SIZE = 2048;
 
 /**
  * Calls `processChunk` on consecutive index ranges (`end` is exclusive). Hot loops go in the

@@ -10,7 +10,7 @@ import { extrapolateEnds } from '../samples/extrapolateEnds';
 import { MIN_STOP_DURATION_MS, STATIONARY_SPEED_KMH } from '../samples/motion';
 import type { Fix } from '../samples/SampleFilter';
 import { getGapThresholdMs, MIN_GAP_THRESHOLD_MS } from '../samples/sampleRate';
-import { fitGpsOffset, selectFitPoints } from '../track/gpsOffset';
+import { fitRecordingOffset } from '../track/gpsOffset';
 import { getTrackTolerance } from '../track/PathCursor';
 import { getTrackPath } from '../track/trackPath';
 import { LapDetector, type TimedPoint } from './LapDetector';
@@ -118,8 +118,7 @@ export function* timeLaps(
 
 /** Fits the recording's GPS offset on a known track, then times its laps. */
 export function* detectLaps(recording: CleanRecording, layout: TrackLayout): Steps<LapDetection> {
-  const path = getTrackPath(layout);
-  const fitSteps = fitGpsOffset(path, selectFitPoints(recording, path.frame));
+  const fitSteps = fitRecordingOffset(getTrackPath(layout), recording);
   const gpsOffset = yield* scaleProgress(fitSteps, 0, 0.4);
   return yield* scaleProgress(timeLaps(recording, layout, gpsOffset), 0.4, 1);
 }

@@ -72,6 +72,20 @@ describe('cleanRecording', () => {
     expect(listCleanTimes(samples).slice(9, 11)).toEqual([10_450, 11_500]);
   });
 
+  it('keeps the times on both sides of a restart in a recording of several chunks', () => {
+    const samples = createSamples(7000);
+    const restarted = samples.map((sample, index) =>
+      index < 3000 ? sample : { ...sample, t: sample.t - 160_000 },
+    );
+
+    // The first sample after the restart is dropped, and the restart counts as 5 s.
+    const expectedTimes = [
+      ...samples.slice(0, 3000).map(({ t }) => t),
+      ...samples.slice(3001).map(({ t }) => t + 4900),
+    ];
+    expect(listCleanTimes(restarted)).toEqual(expectedTimes);
+  });
+
   it('returns no samples for a recording without a fix', () => {
     const samples = createSamples(5).map((sample) => ({ ...sample, lat: 0, lon: 0 }));
 

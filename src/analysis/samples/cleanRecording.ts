@@ -2,7 +2,10 @@ import { bisector } from 'd3-array';
 
 import type { Recording } from '@/types/recording';
 import { allocateRecording, sliceRecording } from '@/utils/recording';
+import { scaleProgress } from '@/utils/scaleProgress';
+import { runToCompletion, type Steps } from '@/utils/steps';
 
+import { CHUNK_SIZE, runInChunks } from '../runInChunks';
 import {
   CLOCK_PERIOD_MS,
   isPlausibleStep,
@@ -56,8 +59,9 @@ export function getFix(recording: Recording, index: number): Fix {
 }
 
 /** The filter trusts its first sample, so this skips leading ones that no successor agrees with. */
-function findFirstConfirmedIndex(recording: Recording): number {
+function* findFirstConfirmedIndex(recording: Recording): Steps<number> {
   for (let index = 0; index < recording.sampleCount; index++) {
+    if (index % CHUNK_SIZE === 0) yield 0;
     const fix = getFix(recording, index);
     if (!isValidFix(fix)) continue;
     const lastIndex = Math.min(index + START_CONFIRMATION_SAMPLE_COUNT, recording.sampleCount - 1);
@@ -69,16 +73,16 @@ function findFirstConfirmedIndex(recording: Recording): number {
 }
 
 /**
- * Returns the last index of the samples after `startIndex` whose steps are all within the filter's
- * tolerances. Nearly every sample is, and this loop is many times faster than the filter.
+ * Returns the last index before `endIndex` up to which every step from `startIndex` is within the
+ * filter's tolerances. Nearly every sample is, and this loop is many times faster than the filter.
  */
-function skipRegularSamples(recording: Recording, startIndex: number): number {
-  const { t, lat, lon, speedKmh, sampleCount } = recording;
+function skipRegularSamples(recording: Recording, startIndex: number, endIndex: number): number {
+  const { t, lat, lon, speedKmh } = recording;
   let previousT = t[startIndex]!;
   let previousLat = lat[startIndex]!;
   let previousLon = lon[startIndex]!;
   let previousKmh = speedKmh[startIndex]!;
-  for (let index = startIndex + 1; index < sampleCount; index++) {
+  for (let index = startIndex + 1; index < endIndex; index++) {
     const currentT = t[index]!;
     const currentLat = lat[index]!;
     const currentLon = lon[index]!;
@@ -99,28 +103,39 @@ function skipRegularSamples(recording: Recording, startIndex: number): number {
     previousLon = currentLon;
     previousKmh = currentKmh;
   }
-  return sampleCount - 1;
+  return endIndex - 1;
 }
 
-function findAcceptedRuns(recording: Recording, firstIndex: number): SampleRun[] {
+function countRunSamples(runs: readonly SampleRun[]): number {
+  const lastRun = runs[runs.length - 1];
+  return lastRun ? lastRun.cleanStart + lastRun.sourceEnd - lastRun.sourceStart : 0;
+}
+
+function appendRun(
+  runs: SampleRun[],
+  sourceStart: number,
+  sourceEnd: number,
+  timeShiftMs: number,
+): void {
+  const lastRun = runs[runs.length - 1];
+  const isContinued = lastRun?.sourceEnd === sourceStart && lastRun.timeShiftMs === timeShiftMs;
+  if (isContinued) lastRun.sourceEnd = sourceEnd;
+  else runs.push({ sourceStart, sourceEnd, cleanStart: countRunSamples(runs), timeShiftMs });
+}
+
+function* findAcceptedRuns(recording: Recording, firstIndex: number): Steps<SampleRun[]> {
   const filter = new SampleFilter();
   const runs: SampleRun[] = [];
-  let cleanCount = 0;
-  for (let index = firstIndex; index < recording.sampleCount; index++) {
-    const timeMs = filter.filterSample(getFix(recording, index));
-    if (timeMs === null) continue;
-
-    const sourceStart = index;
-    const timeShiftMs = timeMs - recording.t[index]!;
-    index = skipRegularSamples(recording, index);
-    if (index > sourceStart) filter.acceptSample(getFix(recording, index));
-
-    const lastRun = runs[runs.length - 1];
-    const isContinued = lastRun?.sourceEnd === sourceStart && lastRun.timeShiftMs === timeShiftMs;
-    if (isContinued) lastRun.sourceEnd = index + 1;
-    else runs.push({ sourceStart, sourceEnd: index + 1, cleanStart: cleanCount, timeShiftMs });
-    cleanCount += index + 1 - sourceStart;
-  }
+  yield* runInChunks(recording.sampleCount, (start, end) => {
+    for (let index = Math.max(start, firstIndex); index < end; index++) {
+      const timeMs = filter.filterSample(getFix(recording, index));
+      if (timeMs === null) continue;
+      const lastIndex = skipRegularSamples(recording, index, end);
+      if (lastIndex > index) filter.acceptSample(getFix(recording, lastIndex));
+      appendRun(runs, index, lastIndex + 1, timeMs - recording.t[index]!);
+      index = lastIndex;
+    }
+  });
   return runs;
 }
 
@@ -131,39 +146,60 @@ function chooseClockOriginMs({ t }: Recording, runs: readonly SampleRun[]): numb
   return hasOverflow ? t[runs[0]!.sourceStart]! : 0;
 }
 
-function copyRuns(recording: Recording, runs: readonly SampleRun[]): Recording {
-  const sampleCount = runs.reduce((sum, run) => sum + run.sourceEnd - run.sourceStart, 0);
-  const copy = allocateRecording(sampleCount, recording.channels);
+function findRun(runs: readonly SampleRun[], cleanIndex: number): SampleRun {
+  return runs[runBisector.right(runs, cleanIndex) - 1]!;
+}
+
+function* copyRuns(recording: Recording, runs: readonly SampleRun[]): Steps<Recording> {
+  const copy = allocateRecording(countRunSamples(runs), recording.channels);
   const clockOriginMs = chooseClockOriginMs(recording, runs);
-  for (const { sourceStart, sourceEnd, cleanStart, timeShiftMs } of runs) {
-    for (const channel of COPIED_CHANNELS) {
-      copy[channel].set(recording[channel].subarray(sourceStart, sourceEnd), cleanStart);
+  yield* runInChunks(copy.sampleCount, (start, end) => {
+    let cleanIndex = start;
+    while (cleanIndex < end) {
+      const { sourceStart, sourceEnd, cleanStart, timeShiftMs } = findRun(runs, cleanIndex);
+      const sourceIndex = sourceStart + cleanIndex - cleanStart;
+      const count = Math.min(sourceEnd - sourceIndex, end - cleanIndex);
+      for (const channel of COPIED_CHANNELS) {
+        copy[channel].set(
+          recording[channel].subarray(sourceIndex, sourceIndex + count),
+          cleanIndex,
+        );
+      }
+      shiftTimes(copy.t.subarray(cleanIndex, cleanIndex + count), timeShiftMs - clockOriginMs);
+      cleanIndex += count;
     }
-    const shiftMs = timeShiftMs - clockOriginMs;
-    if (shiftMs === 0) continue;
-    const cleanEnd = cleanStart + sourceEnd - sourceStart;
-    for (let index = cleanStart; index < cleanEnd; index++) copy.t[index]! += shiftMs;
-  }
+  });
   return copy;
 }
 
+function shiftTimes(t: Uint32Array, shiftMs: number): void {
+  if (shiftMs === 0) return;
+  for (let index = 0; index < t.length; index++) t[index]! += shiftMs;
+}
+
 /** Drops impossible samples. `firstIndex` is that of a sample that is known to be good. */
-export function cleanRecording(
+export function* cleanRecordingInSteps(
   recording: Recording,
-  firstIndex = findFirstConfirmedIndex(recording),
-): CleanRecording {
-  const runs = findAcceptedRuns(recording, firstIndex);
+  firstIndex?: number,
+): Steps<CleanRecording> {
+  const startIndex = firstIndex ?? (yield* findFirstConfirmedIndex(recording));
+  const runs = yield* scaleProgress(findAcceptedRuns(recording, startIndex), 0, 0.8);
   const [firstRun] = runs;
   const samples =
     firstRun && runs.length === 1
       ? sliceRecording(recording, firstRun.sourceStart, firstRun.sourceEnd)
-      : copyRuns(recording, runs);
+      : yield* scaleProgress(copyRuns(recording, runs), 0.8, 1);
   return { ...samples, sampleIntervalMs: measureSampleIntervalMs(samples), runs };
+}
+
+/** Blocks the UI for a long recording, unlike `cleanRecordingInSteps`. */
+export function cleanRecording(recording: Recording, firstIndex?: number): CleanRecording {
+  return runToCompletion(cleanRecordingInSteps(recording, firstIndex));
 }
 
 /** Returns the index in the source recording of the clean sample at `cleanIndex`. */
 export function toSourceIndex({ runs }: CleanRecording, cleanIndex: number): number {
-  const run = runs[runBisector.right(runs, cleanIndex) - 1]!;
+  const run = findRun(runs, cleanIndex);
   return run.sourceStart + cleanIndex - run.cleanStart;
 }
 

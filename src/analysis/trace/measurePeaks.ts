@@ -1,6 +1,8 @@
 import type { Peaks } from '@/types/analysis';
 import type { MetricChannel, Recording } from '@/types/recording';
+import { runToCompletion, type Steps } from '@/utils/steps';
 
+import { runInChunks } from '../runInChunks';
 import { STATIONARY_SPEED_KMH } from '../samples/motion';
 
 /** A clean recording or a trace. */
@@ -12,21 +14,28 @@ export interface IndexRange {
   last: number;
 }
 
+interface Extremes {
+  min: number;
+  max: number;
+}
+
+const ZERO_EXTREMES: Extremes = { min: 0, max: 0 };
+
 function computeMedianOfThree(first: number, second: number, third: number): number {
   return Math.max(Math.min(first, second), Math.min(Math.max(first, second), third));
 }
 
-/** Returns the extremes of the 3-sample median while moving; each includes 0. */
-function findExtremes(
+/** Returns `extremes`, widened to include the 3-sample medians in the range while moving. */
+function widenExtremes(
+  extremes: Extremes,
   samples: ChannelSamples,
   channel: MetricChannel,
   { first, last }: IndexRange,
-): { min: number; max: number } {
+): Extremes {
   const values = samples[channel];
   const { speedKmh } = samples;
   const lastIndex = Math.min(last, samples.sampleCount - 2);
-  let min = 0;
-  let max = 0;
+  let { min, max } = extremes;
   for (let index = Math.max(first, 1); index <= lastIndex; index++) {
     // Two samples of a window lie at or beyond its median, so one of any adjacent pair does.
     const value = values[index]!;
@@ -40,13 +49,13 @@ function findExtremes(
   return { min, max };
 }
 
-function findMagnitude(samples: ChannelSamples, channel: MetricChannel, range: IndexRange): number {
-  const { min, max } = findExtremes(samples, channel, range);
+function getMagnitude({ min, max }: Extremes): number {
   return Math.max(max, -min);
 }
 
 export function measureMaxLeanDeg(samples: ChannelSamples, range: IndexRange): number | null {
-  return samples.channels.hasLean ? findMagnitude(samples, 'leanDeg', range) : null;
+  if (!samples.channels.hasLean) return null;
+  return getMagnitude(widenExtremes(ZERO_EXTREMES, samples, 'leanDeg', range));
 }
 
 /** The largest 3-sample median of the combined longitudinal and lateral G. */
@@ -71,14 +80,29 @@ export function measurePeakG(samples: ChannelSamples, { first, last }: IndexRang
 }
 
 /** Braking G is returned as a magnitude. */
-export function measurePeaks(samples: ChannelSamples): Peaks {
-  const range = { first: 0, last: samples.sampleCount - 1 };
-  const longitudinal = samples.channels.hasGForces ? findExtremes(samples, 'gLong', range) : null;
+export function* measurePeaksInSteps(samples: ChannelSamples): Steps<Peaks> {
+  const { hasLean, hasGForces } = samples.channels;
+  let speed = ZERO_EXTREMES;
+  let lean = ZERO_EXTREMES;
+  let lateral = ZERO_EXTREMES;
+  let longitudinal = ZERO_EXTREMES;
+  yield* runInChunks(samples.sampleCount, (start, end) => {
+    const range = { first: start, last: end - 1 };
+    speed = widenExtremes(speed, samples, 'speedKmh', range);
+    lean = widenExtremes(lean, samples, 'leanDeg', range);
+    lateral = widenExtremes(lateral, samples, 'gLat', range);
+    longitudinal = widenExtremes(longitudinal, samples, 'gLong', range);
+  });
   return {
-    topSpeedKmh: findMagnitude(samples, 'speedKmh', range),
-    maxLeanDeg: measureMaxLeanDeg(samples, range),
-    peakLateralG: longitudinal && findMagnitude(samples, 'gLat', range),
-    peakBrakingG: longitudinal && Math.abs(longitudinal.min),
-    peakAccelerationG: longitudinal && longitudinal.max,
+    topSpeedKmh: speed.max,
+    maxLeanDeg: hasLean ? getMagnitude(lean) : null,
+    peakLateralG: hasGForces ? getMagnitude(lateral) : null,
+    peakBrakingG: hasGForces ? Math.abs(longitudinal.min) : null,
+    peakAccelerationG: hasGForces ? longitudinal.max : null,
   };
+}
+
+/** Blocks the UI for a long recording, unlike `measurePeaksInSteps`. */
+export function measurePeaks(samples: ChannelSamples): Peaks {
+  return runToCompletion(measurePeaksInSteps(samples));
 }

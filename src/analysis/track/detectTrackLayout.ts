@@ -15,7 +15,12 @@ import {
   toTimingLine,
 } from '../geo/localLine';
 import { measureDistance } from '../geo/vector';
-import { cleanRecording, type CleanRecording } from '../samples/cleanRecording';
+import { runInChunks } from '../runInChunks';
+import {
+  cleanRecording,
+  cleanRecordingInSteps,
+  type CleanRecording,
+} from '../samples/cleanRecording';
 import { chooseSessionLine, findCutLine } from './chooseSessionLine';
 import { chooseStartLine } from './chooseStartLine';
 import { createLayout, findPathCrossing } from './createLayout';
@@ -71,19 +76,27 @@ export function* detectCleanTrackLayout(recording: CleanRecording): Steps<TrackL
 }
 
 /** Finds the recording's circuit and start line; null if it holds no closed circuit. */
-export function detectTrackLayout(recording: Recording): Steps<TrackLayout | null> {
-  return detectCleanTrackLayout(cleanRecording(recording));
+export function* detectTrackLayout(recording: Recording): Steps<TrackLayout | null> {
+  const clean = yield* scaleProgress(cleanRecordingInSteps(recording), 0, 0.05);
+  return yield* scaleProgress(detectCleanTrackLayout(clean), 0.05, 1);
 }
 
 /** Returns the loops that cross `line`. */
-function selectCrossingLoops(finder: LoopFinder, loops: readonly Loop[], line: TimingLine): Loop[] {
-  const localLine = toLocalLine(finder.frame, line);
+function* selectCrossingLoops(
+  { frame, waypoints }: LoopFinder,
+  loops: readonly Loop[],
+  line: TimingLine,
+): Steps<Loop[]> {
+  const localLine = toLocalLine(frame, line);
   const lines = [localLine, reverseLine(localLine)];
-  let crossingCount = 0;
-  const crossingCounts = finder.waypoints.map((to, index) => {
-    const from = finder.waypoints[index - 1] ?? to;
-    if (lines.some((each) => findCrossingFraction(each, from, to) !== null)) crossingCount++;
-    return crossingCount;
+  const crossingCounts = [0];
+  yield* runInChunks(waypoints.length - 1, (start, end) => {
+    for (let index = start; index < end; index++) {
+      const from = waypoints[index]!;
+      const to = waypoints[index + 1]!;
+      const isCrossing = lines.some((each) => findCrossingFraction(each, from, to) !== null);
+      crossingCounts.push(crossingCounts[index]! + (isCrossing ? 1 : 0));
+    }
   });
   return loops.filter(
     ({ start, end }) => crossingCounts[end.index]! > crossingCounts[start.index]!,
@@ -98,9 +111,10 @@ export function* createLayoutFromLine(
   recording: Recording,
   line: TimingLine,
 ): Steps<TrackLayout | null> {
-  const clean = cleanRecording(recording);
-  const { finder, loops } = yield* scaleProgress(findLoops(clean), 0, 0.6);
-  const crossingLoops = selectCrossingLoops(finder, loops, line).filter(hasEnoughSamples);
+  const clean = yield* scaleProgress(cleanRecordingInSteps(recording), 0, 0.05);
+  const { finder, loops } = yield* scaleProgress(findLoops(clean), 0.05, 0.5);
+  const crossingSteps = selectCrossingLoops(finder, loops.filter(hasEnoughSamples), line);
+  const crossingLoops = yield* scaleProgress(crossingSteps, 0.5, 0.6);
   const circuits = crossingLoops.filter(isCircuit);
   const dominantLoops = selectDominantLoops(circuits.length > 0 ? circuits : crossingLoops);
   if (dominantLoops.length === 0) return null;

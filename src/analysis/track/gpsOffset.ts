@@ -31,7 +31,7 @@ interface LateralError {
 }
 
 /** Returns positions of the moving vehicle, thinned to between 1 and 5 a second. */
-export function selectFitPoints(recording: CleanRecording, frame: LocalFrame): Point[] {
+export function* selectFitPoints(recording: CleanRecording, frame: LocalFrame): Steps<Point[]> {
   const { lat, lon, speedKmh, sampleCount, sampleIntervalMs } = recording;
   const intervalMs = clampValue(
     getDurationMs(recording) / TARGET_POINT_COUNT,
@@ -40,10 +40,12 @@ export function selectFitPoints(recording: CleanRecording, frame: LocalFrame): P
   );
   const stride = Math.max(1, Math.floor(intervalMs / (sampleIntervalMs || 1)));
   const points: Point[] = [];
-  for (let index = 0; index < sampleCount; index += stride) {
-    if (speedKmh[index]! <= STATIONARY_SPEED_KMH) continue;
-    points.push(toLocalPoint(frame, { lat: lat[index]!, lon: lon[index]! }));
-  }
+  yield* runInChunks(Math.ceil(sampleCount / stride), (start, end) => {
+    for (let index = start * stride; index < end * stride; index += stride) {
+      if (speedKmh[index]! <= STATIONARY_SPEED_KMH) continue;
+      points.push(toLocalPoint(frame, { lat: lat[index]!, lon: lon[index]! }));
+    }
+  });
   return points;
 }
 
@@ -135,4 +137,12 @@ export function* fitGpsOffset(
     if (changeM < CONVERGENCE_M) break;
   }
   return offset;
+}
+
+export function* fitRecordingOffset(
+  path: ClosedPath & { frame: LocalFrame },
+  recording: CleanRecording,
+): Steps<GpsOffset> {
+  const points = yield* scaleProgress(selectFitPoints(recording, path.frame), 0, 0.2);
+  return yield* scaleProgress(fitGpsOffset(path, points), 0.2, 1);
 }

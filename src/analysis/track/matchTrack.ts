@@ -1,12 +1,14 @@
-import { greatest } from 'd3-array';
+import { greatest, maxIndex } from 'd3-array';
 
-import type { GpsOffset, KnownTrack, TrackLayout } from '@/types/analysis';
+import type { KnownTrack, TrackLayout } from '@/types/analysis';
 import type { GeoPoint } from '@/types/geo';
 import { scaleProgress } from '@/utils/scaleProgress';
 import { runToCompletion, type Steps } from '@/utils/steps';
 
-import { computeDistanceM, shiftFrame, toLocalPoint } from '../geo/localFrame';
+import { computeDistanceM, shiftFrame, toLocalPoint, type Point } from '../geo/localFrame';
 import { detectLaps, type LapDetection } from '../laps/detectLaps';
+import { mapInSteps } from '../mapInSteps';
+import { runInChunks } from '../runInChunks';
 import type { CleanRecording } from '../samples/cleanRecording';
 import { fitGpsOffset, selectFitPoints } from './gpsOffset';
 import { PathCursor } from './PathCursor';
@@ -63,17 +65,8 @@ export function* timeOnNearbyTracks(
   knownTracks: readonly KnownTrack[],
 ): Steps<TrackMatch[]> {
   const tracks = knownTracks.filter(({ layout }) => visitsTrack(recording, layout));
-  const matches: TrackMatch[] = [];
-  for (const [index, track] of tracks.entries()) {
-    const steps = detectLaps(recording, track.layout);
-    const detection = yield* scaleProgress(
-      steps,
-      index / tracks.length,
-      (index + 1) / tracks.length,
-    );
-    matches.push({ ...detection, track });
-  }
-  return matches;
+  const detections = yield* mapInSteps(tracks, ({ layout }) => detectLaps(recording, layout));
+  return tracks.map((track, index) => ({ ...detections[index]!, track }));
 }
 
 function countValidLaps({ laps }: LapDetection): number {
@@ -88,16 +81,18 @@ export function selectMatchByLaps(matches: readonly TrackMatch[]): TrackMatch | 
 }
 
 /** The fraction of the track that the recording drives along. */
-function measureCoverage(
+function* measureCoverage(
   recording: CleanRecording,
-  layout: TrackLayout,
-  offset: GpsOffset,
-): number {
-  const path = getTrackPath(layout);
+  { track, gpsOffset }: TrackMatch,
+): Steps<number> {
+  const path = getTrackPath(track.layout);
+  const pointSteps = selectFitPoints(recording, shiftFrame(path.frame, gpsOffset));
+  const points = yield* scaleProgress(pointSteps, 0, 0.5);
   const cursor = new PathCursor(path);
   const coveredBins = new Set<number>();
   let previousBin: number | null = null;
-  selectFitPoints(recording, shiftFrame(path.frame, offset)).forEach(({ x, y }) => {
+
+  function addPoint({ x, y }: Point): void {
     if (!cursor.moveTo(x, y)) {
       previousBin = null;
       return;
@@ -107,19 +102,21 @@ function measureCoverage(
       coveredBins.add(passed % COVERAGE_BIN_COUNT);
     }
     previousBin = bin;
-  });
+  }
+
+  const binSteps = runInChunks(points.length, (start, end) =>
+    points.slice(start, end).forEach(addPoint),
+  );
+  yield* scaleProgress(binSteps, 0.5, 1);
   return coveredBins.size / COVERAGE_BIN_COUNT;
 }
 
 /** For a recording without a clean circuit: returns a track of which it drives nearly all. */
-export function selectMatchByCoverage(
+export function* selectMatchByCoverage(
   recording: CleanRecording,
   matches: readonly TrackMatch[],
-): TrackMatch | undefined {
-  const scoredMatches = matches.map((match) => ({
-    match,
-    coverage: measureCoverage(recording, match.track.layout, match.gpsOffset),
-  }));
-  const best = greatest(scoredMatches, ({ coverage }) => coverage);
-  return best && best.coverage >= MIN_COVERAGE_FRACTION ? best.match : undefined;
+): Steps<TrackMatch | undefined> {
+  const coverages = yield* mapInSteps(matches, (match) => measureCoverage(recording, match));
+  const bestIndex = maxIndex(coverages);
+  return (coverages[bestIndex] ?? 0) >= MIN_COVERAGE_FRACTION ? matches[bestIndex] : undefined;
 }

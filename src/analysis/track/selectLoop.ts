@@ -1,16 +1,17 @@
-import { bisectLeft, bisectRight, least, sum } from 'd3-array';
+import { bisectLeft, bisectRight, least, range, sum } from 'd3-array';
 
 import { sliceRecording } from '@/utils/recording';
 import { scaleProgress } from '@/utils/scaleProgress';
 import type { Steps } from '@/utils/steps';
 
 import { shiftFrame } from '../geo/localFrame';
+import { mapInSteps } from '../mapInSteps';
 import { runInChunks } from '../runInChunks';
 import type { CleanRecording } from '../samples/cleanRecording';
 import { extrapolateEnds } from '../samples/extrapolateEnds';
 import { getGapThresholdMs, isLowSampleRate } from '../samples/sampleRate';
 import {
-  fitGpsOffset,
+  fitRecordingOffset,
   MAX_FIT_ERROR_M,
   measureLateralErrors,
   selectFitPoints,
@@ -19,6 +20,8 @@ import {
 import { getGapDistanceM, LoopFinder, type Loop } from './LoopFinder';
 import { buildLoopPath, type LoopPath } from './loopPath';
 
+/** About 40 km of circuits. Loops are sorted and filtered in one step, so their count is bounded. */
+const MAX_LOOP_COUNT = 10_000;
 const LENGTH_TOLERANCE_FRACTION = 0.025;
 /** Bounds on the length of a full circuit, as a multiple of that of a lap with a shortcut. */
 const MIN_FULL_CIRCUIT_FACTOR = 1.1;
@@ -30,6 +33,7 @@ const MAX_CANDIDATE_TIME_FACTOR = 1.1;
 /** Trades a loop's duration against the sideways mismatch of its two ends. */
 const CLOSURE_PENALTY_MS_PER_M = 500;
 
+/** A recording with over `MAX_LOOP_COUNT` loops gives an evenly spaced selection of them. */
 export function* findLoops(
   recording: CleanRecording,
 ): Steps<{ finder: LoopFinder; loops: Loop[] }> {
@@ -52,7 +56,8 @@ export function* findLoops(
   });
   const lastLoop = after && finder.addSample(after, after.t, after.speedKmh, false);
   if (lastLoop) loops.push(lastLoop);
-  return { finder, loops };
+  const stride = Math.ceil(loops.length / MAX_LOOP_COUNT) || 1;
+  return { finder, loops: range(0, loops.length, stride).map((index) => loops[index]!) };
 }
 
 /**
@@ -128,8 +133,8 @@ function* measureScatterM(
   const startIndex = bisectLeft(recording.t, loops[0]!.start.timeMs);
   const endIndex = bisectRight(recording.t, loops[loops.length - 1]!.end.timeMs);
   const samples = { ...recording, ...sliceRecording(recording, startIndex, endIndex) };
-  const points = selectFitPoints(samples, path.frame);
-  const errors = yield* measureLateralErrors(path, points, ZERO_GPS_OFFSET);
+  const points = yield* scaleProgress(selectFitPoints(samples, path.frame), 0, 0.5);
+  const errors = yield* scaleProgress(measureLateralErrors(path, points, ZERO_GPS_OFFSET), 0.5, 1);
   const outlierCount = points.length - errors.length;
   const totalM = sum(errors, ({ errorM }) => Math.abs(errorM)) + outlierCount * MAX_FIT_ERROR_M;
   return totalM / (points.length || 1);
@@ -145,19 +150,16 @@ export function* selectReferencePath(
   loops: readonly Loop[],
 ): Steps<LoopPath> {
   const candidates = selectCandidates(loops);
-  const partCount = candidates.length + 1;
-  const scoredPaths: { loop: Loop; path: LoopPath; scatterM: number }[] = [];
-  for (const [index, loop] of candidates.entries()) {
+  const scoringSteps = mapInSteps(candidates, function* (loop) {
     const path = buildLoopPath(finder, loop);
-    const scatterSteps = measureScatterM(path, recording, loops);
-    const scatterM = yield* scaleProgress(scatterSteps, index / partCount, (index + 1) / partCount);
-    scoredPaths.push({ loop, path, scatterM });
-  }
+    return { loop, path, scatterM: yield* measureScatterM(path, recording, loops) };
+  });
+  const scoredPaths = yield* scaleProgress(scoringSteps, 0, 0.8);
   const closest = least(scoredPaths, ({ scatterM }) => scatterM)!;
   const path = finder.hasLowSampleRate
     ? buildLoopPath(finder, closest.loop, closest.scatterM)
     : closest.path;
-  const fitSteps = fitGpsOffset(path, selectFitPoints(recording, path.frame));
-  const offset = yield* scaleProgress(fitSteps, candidates.length / partCount, 1);
+  const fitSteps = fitRecordingOffset(path, recording);
+  const offset = yield* scaleProgress(fitSteps, 0.8, 1);
   return { ...path, frame: shiftFrame(path.frame, offset) };
 }

@@ -1,5 +1,5 @@
-import { cleanRecording, getDurationMs } from '@/analysis/samples/cleanRecording';
-import { measurePeaks } from '@/analysis/trace/measurePeaks';
+import { cleanRecordingInSteps, getDurationMs } from '@/analysis/samples/cleanRecording';
+import { measurePeaksInSteps } from '@/analysis/trace/measurePeaks';
 import type { TrackLayout } from '@/types/analysis';
 import { sliceRecording } from '@/utils/recording';
 import type { Steps } from '@/utils/steps';
@@ -28,18 +28,16 @@ export function* cropSession(
 
   // Raw `t` can restart, so the removed time is measured on the clock of the cleaned samples.
   const remainder = sliceRecording(session.recording, startIndex, sampleCount);
-  const remainingMs = getDurationMs(cleanRecording(remainder));
+  const remainingMs = getDurationMs(yield* cleanRecordingInSteps(remainder));
   const removedMs = Math.round(session.durationS * 1000 - remainingMs);
-  yield 0.5;
   const recording = sliceRecording(session.recording, startIndex, endIndex + 1);
-  const cleanedRecording = cleanRecording(recording);
-  yield 1;
+  const cleanedRecording = yield* cleanRecordingInSteps(recording);
   return {
     ...session,
     recording,
     startedAtMs: session.startedAtMs + removedMs,
     durationS: getDurationMs(cleanedRecording) / 1000,
-    peaks: measurePeaks(cleanedRecording),
+    peaks: yield* measurePeaksInSteps(cleanedRecording),
     laps: session.laps.map((lap) => ({
       ...lap,
       startTimeMs: Math.max(0, lap.startTimeMs - removedMs),

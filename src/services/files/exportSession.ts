@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 
 import { createLocalFrame, toGeoPoint } from '@/analysis/geo/localFrame';
-import { cleanRecording } from '@/analysis/samples/cleanRecording';
+import { cleanRecordingInSteps } from '@/analysis/samples/cleanRecording';
 import { listSessionLaps } from '@/database/lapRepository';
 import { findSession } from '@/database/sessionRepository';
 import { findTrack } from '@/database/trackRepository';
@@ -48,9 +48,10 @@ export async function exportSession(
   const { startedAtMs, vehicleNameSnapshot: vehicleName } = session;
   const trackName = track?.name ?? '';
 
+  const recording = await readSessionRecording(context, session);
   const { formatSession, mimeType } = WRITERS[format];
   const steps = formatSession({
-    recording: cleanRecording(await readSessionRecording(context, session)),
+    recording: await runCooperatively(cleanRecordingInSteps(recording)),
     startedAtMs,
     trackName,
     vehicleName,

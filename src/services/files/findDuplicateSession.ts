@@ -1,9 +1,10 @@
 import { computeDistanceM, interpolatePosition } from '@/analysis/geo/localFrame';
-import { cleanRecording, getFix } from '@/analysis/samples/cleanRecording';
+import { cleanRecordingInSteps, getFix } from '@/analysis/samples/cleanRecording';
 import { findSession, listSessionSummaries } from '@/database/sessionRepository';
 import { SampleFileError } from '@/formats/sampleFile';
 import type { Recording } from '@/types/recording';
 import { clampValue } from '@/utils/math';
+import { runCooperatively } from '@/utils/steps';
 
 import type { ServiceContext } from '../serviceContext';
 import { readSessionRecording } from '../sessions/sampleFiles';
@@ -29,9 +30,10 @@ export async function findDuplicateSessionId(
   );
   for (const { id } of candidates) {
     const storedRecording = await readRecordingOrNull(context, id);
-    if (storedRecording && isSameRun(cleanRecording(recording), cleanRecording(storedRecording))) {
-      return id;
-    }
+    if (!storedRecording) continue;
+    const imported = await runCooperatively(cleanRecordingInSteps(recording));
+    const stored = await runCooperatively(cleanRecordingInSteps(storedRecording));
+    if (isSameRun(imported, stored)) return id;
   }
   return null;
 }
