@@ -78,6 +78,10 @@ function* findFirstConfirmedIndex(recording: Recording): Steps<number> {
  */
 function skipRegularSamples(recording: Recording, startIndex: number, endIndex: number): number {
   const { t, lat, lon, speedKmh } = recording;
+  // In the app's bundle, each read of an imported constant calls a getter.
+  const maxIntervalMs = MIN_GAP_THRESHOLD_MS;
+  const maxSpeedStepSquared = SPEED_TOLERANCE_KMH ** 2;
+  const maxSpeedKmh = MAX_SPEED_KMH;
   let previousT = t[startIndex]!;
   let previousLat = lat[startIndex]!;
   let previousLon = lon[startIndex]!;
@@ -92,11 +96,11 @@ function skipRegularSamples(recording: Recording, startIndex: number, endIndex: 
     const speedStepKmh = currentKmh - previousKmh;
     const isRegular =
       currentT > previousT &&
-      currentT - previousT <= MIN_GAP_THRESHOLD_MS &&
+      currentT - previousT <= maxIntervalMs &&
       latStep * latStep + lonStep * lonStep <= POSITION_TOLERANCE_DEG_SQUARED &&
-      speedStepKmh * speedStepKmh <= SPEED_TOLERANCE_KMH * SPEED_TOLERANCE_KMH &&
+      speedStepKmh * speedStepKmh <= maxSpeedStepSquared &&
       currentKmh >= 0 &&
-      currentKmh <= MAX_SPEED_KMH;
+      currentKmh <= maxSpeedKmh;
     if (!isRegular) return index - 1;
     previousT = currentT;
     previousLat = currentLat;

@@ -22,7 +22,10 @@ interface Extremes {
 const ZERO_EXTREMES: Extremes = { min: 0, max: 0 };
 
 function computeMedianOfThree(first: number, second: number, third: number): number {
-  return Math.max(Math.min(first, second), Math.min(Math.max(first, second), third));
+  const lower = first < second ? first : second;
+  const upper = first < second ? second : first;
+  if (third < lower) return lower;
+  return third > upper ? upper : third;
 }
 
 /** Returns `extremes`, widened to include the 3-sample medians in the range while moving. */

@@ -34,13 +34,15 @@ function findSlowestPoint(
   { first, last }: IndexRange,
   ends: readonly SpeedAtDistance[],
 ): SpeedAtDistance {
-  let slowest = ends.reduce((slower, end) => (end.speedKmh < slower.speedKmh ? end : slower));
+  const slowestEnd = ends.reduce((slower, end) => (end.speedKmh < slower.speedKmh ? end : slower));
+  let minKmh = slowestEnd.speedKmh;
+  let minDistanceM = slowestEnd.distanceM;
   for (let index = first; index <= last; index++) {
-    if (speedKmh[index]! < slowest.speedKmh) {
-      slowest = { speedKmh: speedKmh[index]!, distanceM: distanceM[index]! };
-    }
+    if (speedKmh[index]! >= minKmh) continue;
+    minKmh = speedKmh[index]!;
+    minDistanceM = distanceM[index]!;
   }
-  return slowest;
+  return { speedKmh: minKmh, distanceM: minDistanceM };
 }
 
 /**
