@@ -38,10 +38,21 @@ async function startApp(adapters: Adapters): Promise<StartupState> {
   }
 }
 
+/** Android can mount the app again in a running process, where the first runtime is still at work. */
+const startedApps = new WeakMap<Adapters, Promise<StartupState>>();
+
+async function startAppOnce(adapters: Adapters): Promise<StartupState> {
+  const startup = startedApps.get(adapters) ?? startApp(adapters);
+  startedApps.set(adapters, startup);
+  const state = await startup;
+  if (state.status === 'failed') startedApps.delete(adapters);
+  return state;
+}
+
 /** Loads the fonts, settings and stored data behind the splash screen. */
 export function useStartup(adapters: Adapters): { state: StartupState; retry: () => void } {
   const [state, setState] = useState<StartupState>({ status: 'starting' });
-  const attemptStartup = useCallback(() => void startApp(adapters).then(setState), [adapters]);
+  const attemptStartup = useCallback(() => void startAppOnce(adapters).then(setState), [adapters]);
 
   useEffect(attemptStartup, [attemptStartup]);
   useEffect(() => {
