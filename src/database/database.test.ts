@@ -31,6 +31,21 @@ it('keeps a concurrent write out of a failing transaction', async () => {
   expect(await listVehicles(context.database)).toHaveLength(1);
 });
 
+it('keeps a concurrent read out of an open transaction', async () => {
+  const { database } = await createTestContext();
+  let concurrentRead: Promise<unknown> | undefined;
+
+  const result = database.runTransaction(async (transaction) => {
+    await insertVehicle(transaction, createSampleVehicle({ id: 'rolled-back' }));
+    concurrentRead = listVehicles(database);
+    await listVehicles(transaction);
+    throw new Error('Simulated failure');
+  });
+
+  await expect(result).rejects.toThrow('Simulated failure');
+  expect(await concurrentRead).toEqual([]);
+});
+
 it('notifies subscribers after a write', async () => {
   const context = await createTestContext();
   const listener = jest.fn();

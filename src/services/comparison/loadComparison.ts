@@ -47,8 +47,10 @@ export async function loadComparison(
   layout: TrackLayout,
   options: LapPair<LapOption>,
 ): Promise<Comparison> {
-  const a = await readLap(context, layout, options.a, 'a');
-  const b = await readLap(context, layout, options.b, 'b');
+  const [a, b] = await Promise.all([
+    readLap(context, layout, options.a, 'a'),
+    readLap(context, layout, options.b, 'b'),
+  ]);
   const laps = { a: a.lap, b: b.lap };
   return {
     layout,
