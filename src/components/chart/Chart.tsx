@@ -1,44 +1,18 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Text } from '@/components/common/Text';
 import { SPACING } from '@/constants/layout';
-import { useViewRect } from '@/hooks/useViewRect';
-import type { Cursor } from '@/types/cursor';
-import { clampValue } from '@/utils/math';
 
-import { ChartCursor } from './ChartCursor';
-import { computeXDomain, createChartLayout } from './chartLayout';
-import { ChartPlot, type ChartDecorations } from './ChartPlot';
-import type { ChartAxis, ChartRange, ChartSeries } from './chartTypes';
+import { ChartSurface, type ChartSurfaceProps } from './ChartSurface';
 
-/** A drag that starts sideways scrubs; one that starts vertically scrolls the page. */
-const SCRUB_ACTIVATION_PT = 4;
-const SCROLL_ACTIVATION_PT = 12;
-const ACCESSIBILITY_STEP_COUNT = 20;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
-/** The plot is redrawn when any array or object here changes identity. */
-export interface ChartProps extends ChartDecorations {
-  /** A series without gaps of its own takes the chart's. */
-  series: ChartSeries[];
-  xAxis: ChartAxis;
-  yAxis: ChartAxis;
-  /** By default, the extent of the series. */
-  xDomain?: ChartRange;
-  /** Of the plot and its x axis, without the title. */
-  height: number;
-  accessibilityLabel: string;
+export interface ChartProps extends ChartSurfaceProps {
   title?: string;
   /** Follows the title, and keeps its case. */
   titleUnit?: string;
-  cursor?: Cursor;
   /** Shown above the plot, and rendered alone when the cursor moves. */
   renderReadout?: (x: number) => ReactNode;
-  /** Called after the user has moved the cursor. */
-  onScrub?: (x: number) => void;
 }
 
 function CursorReadout({
@@ -49,69 +23,12 @@ function CursorReadout({
 }
 
 export function Chart({
-  series,
-  xAxis,
-  yAxis,
-  xDomain,
-  height,
-  accessibilityLabel,
   title,
   titleUnit,
-  cursor,
   renderReadout,
-  onScrub,
-  ...decorations
+  ...surfaceProps
 }: ChartProps): ReactElement {
-  const [rect, handleLayout] = useViewRect();
-  const width = rect?.width;
-  const { gaps, captions } = decorations;
-  const layout = useMemo(() => {
-    if (width === undefined) return null;
-    return createChartLayout({
-      series: series.map((item) => ({ ...item, gaps: item.gaps ?? gaps })),
-      xDomain: xDomain ?? computeXDomain(series),
-      width,
-      height,
-      minYSpan: yAxis.minSpan ?? 0,
-      hasXAxis: !xAxis.isHidden,
-      hasYAxis: !yAxis.isHidden,
-      hasCaptions: captions !== undefined,
-    });
-  }, [series, gaps, xDomain, width, height, xAxis, yAxis, captions]);
-
-  function moveCursor(x: number): void {
-    cursor?.setState(x);
-    onScrub?.(x);
-  }
-
-  function handleTouch({ x }: { x: number }): void {
-    if (layout) moveCursor(layout.scaleX.invert(x));
-  }
-
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    if (!layout || !cursor) return;
-    const { start, end } = layout.xDomain;
-    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-    const step = (direction * (end - start)) / ACCESSIBILITY_STEP_COUNT;
-    moveCursor(clampValue(cursor.getState() + step, start, end));
-  }
-
-  const gesture = Gesture.Race(
-    Gesture.Pan()
-      .withTestId(`scrub:${accessibilityLabel}`)
-      .runOnJS(true)
-      .enabled(cursor !== undefined)
-      .activeOffsetX([-SCRUB_ACTIVATION_PT, SCRUB_ACTIVATION_PT])
-      .failOffsetY([-SCROLL_ACTIVATION_PT, SCROLL_ACTIVATION_PT])
-      .onStart(handleTouch)
-      .onUpdate(handleTouch),
-    Gesture.Tap()
-      .runOnJS(true)
-      .enabled(cursor !== undefined)
-      .maxDistance(SCROLL_ACTIVATION_PT)
-      .onStart(handleTouch),
-  );
-
+  const { cursor } = surfaceProps;
   return (
     <View>
       <View style={title !== undefined && styles.header}>
@@ -134,22 +51,7 @@ export function Chart({
         )}
         {cursor && renderReadout && <CursorReadout cursor={cursor} renderReadout={renderReadout} />}
       </View>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          // iOS maps no trait to the role "slider", so VoiceOver would not offer the two actions.
-          accessibilityRole={cursor ? 'adjustable' : 'image'}
-          aria-label={accessibilityLabel}
-          accessibilityActions={cursor && ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={handleAccessibilityAction}
-          collapsable={false}
-          onLayout={handleLayout}
-          style={{ height }}
-        >
-          {layout && <ChartPlot layout={layout} xAxis={xAxis} yAxis={yAxis} {...decorations} />}
-          {layout && cursor && <ChartCursor cursor={cursor} layout={layout} />}
-        </View>
-      </GestureDetector>
+      <ChartSurface {...surfaceProps} />
     </View>
   );
 }

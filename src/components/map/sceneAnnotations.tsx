@@ -11,6 +11,7 @@ import type { PlacedLabel } from './placeLabels';
 export const MARKER_DIAMETERS_PT = { dot: 10, ring: 12, vehicle: 18, handle: 26 };
 const LEADER_WIDTH_PT = 1;
 const MIN_TEXT_HEIGHT_PT = 14;
+const LABEL_TEXT_PROPS = { allowFontScaling: false, numberOfLines: 1 };
 
 export type MarkerDragHandler = (id: string, position: GeoPoint, isFinal: boolean) => void;
 
@@ -67,19 +68,17 @@ export function createLabelAnnotation(
     contentKey: [kind, color, text].join(),
     content: (
       <View style={[styles.centered, size]}>
-        <View
-          style={
-            !isCaption && [styles.centered, styles.pill, labelSize, { backgroundColor: color }]
-          }
-        >
-          <Text
-            allowFontScaling={false}
-            numberOfLines={1}
-            style={isCaption ? [styles.smallText, styles.caption, { color }] : styles.text}
-          >
+        {isCaption ? (
+          <Text {...LABEL_TEXT_PROPS} style={[styles.smallText, styles.caption, { color }]}>
             {text}
           </Text>
-        </View>
+        ) : (
+          <View style={[styles.centered, styles.pill, labelSize, { backgroundColor: color }]}>
+            <Text {...LABEL_TEXT_PROPS} style={styles.text}>
+              {text}
+            </Text>
+          </View>
+        )}
       </View>
     ),
     onPress,

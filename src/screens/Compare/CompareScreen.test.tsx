@@ -6,7 +6,6 @@ import { SessionLibrary } from '@dev/testing/SessionLibrary';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path } from 'react-native-svg';
 
@@ -50,7 +49,6 @@ async function layOutComparison(): Promise<void> {
   ]) {
     await layOutView(label, SIZE);
   }
-  fireEvent(screen.UNSAFE_getByType(ScrollView), 'layout');
 }
 
 async function openComparison(script: RecordingScript, cornerIndex?: number): Promise<void> {

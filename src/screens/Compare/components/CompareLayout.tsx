@@ -1,11 +1,4 @@
-import {
-  useDeferredValue,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
@@ -39,10 +32,8 @@ export function CompareLayout({
 }: CompareLayoutProps): ReactElement {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
-  // The map and the charts draw once they have a size. The details lie below them, and wait for that.
-  const [isLaidOut, setIsLaidOut] = useState(false);
-  const hasDetails = useDeferredValue(isLaidOut);
-  const scrollViewProps = { ref: scrollViewRef, onLayout: () => setIsLaidOut(true) };
+  // The details lie below the charts, so the first render leaves them out.
+  const hasDetails = useDeferredValue(true, false);
   const scrolledKeyRef = useRef(scrollKey);
   useEffect(() => {
     if (scrolledKeyRef.current === scrollKey) return;
@@ -58,7 +49,7 @@ export function CompareLayout({
           {playbackBar || summary || navigator}
         </View>
         <ScrollView
-          {...scrollViewProps}
+          ref={scrollViewRef}
           style={styles.chartColumn}
           contentContainerStyle={styles.cards}
         >
@@ -72,7 +63,7 @@ export function CompareLayout({
   }
   return (
     <>
-      <ScrollView {...scrollViewProps} stickyHeaderIndices={[1]}>
+      <ScrollView ref={scrollViewRef} stickyHeaderIndices={[1]}>
         <View style={[styles.margins, styles.header]}>
           {selectors}
           {summary}
