@@ -6,7 +6,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Router from 'lucide-react-native/icons/router';
 import Settings from 'lucide-react-native/icons/settings';
 import Warehouse from 'lucide-react-native/icons/warehouse';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -30,7 +30,6 @@ const TABS = [
 
 /** The tabs, under the banners of whatever runs on another tab. */
 export function TabBar(props: BottomTabBarProps): ReactElement | null {
-  const isFocused = useIsFocused();
   const isLandscape = useIsLandscape();
   const activeRouteName = props.state.routeNames[props.state.index];
 
@@ -38,7 +37,7 @@ export function TabBar(props: BottomTabBarProps): ReactElement | null {
     // In landscape the readouts take the whole screen.
     return (
       <DarkTheme>
-        {isFocused && <StatusBar style="light" />}
+        <FocusedLightStatusBar />
         {!isLandscape && <TabButtons {...props} />}
       </DarkTheme>
     );
@@ -53,6 +52,10 @@ export function TabBar(props: BottomTabBarProps): ReactElement | null {
   );
 }
 
+function FocusedLightStatusBar(): ReactElement | null {
+  return useIsFocused() ? <StatusBar style="light" /> : null;
+}
+
 function TabButtons({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   return (
@@ -62,7 +65,7 @@ function TabButtons({ state, navigation, insets }: BottomTabBarProps): ReactElem
           key={tab.routeName}
           tab={tab}
           isSelected={state.routeNames[state.index] === tab.routeName}
-          onPress={() => navigation.navigate(tab.routeName)}
+          navigation={navigation}
         />
       ))}
     </View>
@@ -72,16 +75,26 @@ function TabButtons({ state, navigation, insets }: BottomTabBarProps): ReactElem
 interface TabButtonProps {
   tab: (typeof TABS)[number];
   isSelected: boolean;
-  onPress: () => void;
+  navigation: BottomTabBarProps['navigation'];
 }
 
-function TabButton({ tab: { labelKey, Icon }, isSelected, onPress }: TabButtonProps): ReactElement {
+/** Memoised, because the bar renders again at every navigation. */
+const TabButton = memo(function TabButton({
+  tab: { routeName, labelKey, Icon },
+  isSelected,
+  navigation,
+}: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const color = isSelected ? 'accent' : 'secondaryText';
   return (
-    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(routeName)}
+      style={styles.tab}
+    >
       <Icon size={22} strokeWidth={isSelected ? 2.2 : 1.8} color={colors[color]} />
       <Text
         variant="label"
@@ -94,7 +107,7 @@ function TabButton({ tab: { labelKey, Icon }, isSelected, onPress }: TabButtonPr
       </Text>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   bar: {

@@ -15,7 +15,7 @@ import {
   TEXT_VARIANTS,
   type TextVariant,
 } from '@/constants/typography';
-import { useTheme } from '@/hooks/useTheme';
+import { createStyleHook } from '@/hooks/useTheme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -40,8 +40,13 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
-  const textStyle = [TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, style];
+  const colorStyles = useColorStyles();
+  const textStyle = [
+    variantStyles[variant],
+    colorStyles[color],
+    align && alignStyles[align],
+    style,
+  ];
   const isFittedOnIos = textProps.adjustsFontSizeToFit && Platform.OS === 'ios';
   return (
     <NativeText
@@ -51,3 +56,15 @@ export function Text({
     />
   );
 }
+
+const variantStyles = StyleSheet.create(TEXT_VARIANTS);
+
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useColorStyles = createStyleHook((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

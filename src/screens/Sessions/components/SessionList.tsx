@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { SectionHeader } from '@/components/common/SectionHeader';
@@ -27,9 +27,32 @@ interface SessionListProps {
   sessions: SessionListItem[];
 }
 
+interface ListRowProps {
+  row: SessionListRow;
+  onDelete: (session: SessionListItem) => void;
+}
+
+/** Memoised, because the list renders its mounted rows again with each new batch. */
+const ListRow = memo(function ListRow({ row, onDelete }: ListRowProps): ReactElement {
+  const { formatDay } = useFormatters();
+  if (row.kind === 'day') {
+    return (
+      <View style={styles.day}>
+        <SectionHeader title={formatDay(row.dateMs)} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.session}>
+      <SwipeToDelete onDelete={() => onDelete(row.session)}>
+        {(isRevealed) => <SessionCard session={row.session} ignoresPress={isRevealed} />}
+      </SwipeToDelete>
+    </View>
+  );
+});
+
 export function SessionList({ sessions }: SessionListProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDay } = useFormatters();
   const [chosenFilters, setChosenFilters] = useState(NO_FILTERS);
   const [sessionToDelete, setSessionToDelete] = useState<SessionListItem | null>(null);
   const filters = useMemo(
@@ -38,28 +61,12 @@ export function SessionList({ sessions }: SessionListProps): ReactElement {
   );
   const rows = useMemo(() => createSessionRows(sessions, filters), [sessions, filters]);
 
-  const renderRow = useCallback<ListRenderItem<SessionListRow>>(
-    ({ item }) =>
-      item.kind === 'day' ? (
-        <View style={styles.day}>
-          <SectionHeader title={formatDay(item.dateMs)} />
-        </View>
-      ) : (
-        <View style={styles.session}>
-          <SwipeToDelete onDelete={() => setSessionToDelete(item.session)}>
-            {(isRevealed) => <SessionCard session={item.session} ignoresPress={isRevealed} />}
-          </SwipeToDelete>
-        </View>
-      ),
-    [formatDay],
-  );
-
   return (
     <>
       <SessionFilterBar sessions={sessions} filters={filters} onChange={setChosenFilters} />
       <FlatList
         data={rows}
-        renderItem={renderRow}
+        renderItem={({ item }) => <ListRow row={item} onDelete={setSessionToDelete} />}
         initialNumToRender={INITIAL_ROW_COUNT}
         maxToRenderPerBatch={4}
         windowSize={5}
