@@ -15,6 +15,7 @@ import { openSqlJsConnection } from '@dev/testing/sqlJsConnection';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Text, View } from 'react-native';
 
+import { App } from '@/App';
 import { Overlay } from '@/components/common/Overlay';
 import { findSession } from '@/database/sessionRepository';
 import { encodeSampleFile } from '@/formats/sampleFile';
@@ -122,6 +123,33 @@ test('the check for strings outside Text finds a stray zero', () => {
     </View>,
   );
   expect(listStringsOutsideText()).toEqual(['0']);
+});
+
+test('a second mount keeps the runtime of the first', async () => {
+  await launchSeededApp();
+  const { adapters } = screen.UNSAFE_getByType(App).props;
+  const openSqlConnection = jest.spyOn(adapters, 'openSqlConnection');
+  screen.unmount();
+
+  render(<App adapters={adapters} />);
+  await settleApp();
+
+  expect(openSqlConnection).not.toHaveBeenCalled();
+  expectCleanRender(VEHICLE.name);
+});
+
+test.each([
+  ['Compare', t('sessions.detail.compare'), t('compare.chart.delta')],
+  ['Replay', t('sessions.detail.replay'), t('replay.shortLabel.time')],
+])('%s opens from Session Detail without reading a file', async (_, buttonName, expectedText) => {
+  await launchSeededApp();
+  await openRoute('SessionDetail', params);
+  const readRange = jest.spyOn(fileStore, 'readRange').mockClear();
+
+  await pressButton(buttonName);
+
+  expect(readRange).not.toHaveBeenCalled();
+  expectCleanRender(expectedText);
 });
 
 test('the first launch renders the welcome screen', async () => {

@@ -1,12 +1,21 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
+import type { ServiceContext } from '@/services/serviceContext';
 import { loadSessionScoring, type SessionScoring } from '@/services/sessions/sessionScoring';
 
-import { useDatabaseQuery } from './useDatabaseQuery';
+import { useAppRuntime } from './useAppRuntime';
+import { createDatabaseQuery } from './useDatabaseQuery';
+
+export function createScoringQuery(
+  context: ServiceContext,
+  sessionId: string,
+): UseQueryOptions<SessionScoring | null> {
+  return createDatabaseQuery(['sessionScoring', sessionId], () =>
+    loadSessionScoring(context, sessionId),
+  );
+}
 
 /** The data is null when the session does not exist. */
 export function useSessionScoring(sessionId: string): UseQueryResult<SessionScoring | null> {
-  return useDatabaseQuery(['sessionScoring', sessionId], (context) =>
-    loadSessionScoring(context, sessionId),
-  );
+  return useQuery(createScoringQuery(useAppRuntime().context, sessionId));
 }

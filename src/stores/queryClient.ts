@@ -2,6 +2,7 @@ import { QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { ApiError } from '@/api/apiError';
 import { SampleFileError } from '@/formats/sampleFile';
+import { UnreadableLapError } from '@/services/comparison/loadComparison';
 import type { ServiceContext } from '@/services/serviceContext';
 
 /** The first element of the key of every query that reads the database. */
@@ -9,12 +10,14 @@ export const DATABASE_QUERY_KEY = 'database';
 
 const UNUSED_QUERY_LIFETIME_MS = 60_000;
 
+/** The screens explain these, and none is a fault in the app. */
+const EXPLAINED_ERRORS = [ApiError, SampleFileError, UnreadableLapError];
+
 export function createQueryClient({ database, reportError }: ServiceContext): QueryClient {
   const queryClient = new QueryClient({
     queryCache: new QueryCache({
       onError(error) {
-        // The screens explain these, and neither is a fault in the app.
-        if (!(error instanceof ApiError || error instanceof SampleFileError)) reportError(error);
+        if (!EXPLAINED_ERRORS.some((errorClass) => error instanceof errorClass)) reportError(error);
       },
     }),
     defaultOptions: {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { TrackThumbnail } from '@/components/map/TrackThumbnail';
 import { SPACING } from '@/constants/layout';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useOpenSession } from '@/hooks/useOpenSession';
 import { useSessionLabels } from '@/hooks/useSessionLabels';
 import { joinDetails } from '@/i18n/formatters';
 import type { SessionListItem } from '@/services/sessions/sessionOverview';
@@ -31,7 +31,7 @@ export function SessionCard({
   ignoresPress = false,
 }: SessionCardProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openSession = useOpenSession();
   const { formatDay, formatDuration, formatLapTime, formatTime } = useFormatters();
   const { getTrackName } = useSessionLabels();
   const { track, lapCount, bestLapMs, senderHandle, startedAtMs } = session;
@@ -54,7 +54,7 @@ export function SessionCard({
     <Card
       style={[styles.card, isInTrackList && styles.cardWithoutThumbnail]}
       onPress={() => {
-        if (!ignoresPress) navigation.navigate('SessionDetail', { sessionId: session.id });
+        if (!ignoresPress) openSession(session.id);
       }}
     >
       {!isInTrackList && (

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/IconButton';
 import { LoadingState, QueryView } from '@/components/common/QueryView';
 import { StackScreen } from '@/components/common/StackScreen';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useOpeningLapCatalog } from '@/hooks/useComparison';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useSessionLabels } from '@/hooks/useSessionLabels';
 import { joinDetails } from '@/i18n/formatters';
-import { loadLapCatalog, type LapCatalog } from '@/services/comparison/lapCatalog';
+import type { LapCatalog } from '@/services/comparison/lapCatalog';
 import { selectLapPair } from '@/services/comparison/selectLapPair';
 import { LAP_SIDES, type LapOption, type LapPair, type LapSide } from '@/types/comparison';
 import type { RootScreenProps, RootStackParamList } from '@/types/navigation';
@@ -108,9 +108,7 @@ function assignLap(pair: LapPair<LapOption>, side: LapSide, option: LapOption): 
 
 export function CompareScreen({ route: { params } }: RootScreenProps<'Compare'>): ReactElement {
   const { t } = useTranslation();
-  const query = useDatabaseQuery(['lapCatalog', params.sessionId], (context) =>
-    loadLapCatalog(context, params.sessionId, 'references'),
-  );
+  const query = useOpeningLapCatalog(params.sessionId);
   if (query.data) return <CompareContent catalog={query.data} params={params} />;
   return (
     <StackScreen title={t('compare.title')} isScrollable={false}>

@@ -7,12 +7,12 @@ import { ErrorState } from '@/components/common/ErrorState';
 import { LoadingState } from '@/components/common/QueryView';
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
+import { useComparison } from '@/hooks/useComparison';
 import { useSessionLabels } from '@/hooks/useSessionLabels';
 import { UnreadableLapError } from '@/services/comparison/loadComparison';
 import type { TrackLayout } from '@/types/analysis';
 import type { LapOption, LapPair, LapSide, SegmentId } from '@/types/comparison';
 
-import { useComparison } from '../hooks/useComparison';
 import { ComparisonView } from './ComparisonView';
 import { LapSelectors } from './LapSelectors';
 

@@ -2,21 +2,16 @@ import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useAppRuntime } from '@/hooks/useAppRuntime';
+import { getLayoutKey } from '@/hooks/useComparison';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { type LapCatalog, loadLapCatalog } from '@/services/comparison/lapCatalog';
 import { listReceivedSessions, retimeReceivedSession } from '@/services/comparison/receivedLaps';
-import type { TrackLayout } from '@/types/analysis';
 import type { LapOption } from '@/types/comparison';
 
 export interface LapOptions {
   options: LapOption[];
   isLoading: boolean;
   hasUnreadableReceived: boolean;
-}
-
-/** The parts of a layout that Track Setup can change, for a query key. */
-export function getLayoutKey({ startLine, sectorBoundariesM }: TrackLayout): unknown[] {
-  return [startLine, sectorBoundariesM];
 }
 
 function combineResults(results: UseQueryResult<LapOption[]>[]): LapOptions {
@@ -36,12 +31,17 @@ export function useLapOptions(
   includesAll: boolean,
 ): LapOptions {
   const { context } = useAppRuntime();
-  const trackQuery = useDatabaseQuery(['trackLapCatalog', session.id, includesAll], async () =>
-    includesAll ? loadLapCatalog(context, session.id, 'track') : null,
+  const queryOptions = { isEnabled: includesAll };
+  const trackQuery = useDatabaseQuery(
+    ['trackLapCatalog', session.id],
+    () => loadLapCatalog(context, session.id, 'track'),
+    queryOptions,
   );
   const options = trackQuery.data?.options ?? openingOptions;
-  const sessionsQuery = useDatabaseQuery(['receivedSessions', track.id, includesAll], async () =>
-    includesAll ? listReceivedSessions(context, track) : [],
+  const sessionsQuery = useDatabaseQuery(
+    ['receivedSessions', track.id],
+    () => listReceivedSessions(context, track),
+    queryOptions,
   );
   const received = useQueries({
     queries: (sessionsQuery.data ?? []).map((receivedSession) => ({

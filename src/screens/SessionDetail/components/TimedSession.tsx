@@ -13,6 +13,7 @@ import { useSampleFileFault } from '../hooks/useSampleFileFault';
 import { getReferenceKind } from '../lapSelection';
 import { LapPickerSheet } from '../modals/LapPickerSheet';
 import { SectorSheet } from '../modals/SectorSheet';
+import { ActionPreloader } from './ActionPreloader';
 import { BestLapSummary } from './BestLapSummary';
 import { LapDetails } from './LapDetails';
 import { LapRow } from './LapRow';
@@ -45,6 +46,7 @@ export function TimedSession({
   const isFullyRendered = useDeferredValue(true, false);
   const chosenLap = laps.find(({ id }) => id === chosenLapId);
   const lap = chosenLap ?? defaultLap;
+  const actionLap = chosenLap ?? bestLap ?? defaultLap;
   const caption = referenceLap
     ? t(`sessions.detail.lapAgainst.${getReferenceKind(scoring)}`, { number: lap.number })
     : t('sessions.lap', { number: lap.number });
@@ -60,11 +62,7 @@ export function TimedSession({
         onCaptionPress={() => setIsPickingLap(true)}
         onSectorPress={setOpenSectorIndex}
       />
-      <SessionActions
-        scoring={scoring}
-        lap={chosenLap ?? bestLap ?? defaultLap}
-        isDisabled={fileFault !== null}
-      />
+      <SessionActions scoring={scoring} lap={actionLap} isDisabled={fileFault !== null} />
       {isFullyRendered && (
         <>
           <TipList scoring={scoring} />
@@ -112,6 +110,7 @@ export function TimedSession({
           />
         )}
       />
+      {isFullyRendered && <ActionPreloader scoring={scoring} lap={actionLap} />}
       {isPickingLap && (
         <LapPickerSheet
           scoring={scoring}
