@@ -4,6 +4,7 @@ import { getTranslations, removePluralSuffix } from '@dev/testing/translations';
 import { LANGUAGES } from '@/types/settings';
 
 import appConfig from '../../app.config';
+import en from './locales/en.json';
 
 const TYPE_CHECK_TIMEOUT_MS = 240_000;
 
@@ -52,19 +53,18 @@ describe.each(LANGUAGES)('%s', (language) => {
   });
 });
 
+it('gives Info.plist the English permission texts as its defaults', () => {
+  expect(appConfig.ios?.infoPlist).toMatchObject(en.ios);
+});
+
 it(
-  'uses every English key in src/ or as a plugin option of the app config',
+  'uses every English key outside the iOS section in src/',
   () => {
     const stringValues = collectStringValues();
-    const pluginOptions = appConfig.plugins!.flatMap((plugin) => Object.values(plugin[1] ?? {}));
 
-    const unusedKeys = [...english]
-      .filter(([key, text]) =>
-        key.startsWith('ios.')
-          ? !pluginOptions.includes(text)
-          : !stringValues.has(removePluralSuffix(key)),
-      )
-      .map(([key]) => key);
+    const unusedKeys = [...english.keys()].filter(
+      (key) => !key.startsWith('ios.') && !stringValues.has(removePluralSuffix(key)),
+    );
 
     expect(unusedKeys).toEqual([]);
   },
