@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
-import MapIcon from 'lucide-react-native/icons/map';
+import Route from 'lucide-react-native/icons/route';
 import Palette from 'lucide-react-native/icons/palette';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +37,7 @@ export function SettingsScreen(): ReactElement {
       <SectionHeader title={t('settings.librarySection')} />
       <ListCard>
         <SettingsRow
-          icon={MapIcon}
+          icon={Route}
           label={t('settings.tracks')}
           description={t('settings.tracksDescription')}
           onPress={() => navigation.navigate('Tracks')}

@@ -40,7 +40,7 @@ export function ScanList(props: ScanListProps): ReactElement {
           {t(loggers.length > 0 ? 'device.pairing.chooseLogger' : 'device.pairing.searching')}
         </Text>
         <Text color="secondaryText" align="center">
-          {t('device.pairing.serialHint')}
+          {t(loggers.length > 0 ? 'device.pairing.serialHint' : 'device.pairing.searchingHint')}
         </Text>
       </View>
       {loggers.length > 0 && (

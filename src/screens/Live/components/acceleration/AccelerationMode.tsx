@@ -76,11 +76,13 @@ export function AccelerationMode({
       {result?.hasSaveFailed && <SaveFailureNotice />}
       {result && <RunResultCard run={result.run} history={history} />}
       {!result && isFocused && (
-        <TestStatusCard test={test} hasVehicle={!!vehicle} onChooseVehicle={openVehiclePicker} />
+        <>
+          <TestStatusCard test={test} hasVehicle={!!vehicle} onChooseVehicle={openVehiclePicker} />
+          <Text variant="footnote" color="secondaryText" align="center">
+            {t('acceleration.closedRoads')}
+          </Text>
+        </>
       )}
-      <Text variant="footnote" color="secondaryText" align="center">
-        {t('acceleration.closedRoads')}
-      </Text>
     </>
   );
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { computeRunStatistics } from '@/analysis/acceleration/runStatistics';
+import { TEST_DEFINITIONS } from '@/analysis/acceleration/testDefinitions';
 import { Badge } from '@/components/common/Badge';
 import { Card, Divider } from '@/components/common/Card';
 import { Stat, StatRow } from '@/components/common/Stat';
@@ -52,6 +53,7 @@ export function RunResultCard({ run, history }: RunResultCardProps): ReactElemen
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { formatNumber } = formatters;
+  const isStandingStart = TEST_DEFINITIONS[run.test].startKmh === 0;
 
   return (
     <Card style={styles.card}>
@@ -72,7 +74,10 @@ export function RunResultCard({ run, history }: RunResultCardProps): ReactElemen
         <Text variant="footnote" color="secondaryText" align="center">
           {run.invalidReason
             ? t(`acceleration.invalidExplanation.${run.invalidReason}`)
-            : joinDetails([t(`acceleration.test.${run.test}`), t('acceleration.noRollout')])}
+            : joinDetails([
+                t(`acceleration.test.${run.test}`),
+                isStandingStart && t('acceleration.noRollout'),
+              ])}
         </Text>
       </View>
       <SpeedTraceChart key={run.id} trace={run.trace} />

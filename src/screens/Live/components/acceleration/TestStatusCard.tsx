@@ -123,8 +123,8 @@ export function TestStatusCard({
 }
 
 const styles = StyleSheet.create({
-  panel: { minHeight: 248, padding: SPACING.lg },
-  landscapePanel: { minHeight: 184, paddingVertical: SPACING.sm },
+  panel: { minHeight: 280, gap: SPACING.md, padding: SPACING.lg },
+  landscapePanel: { minHeight: 184, gap: SPACING.sm, paddingVertical: SPACING.sm },
   texts: { alignSelf: 'stretch', gap: SPACING.xs, marginBottom: SPACING.xs },
   armedTitle: createMeasurementStyle(64),
 });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
 import { useSyncItemLabels } from '@/components/sync/useSyncItemLabels';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { SyncItem } from '@/services/sync/syncQueue';
 
 import { TintedPanel } from '../TintedPanel';
@@ -20,15 +21,18 @@ interface SyncedSessionProps {
 export function SyncedSession({ item, fallback }: SyncedSessionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { title, details, sessionId } = useSyncItemLabels(item);
   if (sessionId === null) return fallback;
 
   return (
     <TintedPanel>
       <View accessible style={styles.texts}>
-        <Text variant="caption" color="secondaryText" align="center">
-          {t('live.latestSession')}
-        </Text>
+        {!isNarrow && (
+          <Text variant="caption" color="secondaryText" align="center">
+            {t('live.lastSyncedSession')}
+          </Text>
+        )}
         <Text variant="headline" align="center" numberOfLines={1} ellipsizeMode="middle">
           {title}
         </Text>
