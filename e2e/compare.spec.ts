@@ -120,19 +120,26 @@ test('a focused sector restarts the delta at zero', async ({ compare, page, t })
   expect(await readNumber(page.getByTestId('deltaReadout'))).toBeCloseTo(0, 2);
 });
 
-test('the chart moves the map markers, and the map moves the chart cursor', async ({
-  compare,
-  page,
-}) => {
+test('the chart moves the map markers', async ({ compare, page }) => {
+  await compare.scrubTo(0.3);
+  await expect.poll(() => readNumber(page.getByTestId('distanceReadout'))).toBeCloseTo(300, -1);
+  const pointAt300M = await getCenter(compare.getMarker('a'));
+
+  await compare.scrubTo(0.8);
+
+  await expect.poll(() => measureDistance(compare.getMarker('a'), pointAt300M)).toBeGreaterThan(40);
+});
+
+test('a tap on the map moves the chart cursor', async ({ compare, page }) => {
   const distanceReadout = page.getByTestId('distanceReadout');
   await compare.scrubTo(0.3);
   await expect.poll(() => readNumber(distanceReadout)).toBeCloseTo(300, -1);
   const pointAt300M = await getCenter(compare.getMarker('a'));
-
   await compare.scrubTo(0.8);
-  await expect.poll(() => measureDistance(compare.getMarker('a'), pointAt300M)).toBeGreaterThan(40);
+  await expect.poll(() => readNumber(distanceReadout)).toBeCloseTo(800, -1);
 
   await page.mouse.click(pointAt300M.x, pointAt300M.y);
+
   await expect.poll(() => readNumber(distanceReadout)).toBeCloseTo(300, -1);
   expect(await measureDistance(compare.getMarker('a'), pointAt300M)).toBeLessThan(3);
 });

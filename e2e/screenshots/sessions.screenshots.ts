@@ -214,9 +214,11 @@ test('track setup while it saves', async ({ app, page, t }) => {
   const session = createSeedSession(simulateRecording(KART_SCRIPT), { copyCount: 4 });
   await app.open({ vehicles: [BIKE], sessions: [session] });
   await openSessionCard(app, BIKE.name);
-  await app.getText(t('sessions.detail.confirmTrackAction')).click();
+  await app.getText(t('sessions.detail.confirmTrackAction')).first().click();
   await app.getButton(t('tracks.setup.moreSectors')).click();
-  await expect(app.getText(t('sessions.sectorShort', { number: 4 }))).toBeAttached();
+  await expect(
+    page.getByText(t('sessions.sectorShort', { number: 4 }), { exact: true }),
+  ).toBeAttached();
 
   await suspendFileReads(page, 4);
   await app.getButton(t('common.save')).click();

@@ -37,7 +37,7 @@ const STATES = [
   {
     name: 'no-branding',
     vehicle: { ...CAR, type: 'kart', name: 'Rental 9' },
-    trackName: FOXHOLLOW_KART_TRACK.name,
+    trackName: undefined,
     createRecording: () => simulateLaps(FOXHOLLOW_KART_TRACK),
     settings: {},
     logo: null,

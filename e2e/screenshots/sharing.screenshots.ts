@@ -9,7 +9,7 @@ import {
   SharingDriver,
 } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
-import { createSeedSession, createTrackDaySeed, simulateRoad } from '../support/seeds';
+import { BIKE, createSeedSession, createTrackDaySeed, simulateRoad } from '../support/seeds';
 
 function createSession(circuit: typeof ASHDOWN_PARK, lapCount: number, trackName = circuit.name) {
   const script = createRealisticScript({ circuit, lapCount, faultScale: 1, seed: 3 });
@@ -77,11 +77,21 @@ test('send', async ({ app, context, page, t }) => {
 
 test('send without a track', async ({ app, t }) => {
   const sharing = new SharingDriver(app, t);
-  await app.open({ ...createTrackDaySeed(), sessions: [createSeedSession(simulateRoad())] });
+  await app.open({ vehicles: [BIKE], sessions: [createSeedSession(simulateRoad())] });
   await sharing.signIn('rider');
   await sharing.openSend(t('sessions.noTrack'));
   await expect(app.getText(t('send.wholeRouteTitle'))).toBeVisible();
   await app.captureScreen('send-whole-route');
+});
+
+test('send from an unnamed track', async ({ app, t }) => {
+  const sharing = new SharingDriver(app, t);
+  const { recording } = createSession(FOXHOLLOW_KART_TRACK, 4);
+  await app.open({ vehicles: [BIKE], sessions: [createSeedSession(recording)] });
+  await sharing.signIn('rider');
+  await sharing.openSend(BIKE.name);
+  await expect(app.getButton(t('tracks.nameTrack'))).toBeVisible();
+  await app.captureScreen('send-unnamed-track');
 });
 
 test('inbox', async ({ app, context, page, t }) => {
