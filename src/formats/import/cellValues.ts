@@ -1,13 +1,16 @@
 import type { TimingLine } from '@/types/geo';
 
+/** Some locales' spreadsheets write it in place of the hyphen. */
+const MINUS_SIGN = '\u2212';
+
 /** Accepts a decimal point or a decimal comma. Returns NaN for an absent, blank or other cell. */
 export function parseNumber(cell: string | undefined): number {
   if (!cell) return NaN;
   const value = +cell;
   if (value === 0) return cell.trim() === '' ? NaN : 0;
-  // The difference is NaN for both NaN and infinite values.
-  if (value - value === 0) return value;
-  return cell.includes(',') ? +cell.replace(',', '.') : NaN;
+  if (Number.isFinite(value)) return value;
+  const localizedValue = +cell.replace(',', '.').replace(MINUS_SIGN, '-');
+  return Number.isFinite(localizedValue) ? localizedValue : NaN;
 }
 
 /** Parses an ISO 8601 date and time; one without a zone is local. Returns NaN for other text. */

@@ -8,7 +8,10 @@ import { formatPosition, formatRecordingLines } from '@dev/testing/recordingFile
 
 const source = simulateRecording({ laps: [{}], isLeaning: true });
 
-function importWithColumns(names: string, getValues: (sample: Sample) => number[]): Recording {
+function importWithColumns(
+  names: string,
+  getValues: (sample: Sample) => (number | string)[],
+): Recording {
   const header = `Record,Time,Latitude,Longitude,KPH,${names}`;
   const text = formatRecordingLines(source, [header], (sample) =>
     [1, sample.t / 1000, formatPosition(sample), sample.speedKmh, ...getValues(sample)].join(','),
@@ -76,6 +79,14 @@ describe('lean of an import', () => {
 
     expect(recording.channels.hasLean).toBe(true);
     expect(getMaxDifference(recording.leanDeg, source.leanDeg)).toBe(0);
+  });
+
+  it('keeps the negative values that a spreadsheet wrote with a minus sign', () => {
+    const recording = importWithColumns('LeanAngle', ({ leanDeg }) => [
+      leanDeg.toFixed(2).replace('-', '\u2212'),
+    ]);
+
+    expect(getMaxDifference(recording.leanDeg, source.leanDeg)).toBeLessThan(0.01);
   });
 
   it('is absent when its column holds only zeros', () => {

@@ -4,6 +4,7 @@ import { strFromU8 } from 'fflate';
 const CHUNK_BYTES = 32 * 1024;
 const LINE_FEED = 0x0a;
 const CARRIAGE_RETURN = 0x0d;
+const NON_ASCII_PATTERN = /[\x80-\xff]/;
 
 export interface TextChunk {
   /** Whole lines, separated by line feeds. */
@@ -17,9 +18,14 @@ export function readTextChunk(bytes: Uint8Array, startOffset: number): TextChunk
   let endOffset = Math.min(bytes.length, startOffset + CHUNK_BYTES);
   while (endOffset < maxOffset && !isLineStart(bytes, endOffset)) endOffset++;
 
-  // Only the header holds names. Later rows are ASCII, which decodes far faster as Latin-1 on Hermes.
-  const text = strFromU8(bytes.subarray(startOffset, endOffset), startOffset > 0);
+  const text = decodeUtf8(bytes.subarray(startOffset, endOffset));
   return { text: text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text, endOffset };
+}
+
+/** Nearly every chunk is ASCII, which decodes far faster as Latin-1 on Hermes. */
+function decodeUtf8(bytes: Uint8Array): string {
+  const latin1Text = strFromU8(bytes, true);
+  return NON_ASCII_PATTERN.test(latin1Text) ? strFromU8(bytes) : latin1Text;
 }
 
 function isLineStart(bytes: Uint8Array, offset: number): boolean {
