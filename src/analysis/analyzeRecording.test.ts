@@ -18,7 +18,7 @@ import { LiveLapTimer } from './live/LiveLapTimer';
 import { cleanRecording, cleanRecordingInSteps } from './samples/cleanRecording';
 import { compareLaps, getDeltaAtDistance } from './trace/compareLaps';
 import { measurePeaksInSteps } from './trace/measurePeaks';
-import { findLoops } from './track/selectLoop';
+import { findLoops } from './track/findLoops';
 
 const track = createKnownTrack(BASE_CIRCUIT);
 const RUN_COUNT = 20;
@@ -75,6 +75,7 @@ describe('analysis invariants', () => {
   });
 
   it('sector times are whole, not negative, and sum to the lap time', () => {
+    expect.hasAssertions();
     assertForScripts(faultyScripts, (script) => {
       for (const { sectorTimesMs, timeMs } of analyzeScript(script, track).laps) {
         expect(sectorTimesMs.every((sectorMs) => Number.isInteger(sectorMs) && sectorMs >= 0)).toBe(
@@ -99,6 +100,7 @@ describe('analysis invariants', () => {
   });
 
   it('the delta is finite, and runs from 0 to the lap time difference', () => {
+    expect.hasAssertions();
     const reference = analyzeScript({ laps: [{}] }, track).getTrace(1);
     assertForScripts(faultyScripts, (script) => {
       const session = analyzeScript(script, track);

@@ -23,22 +23,28 @@ async function runAnalyze(...args: string[]): Promise<AnalyzeReport> {
   return analyzeFiles(parseAnalyzeOptions(args));
 }
 
-const threeLaps = writeInput(
-  'laps.jsonl',
-  `{"t":\n${formatLoggerLines(STREAM_SCRIPTS.threeLaps())}`,
-);
+const threeLaps = writeInput('laps.jsonl', formatLoggerLines(STREAM_SCRIPTS.threeLaps()));
 const earlyBraking = writeInput(
   'early.csv',
   formatRaceBoxCsv(simulateRecording(EARLY_BRAKING_SCRIPT)),
 );
 
 describe('the analyze command', () => {
-  it('times laps at the given line, and drops a malformed line', async () => {
+  it('times laps at the given line', async () => {
     const startLine = Object.values(BASE_CIRCUIT.startLine).join(',');
 
     const { sessions } = await runAnalyze(`--start-line=${startLine}`, threeLaps);
 
     expect(sessions[0]!.laps.map(({ timeMs }) => timeMs)).toEqual(THREE_LAP_TIMES_MS);
+  });
+
+  it('drops a malformed line', async () => {
+    const recording = simulateRecording({ laps: [] });
+    const damaged = writeInput('damaged.jsonl', `{"t":\n${formatLoggerLines(recording)}`);
+
+    const { sessions } = await runAnalyze(damaged);
+
+    expect(sessions[0]!.sampleCount).toBe(recording.sampleCount);
   });
 
   it('fails if the circuit does not cross the given line', async () => {

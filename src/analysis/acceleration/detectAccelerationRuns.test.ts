@@ -78,10 +78,15 @@ describe('timing', () => {
     expect(run!.trapKmh).toBeCloseTo(3.6 * Math.sqrt(2 * ACCELERATION * 402.336), 1);
   });
 
-  it('measures distance and peak acceleration', () => {
+  it('measures the distance', () => {
     const [run] = detectRuns({});
 
     expect(run!.distanceM).toBeCloseTo((ACCELERATION * 4.2 ** 2) / 2, 1);
+  });
+
+  it('measures the peak acceleration', () => {
+    const [run] = detectRuns({});
+
     expect(run!.peakG).toBeCloseTo(ACCELERATION / 9.80665, 2);
   });
 

@@ -1,3 +1,5 @@
+import { mean, sum } from 'd3-array';
+
 import type { RunPoint } from '@/types/acceleration';
 
 export interface SpeedLine {
@@ -8,13 +10,11 @@ export interface SpeedLine {
 
 /** Fits speed against time by least squares. Returns null unless the speed rises. */
 export function fitSpeedLine(points: readonly RunPoint[]): SpeedLine | null {
-  const computeMean = (getValue: (point: RunPoint) => number): number =>
-    points.reduce((sum, point) => sum + getValue(point), 0) / points.length;
-  const meanMs = computeMean((point) => point.elapsedMs);
-  const meanKmh = computeMean((point) => point.speedKmh);
+  const meanMs = mean(points, (point) => point.elapsedMs) ?? NaN;
+  const meanKmh = mean(points, (point) => point.speedKmh) ?? NaN;
   const slope =
-    computeMean((point) => (point.elapsedMs - meanMs) * (point.speedKmh - meanKmh)) /
-    computeMean((point) => (point.elapsedMs - meanMs) ** 2);
+    sum(points, (point) => (point.elapsedMs - meanMs) * (point.speedKmh - meanKmh)) /
+    sum(points, (point) => (point.elapsedMs - meanMs) ** 2);
   if (!(slope > 0)) return null;
 
   const residualsKmh = points.map((point) =>

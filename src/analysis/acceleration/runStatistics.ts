@@ -1,3 +1,5 @@
+import { mean } from 'd3-array';
+
 import type { AccelerationRunSummary } from '@/types/acceleration';
 
 type ScoredRun = Pick<AccelerationRunSummary, 'resultMs' | 'invalidReason'>;
@@ -11,6 +13,5 @@ export interface RunStatistics {
 export function computeRunStatistics(runs: readonly ScoredRun[]): RunStatistics | null {
   const resultsMs = runs.filter((run) => run.invalidReason === null).map((run) => run.resultMs);
   if (resultsMs.length === 0) return null;
-  const totalMs = resultsMs.reduce((sum, resultMs) => sum + resultMs, 0);
-  return { bestMs: Math.min(...resultsMs), averageMs: totalMs / resultsMs.length };
+  return { bestMs: Math.min(...resultsMs), averageMs: mean(resultsMs)! };
 }

@@ -1,6 +1,6 @@
 import type { DetectedInvalidReason } from '@/types/analysis';
 
-import { computeMedian } from '../samples/sampleRate';
+import { computeMedian } from '../computeMedian';
 import type { Crossing, LapDetector } from './LapDetector';
 
 const OUTLIER_MEDIAN_FACTOR = 3;

@@ -85,21 +85,23 @@ describe('LiveLapTimer at a known track', () => {
     expect(measureMaxError(listDeltas(timings, 1), 0)).toBeLessThan(20);
   });
 
-  it.each([
+  describe.each([
     { eastM: 3, northM: 0 },
     { eastM: -2, northM: 2.2 },
-  ])('stays within 50 ms with the GPS $eastM m east and $northM m north', (gpsOffset) => {
+  ])('with the GPS $eastM m east and $northM m north', (gpsOffset) => {
     const timings = streamAgainstBest({ laps: createStandardLaps(2), gpsOffset });
 
-    expect(measureMaxError([...listDeltas(timings, 1), ...listDeltas(timings, 2)], 0)).toBeLessThan(
-      50,
-    );
-    expect(
-      measureMaxError(
-        listLaps(timings).map(({ timeMs }) => timeMs),
-        [60_000, 60_000],
-      ),
-    ).toBeLessThanOrEqual(2);
+    it('keeps the delta within 50 ms', () => {
+      const deltasMs = [...listDeltas(timings, 1), ...listDeltas(timings, 2)];
+
+      expect(measureMaxError(deltasMs, 0)).toBeLessThan(50);
+    });
+
+    it('times the laps within 2 ms', () => {
+      const lapTimesMs = listLaps(timings).map(({ timeMs }) => timeMs);
+
+      expect(measureMaxError(lapTimesMs, [60_000, 60_000])).toBeLessThanOrEqual(2);
+    });
   });
 
   describe('after a lap of 59.500 s against a best of 60.000 s', () => {

@@ -7,7 +7,7 @@ import type { ClosedPath } from '../track/trackPath';
 
 const POINT_INTERVAL_MS = 500;
 const MAX_POINT_COUNT = 600;
-/** Fewer points than this come from one straight or the pit lane, and would mislead. */
+/** Fewer points than this come from one straight or the pit lane, and would bias the fit. */
 const MIN_POINT_COUNT = 30;
 /** Refitting after a fixed share of new points keeps the cost per sample constant. */
 const REFIT_FRACTION = 1 / 8;

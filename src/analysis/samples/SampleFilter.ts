@@ -16,7 +16,7 @@ export const SPEED_TOLERANCE_KMH = 10;
 const MAX_SPEED_CHANGE_KMH_PER_S = 10 * STANDARD_GRAVITY * KMH_PER_METRE_PER_SECOND;
 const MAX_UNREPORTED_ACCELERATION = 2.5 * STANDARD_GRAVITY;
 const SPEED_MARGIN_FACTOR = 1.5;
-/** A larger fall of `t` is a logger restart. Its real duration is unknown, so it counts as this. */
+/** A larger fall of `t` is a logger restart, which counts as a gap of this duration. */
 const RESTART_THRESHOLD_MS = 5000;
 /** A longer pause needs a second sample to confirm it, since one corrupt `t` looks the same. */
 const MAX_UNCONFIRMED_PAUSE_MS = 60_000;

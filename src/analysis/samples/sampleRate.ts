@@ -1,6 +1,6 @@
-import { quantileSorted } from 'd3-array';
-
 import type { Recording } from '@/types/recording';
+
+import { computeMedian } from '../computeMedian';
 
 /** Below this rate, brake points and minimum speeds are too coarse for tips and a live delta. */
 export const MIN_DETAILED_SAMPLE_RATE_HZ = 5;
@@ -11,12 +11,6 @@ const INTERVAL_PROBE_COUNT = 41;
 
 export function hasDetailedSampleRate(sampleRateHz: number): boolean {
   return sampleRateHz >= MIN_DETAILED_SAMPLE_RATE_HZ;
-}
-
-/** Returns NaN for an empty array. */
-export function computeMedian(values: readonly number[]): number {
-  const sorted = [...values].sort((first, second) => first - second);
-  return quantileSorted(sorted, 0.5) ?? NaN;
 }
 
 /** The median of intervals probed across the recording; 0 with fewer than two samples. */

@@ -41,7 +41,7 @@ const OFF_PACE_PERCENT = 107;
 /** A corner adds nothing to a speed deficit of which this share was there at its entry. */
 const INHERITED_DEFICIT_FRACTION = 0.8;
 
-/** In a corner without braking, a deficit brought from the corner before is that corner's fault. */
+/** In a corner without braking, a speed deficit at the entry belongs to the previous corner. */
 function isInherited(kind: TipKind, lap: RangeMeasurement, reference: RangeMeasurement): boolean {
   if (lap.brakePointM !== null || reference.brakePointM !== null) return false;
   const entryDeficitKmh = reference.entryKmh - lap.entryKmh;

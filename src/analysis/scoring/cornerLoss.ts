@@ -3,13 +3,13 @@ import type { LapMeasurements, TrackLayout } from '@/types/analysis';
 import { interpolateSplitTimeMs } from '../trace/splitTimes';
 import { hasLowExit } from './tags';
 
-interface LapPair {
+interface MeasurementPair {
   layout: TrackLayout;
   lap: LapMeasurements;
   reference: LapMeasurements;
 }
 
-function getDeltaMs({ layout, lap, reference }: LapPair, distanceM: number): number {
+function getDeltaMs({ layout, lap, reference }: MeasurementPair, distanceM: number): number {
   const lapFraction = distanceM / layout.lengthM;
   return (
     interpolateSplitTimeMs(lap.splitTimesMs, lapFraction) -
@@ -18,7 +18,7 @@ function getDeltaMs({ layout, lap, reference }: LapPair, distanceM: number): num
 }
 
 /** Returns the earlier of the two laps' brake points for a corner; Infinity if neither brakes. */
-function findFirstBrakePointM({ lap, reference }: LapPair, cornerIndex: number): number {
+function findFirstBrakePointM({ lap, reference }: MeasurementPair, cornerIndex: number): number {
   return Math.min(
     lap.corners[cornerIndex]?.brakePointM ?? Infinity,
     reference.corners[cornerIndex]?.brakePointM ?? Infinity,
@@ -26,7 +26,7 @@ function findFirstBrakePointM({ lap, reference }: LapPair, cornerIndex: number):
 }
 
 /** Returns the end of the straight after a corner with a low exit speed; otherwise null. */
-function findLowExitEndM(pair: LapPair, cornerIndex: number): number | null {
+function findLowExitEndM(pair: MeasurementPair, cornerIndex: number): number | null {
   const { corners, lengthM } = pair.layout;
   const lap = pair.lap.corners[cornerIndex];
   const reference = pair.reference.corners[cornerIndex];
@@ -40,7 +40,7 @@ function findLowExitEndM(pair: LapPair, cornerIndex: number): number | null {
  * Returns the time that `lap` lost to `reference` in a corner that both have measured. The straight
  * after a low exit counts for that corner, and not for the next one, whose range contains it.
  */
-export function computeCornerLossMs(pair: LapPair, cornerIndex: number): number {
+export function computeCornerLossMs(pair: MeasurementPair, cornerIndex: number): number {
   const corner = pair.layout.corners[cornerIndex]!;
   const startM = Math.max(corner.startM, findLowExitEndM(pair, cornerIndex - 1) ?? 0);
   const endM = findLowExitEndM(pair, cornerIndex) ?? corner.endM;

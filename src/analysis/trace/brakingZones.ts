@@ -96,8 +96,8 @@ export function findBrakingZoneAtIndex(trace: Trace, index: number): BrakingZone
 }
 
 /**
- * Returns the zone that sheds the most speed within `range`. A zone belongs to the range in which
- * it sheds over half of its speed, so its brake point can lie before that range.
+ * Returns the zone that loses the most speed within `range`. A zone belongs to the range in which
+ * it loses over half of its speed, so its brake point can lie before that range.
  */
 export function findMainBrakingZone(trace: Trace, range: IndexRange): BrakingZone | null {
   const { speedKmh } = trace;

@@ -28,6 +28,9 @@ describe('a new track', () => {
 
   it('has its start line in the middle of the longest straight', () => {
     expect(computeDistanceM(layout!.referencePath[0]!, BASE_CIRCUIT.origin)).toBeLessThan(5);
+  });
+
+  it('gives its first session the lap times of the script', () => {
     expect(lapTimesMs).toEqual(THREE_LAP_TIMES_MS);
   });
 

@@ -24,11 +24,12 @@ import {
 import { chooseSessionLine, findCutLine } from './chooseSessionLine';
 import { chooseStartLine } from './chooseStartLine';
 import { createLayout, findPathCrossing } from './createLayout';
+import { findLoops, selectDominantLoops } from './findLoops';
 import { fitStartLine, type LineFit } from './fitStartLine';
 import type { Loop, LoopFinder } from './LoopFinder';
 import { buildLoopPath, hasEnoughSamples, isCircuit, type LoopPath } from './loopPath';
 import { listApproach, listDeparture } from './pitLanes';
-import { findLoops, selectDominantLoops, selectReferencePath } from './selectLoop';
+import { selectReferencePath } from './selectReferencePath';
 
 /** A phone's fixes scatter too widely for the default line. */
 const LOW_RATE_LINE_HALF_WIDTH_M = 30;

@@ -30,7 +30,7 @@ interface LateralError {
   errorM: number;
 }
 
-/** Returns positions of the moving vehicle, thinned to between 1 and 5 a second. */
+/** Returns positions of the moving vehicle, downsampled to between 1 and 5 Hz. */
 export function* selectFitPoints(recording: CleanRecording, frame: LocalFrame): Steps<Point[]> {
   const { lat, lon, speedKmh, sampleCount, sampleIntervalMs } = recording;
   const intervalMs = clampValue(

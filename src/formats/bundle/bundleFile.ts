@@ -52,7 +52,7 @@ export function* encodeBundle(bundle: SessionBundle): Steps<Uint8Array> {
   return bytes;
 }
 
-/** Reads untrusted bytes. Throws `BundleError` unless the bundle is sound in every part. */
+/** Reads untrusted bytes. Throws `BundleError` unless every part of the bundle is valid. */
 export function* decodeBundle(bytes: Uint8Array): Steps<SessionBundle> {
   const entries = listZipEntries(bytes);
   assertUnpackedSize(entries);

@@ -65,11 +65,14 @@ it("keeps each lap's samples and time of day", () => {
   expect(describeLaps(cropped)).toEqual(describeLaps(BUNDLE.session));
 });
 
-it('reveals neither the duration nor the top speed of the road', () => {
-  const { t } = cropped.recording;
-
+it('leaves the road out of the top speed', () => {
   expect(BUNDLE.session.peaks.topSpeedKmh).toBe(ROAD_SPEED_KMH);
   expect(cropped.peaks.topSpeedKmh).toBeLessThan(ROAD_SPEED_KMH);
+});
+
+it('leaves the road out of the duration', () => {
+  const { t } = cropped.recording;
+
   expect(cropped.durationS).toBe((t.at(-1)! - t[0]!) / 1000);
 });
 

@@ -3,6 +3,7 @@
 // signature, which compressed data can contain by chance.
 import { Inflate, strFromU8 } from 'fflate';
 
+import { createDataView } from '@/utils/bytes';
 import { computeCrc32 } from '@/utils/crc32';
 import type { Steps } from '@/utils/steps';
 
@@ -62,7 +63,7 @@ export function* inflateZipEntry(entry: ZipEntry): Steps<Uint8Array> {
 
 /** Field offsets follow PKWARE's APPNOTE, section 4.3. A read out of bounds throws RangeError. */
 function readCentralDirectory(archive: Uint8Array): ZipEntry[] {
-  const view = new DataView(archive.buffer, archive.byteOffset, archive.byteLength);
+  const view = createDataView(archive);
   const readUint16 = (offset: number): number => view.getUint16(offset, true);
   const readUint32 = (offset: number): number => view.getUint32(offset, true);
   const endRecord = archive.length - END_RECORD_BYTES;

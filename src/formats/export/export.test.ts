@@ -89,6 +89,10 @@ describe('formatCsv', () => {
     expect(leadingCells).toContainEqual(['10.000', '0', '']);
     expect(leadingCells).toContainEqual(['10.050', '1', '0.025']);
   });
+
+  it('gives the lap 0 to the rows after the last lap', () => {
+    expect(listRows().map((cells) => cells.slice(0, 3))).toContainEqual(['70.050', '0', '']);
+  });
 });
 
 describe('createExportFileName', () => {

@@ -16,6 +16,7 @@ export interface ExportedSession {
   vehicleName: string;
   /** In the recording's own coordinates, without the GPS offset correction. */
   startLine: TimingLine | null;
+  /** In the order driven. */
   laps: Pick<DetectedLap, 'number' | 'startTimeMs' | 'timeMs'>[];
 }
 

@@ -1,3 +1,4 @@
+import { bisectRight } from 'd3-array';
 import Papa from 'papaparse';
 
 import type { Steps } from '@/utils/steps';
@@ -36,13 +37,13 @@ export function* formatCsv(session: ExportedSession): Steps<string> {
 
 function listColumns({ recording, laps }: ExportedSession): ExportColumn[] {
   const { t, channels } = recording;
+  const lapStartTimesMs = laps.map((lap) => lap.startTimeMs);
   const getElapsedMs = (index: number): number => t[index]! - t[0]!;
 
   function findLap(index: number): ExportedSession['laps'][number] | undefined {
     const elapsedMs = getElapsedMs(index);
-    return laps.find(
-      (lap) => elapsedMs >= lap.startTimeMs && elapsedMs < lap.startTimeMs + lap.timeMs,
-    );
+    const lap = laps[bisectRight(lapStartTimesMs, elapsedMs) - 1];
+    return lap && elapsedMs < lap.startTimeMs + lap.timeMs ? lap : undefined;
   }
 
   function formatLapTimeCell(index: number): string {

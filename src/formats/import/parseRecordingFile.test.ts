@@ -69,7 +69,9 @@ describe('a damaged file', () => {
     const text = CSV_TEXT.slice(0, 2000);
     fc.assert(
       fc.property(fc.nat(text.length), fc.string(), (offset, insertedText) => {
-        getImportFailure(text.slice(0, offset) + insertedText + text.slice(offset));
+        const damagedText = text.slice(0, offset) + insertedText + text.slice(offset);
+
+        expect(() => getImportFailure(damagedText)).not.toThrow();
       }),
       { seed: 1, numRuns: 300 },
     );

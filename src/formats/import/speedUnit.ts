@@ -1,3 +1,4 @@
+import { computeMedian } from '@/analysis/computeMedian';
 import { computeDistanceM } from '@/analysis/geo/localFrame';
 import { KMH_PER_METRE_PER_SECOND, KMH_PER_MPH } from '@/constants/units';
 
@@ -24,8 +25,8 @@ const MAX_MISMATCH_RATIO = 5;
 
 /** Returns the factor from the file's speeds to km/h. Without a known `unit`, positions decide. */
 export function findSpeedFactor(samples: RawSamples, unit: string): number {
-  const ratios = measureSpeedRatios(samples).sort((a, b) => a - b);
-  const measuredFactor = ratios[Math.floor(ratios.length / 2)] ?? 1;
+  const ratios = measureSpeedRatios(samples);
+  const measuredFactor = ratios.length > 0 ? computeMedian(ratios) : 1;
   const getMismatch = (factor: number): number =>
     Math.max(factor / measuredFactor, measuredFactor / factor);
 

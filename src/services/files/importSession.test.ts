@@ -32,10 +32,15 @@ async function importText(text: string): Promise<string> {
 }
 
 describe('previewImport', () => {
-  it('finds the laps and stores nothing', async () => {
+  it('finds the laps', async () => {
     const preview = await previewImport(context, createPickedFile(CSV_TEXT));
 
     expect(preview.analysis.laps).toHaveLength(3);
+  });
+
+  it('stores nothing', async () => {
+    await previewImport(context, createPickedFile(CSV_TEXT));
+
     expect(await listSessionSummaries(context.database)).toEqual([]);
     expect(await listTracks(context.database)).toEqual([]);
   });
@@ -71,7 +76,7 @@ describe('previewImport', () => {
 });
 
 describe('importSession', () => {
-  it('stores an own session with the date and the track name of the file', async () => {
+  it('stores an own session with the date of the file', async () => {
     const sessionId = await importText(CSV_TEXT);
 
     expect(await findSession(context.database, sessionId)).toMatchObject({
@@ -79,6 +84,11 @@ describe('importSession', () => {
       vehicleId,
       startedAtMs: FILE_START_TIME_MS,
     });
+  });
+
+  it('takes the track name from the file', async () => {
+    await importText(CSV_TEXT);
+
     expect(await listTracks(context.database)).toMatchObject([{ name: 'Test Ring' }]);
   });
 

@@ -71,15 +71,24 @@ describe('AccelerationTester', () => {
     expect(listSyncStarts(live.loggerHarness, 'sid')).toHaveLength(1);
   });
 
-  it('keeps a result whose save failed, and saves it on a retry', async () => {
-    const { context } = live.loggerHarness;
-    jest.spyOn(context.database, 'runStatement').mockRejectedValueOnce(new Error('disk I/O error'));
-    await live.sendSamples(recording);
-    expect(tester.store.getState().result?.hasSaveFailed).toBe(true);
-    expect(context.reportedErrors.splice(0)).toHaveLength(1);
+  describe('when the save of a result fails', () => {
+    beforeEach(async () => {
+      const { context } = live.loggerHarness;
+      jest
+        .spyOn(context.database, 'runStatement')
+        .mockRejectedValueOnce(new Error('disk I/O error'));
+      await live.sendSamples(recording);
+      expect(context.reportedErrors.splice(0)).toHaveLength(1);
+    });
 
-    await tester.saveResult();
+    it('keeps the result, marked as unsaved', () => {
+      expect(tester.store.getState().result?.hasSaveFailed).toBe(true);
+    });
 
-    expect(await listRuns()).toHaveLength(1);
+    it('saves it on a retry', async () => {
+      await tester.saveResult();
+
+      expect(await listRuns()).toHaveLength(1);
+    });
   });
 });

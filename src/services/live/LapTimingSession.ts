@@ -34,7 +34,7 @@ export class LapTimingSession {
   /** Null until the timer has its first sample. */
   timing: LiveTiming | null = null;
   private timer: LiveLapTimer | null = null;
-  /** Set while the database is read. Samples wait, so that a burst cannot overtake the best lap. */
+  /** Set while the database is read. Samples wait, so that none is timed without the best lap. */
   private queuedSamples: Sample[] | null = null;
   /** The track and vehicle whose personal best was last requested. */
   private requestedBest = { trackId: '', vehicleId: '' };
@@ -82,8 +82,8 @@ export class LapTimingSession {
   private requestPersonalBest(timer: LiveLapTimer, trackId: string | null): void {
     const vehicleId = this.getVehicleId();
     if (trackId === null || vehicleId === null) return;
-    if (trackId === this.requestedBest.trackId && vehicleId === this.requestedBest.vehicleId)
-      return;
+    const { requestedBest } = this;
+    if (trackId === requestedBest.trackId && vehicleId === requestedBest.vehicleId) return;
     this.requestedBest = { trackId, vehicleId };
     this.queueSamplesDuring(this.loadPersonalBest(timer, trackId, vehicleId), []);
   }

@@ -1,5 +1,5 @@
+import { computeMedian } from '@/analysis/computeMedian';
 import { STATIONARY_SPEED_KMH } from '@/analysis/samples/motion';
-import { computeMedian } from '@/analysis/samples/sampleRate';
 import type { Sample } from '@/types/recording';
 
 /** The largest cornering values of an outing, each as a magnitude. */

@@ -172,7 +172,10 @@ describe('a full disk', () => {
   });
 
   it('is reported while recording goes on', () => {
-    expect(getSnapshot()).toMatchObject({ activeRecording: {}, hasWriteFailed: true });
+    expect(getSnapshot()).toMatchObject({
+      activeRecording: { vehicleId: live.vehicle.id },
+      hasWriteFailed: true,
+    });
   });
 
   it('loses no sample when space is freed before Stop', async () => {

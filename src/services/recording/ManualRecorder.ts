@@ -28,7 +28,7 @@ type AutomaticSaveReason = 'recovered' | 'limitReached';
 
 export interface RecorderSnapshot {
   activeRecording: ManualRecording | null;
-  /** The active recording is held in memory, because the disk refuses it. */
+  /** The active recording is held in memory, because writing to its file fails. */
   hasWriteFailed: boolean;
   /** Recordings whose save failed. Each stays until it is saved or discarded. */
   unsavedRecordings: UnsavedRecording[];

@@ -11,7 +11,7 @@ import type { ServiceContext } from '../serviceContext';
 /** One second of samples. Data triggers the write, because iOS suspends timers in the background. */
 const SAMPLES_PER_WRITE = 20;
 
-/** Appends samples to a new sample file. What the disk refuses stays in memory and is retried. */
+/** Appends samples to a new sample file. Bytes whose write fails stay in memory for a retry. */
 export class SampleFileWriter {
   private readonly mutex = new Mutex();
   private pendingSamples: Sample[] = [];
