@@ -24,11 +24,11 @@ const adapters: Adapters = {
   apiUrl: options?.apiUrl ?? platformAdapters.apiUrl,
   loggerTransport: transport,
 };
-const seeding = options?.seed ? applySeed(adapters, options.seed) : Promise.resolve();
+const seeding = options?.seed && applySeed(adapters, options.seed);
 globalThis.kerblineDev = { logger: controls };
 
 function SeededApp(): ReactElement {
-  use(seeding);
+  if (seeding) use(seeding);
   return <App adapters={adapters} />;
 }
 
