@@ -25,8 +25,8 @@ export function createDatabaseQuery<Data>(
 export function useDatabaseQuery<Data>(
   key: QueryKey,
   read: (context: ServiceContext) => Promise<Data>,
-  { isEnabled = true } = {},
+  options?: Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData'>,
 ): UseQueryResult<Data> {
   const { context } = useAppRuntime();
-  return useQuery({ ...createDatabaseQuery(key, () => read(context)), enabled: isEnabled });
+  return useQuery({ ...createDatabaseQuery(key, () => read(context)), ...options });
 }

@@ -15,6 +15,8 @@ const FILL_OPACITY = 0.16;
 const CAPTION_BASELINE_PT = 11;
 const MIN_GAP_WIDTH_PT = 4;
 const HATCH_SPACING_PT = 6;
+/** A tenth of a point is finer than any screen's pixel. */
+const PATH_DIGIT_COUNT = 1;
 
 export interface ChartDecorations {
   /** Hatched x ranges. */
@@ -44,14 +46,18 @@ function SeriesLine({ series, points, layout: { scaleX, scaleY } }: SeriesLinePr
   const createLinePath = line<SeriesPoint>(
     ([x]) => scaleX(x),
     ([, y]) => scaleY(y),
-  ).defined(hasData);
+  )
+    .defined(hasData)
+    .digits(PATH_DIGIT_COUNT);
 
   function renderArea(color: string, limitValue: (y: number) => number): ReactElement {
     const createAreaPath = area<SeriesPoint>(
       ([x]) => scaleX(x),
       scaleY(0),
       ([, y]) => scaleY(limitValue(y)),
-    ).defined(hasData);
+    )
+      .defined(hasData)
+      .digits(PATH_DIGIT_COUNT);
     return <Path d={createAreaPath(points) ?? ''} fill={color} fillOpacity={FILL_OPACITY} />;
   }
 

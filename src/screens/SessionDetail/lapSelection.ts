@@ -1,5 +1,6 @@
 import { findBestLap } from '@/analysis/scoring/lapStatistics';
 import type { SessionScoring } from '@/services/sessions/sessionScoring';
+import type { Tip } from '@/types/analysis';
 import type { RootStackParamList } from '@/types/navigation';
 import type { Lap } from '@/types/session';
 
@@ -33,4 +34,17 @@ export function getCompareParams(scoring: SessionScoring, lap: Lap): RootStackPa
   return lapA
     ? { sessionId: session.id, lapAId: lapA.id, lapBId: lap.id }
     : { sessionId: session.id, lapAId: lap.id };
+}
+
+/** Lap B is the tip's example lap, and the comparison opens on the tip's corner. */
+export function getTipCompareParams(
+  scoring: SessionScoring,
+  tip: Tip,
+): RootStackParamList['Compare'] {
+  return {
+    sessionId: scoring.session.id,
+    lapAId: scoring.tipReferenceLap?.id,
+    lapBId: scoring.laps.find((lap) => lap.number === tip.exampleLapNumber)?.id,
+    cornerIndex: tip.cornerIndex,
+  };
 }

@@ -31,7 +31,7 @@ export function useLapOptions(
   includesAll: boolean,
 ): LapOptions {
   const { context } = useAppRuntime();
-  const queryOptions = { isEnabled: includesAll };
+  const queryOptions = { enabled: includesAll };
   const trackQuery = useDatabaseQuery(
     ['trackLapCatalog', session.id],
     () => loadLapCatalog(context, session.id, 'track'),

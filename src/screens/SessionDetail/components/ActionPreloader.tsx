@@ -8,30 +8,35 @@ import type { TrackLayout } from '@/types/analysis';
 import type { LapOption, LapPair } from '@/types/comparison';
 import type { Lap } from '@/types/session';
 
-import { getCompareParams } from '../lapSelection';
+import { getCompareParams, getTipCompareParams } from '../lapSelection';
 
 interface ActionPreloaderProps {
   scoring: SessionScoring;
-  /** The lap that Compare and Replay open with. */
+  /** The lap that the Compare and Replay buttons open. */
   lap: Lap;
 }
 
-/** Draws nothing. Keeps the data of Compare and Replay in the query cache, so that both open with it. */
-export function ActionPreloader({ scoring, lap }: ActionPreloaderProps): ReactElement | null {
-  useSessionTrace(scoring.session, scoring.track, lap);
-  const catalog = useOpeningLapCatalog(scoring.session.id).data;
-  const { lapAId, lapBId } = getCompareParams(scoring, lap);
-  const pair = catalog && selectLapPair(catalog, { a: lapAId, b: lapBId });
-  return pair ? <ComparisonPreloader layout={catalog.track.layout} pair={pair} /> : null;
-}
-
-function ComparisonPreloader({
-  layout,
-  pair,
-}: {
+interface ComparisonPreloaderProps {
   layout: TrackLayout;
   pair: LapPair<LapOption>;
-}): null {
+}
+
+/** Draws nothing. Keeps in the query cache the laps that Replay, Compare and each tip open with. */
+export function ActionPreloader({ scoring, lap }: ActionPreloaderProps): ReactElement[] | null {
+  useSessionTrace(scoring.session, scoring.track, lap);
+  const catalog = useOpeningLapCatalog(scoring.session.id).data;
+  if (!catalog) return null;
+  return [
+    getCompareParams(scoring, lap),
+    ...scoring.tips.map((tip) => getTipCompareParams(scoring, tip)),
+  ]
+    .flatMap(({ lapAId, lapBId }) => selectLapPair(catalog, { a: lapAId, b: lapBId }) ?? [])
+    .map((pair, index) => (
+      <ComparisonPreloader key={index} layout={catalog.track.layout} pair={pair} />
+    ));
+}
+
+function ComparisonPreloader({ layout, pair }: ComparisonPreloaderProps): null {
   useComparison(layout, pair);
   return null;
 }

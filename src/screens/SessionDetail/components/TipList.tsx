@@ -19,6 +19,8 @@ import { createStyleHook, useTheme } from '@/hooks/useTheme';
 import type { SessionScoring } from '@/services/sessions/sessionScoring';
 import type { Tip } from '@/types/analysis';
 
+import { getTipCompareParams } from '../lapSelection';
+
 interface TipListProps {
   scoring: SessionScoring;
 }
@@ -66,17 +68,11 @@ function TipRow({ scoring, tip }: TipRowProps): ReactElement {
     difference: (tip.kind === 'earlyBraking' ? formatDistance : formatSpeed)(tip.difference),
   };
 
-  function openCompare(): void {
-    navigation.navigate('Compare', {
-      sessionId: scoring.session.id,
-      lapAId: scoring.tipReferenceLap?.id,
-      lapBId: scoring.laps.find((lap) => lap.number === tip.exampleLapNumber)?.id,
-      cornerIndex: tip.cornerIndex,
-    });
-  }
-
   return (
-    <Touchable onPress={openCompare} style={styles.row}>
+    <Touchable
+      onPress={() => navigation.navigate('Compare', getTipCompareParams(scoring, tip))}
+      style={styles.row}
+    >
       <View style={styles.titleLine}>
         <View style={styles.sectorTile}>
           <Text variant="measurementSmall" color="accent" maxFontSizeMultiplier={1.2}>

@@ -5,8 +5,10 @@ import type { Session } from '@/types/session';
 
 /** Returns null while the check runs, so that nothing on the screen waits for the file. */
 export function useSampleFileFault(session: Session): SampleFileError['code'] | null {
-  const faultQuery = useDatabaseQuery(['sampleFileFault', session.sampleFilePath], (context) =>
-    findSampleFileFault(context, session),
+  const faultQuery = useDatabaseQuery(
+    ['sampleFileFault', session.sampleFilePath],
+    (context) => findSampleFileFault(context, session),
+    { placeholderData: null },
   );
   return faultQuery.isError ? 'damaged' : (faultQuery.data ?? null);
 }
