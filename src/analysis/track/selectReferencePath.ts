@@ -29,11 +29,12 @@ function computeCostMs({ start, end, closureErrorM }: Loop): number {
 }
 
 /** Returns the fastest few loops that are different laps, without GPS gaps if there are such. */
-function selectCandidates(loops: readonly Loop[]): Loop[] {
+function* selectCandidates(loops: readonly Loop[]): Steps<Loop[]> {
   const gaplessLoops = loops.filter((loop) => getGapDistanceM(loop) === 0);
   let remaining = gaplessLoops.length > 0 ? gaplessLoops : loops;
   const candidates: Loop[] = [];
   while (remaining.length > 0 && candidates.length < MAX_CANDIDATE_COUNT) {
+    yield 0;
     const candidate = least(remaining, computeCostMs)!;
     candidates.push(candidate);
     const maxCostMs = MAX_CANDIDATE_TIME_FACTOR * computeCostMs(candidates[0]!);
@@ -71,7 +72,7 @@ export function* selectReferencePath(
   finder: LoopFinder,
   loops: readonly Loop[],
 ): Steps<LoopPath> {
-  const candidates = selectCandidates(loops);
+  const candidates = yield* selectCandidates(loops);
   const scoringSteps = mapInSteps(candidates, function* (loop) {
     const path = buildLoopPath(finder, loop);
     return { loop, path, scatterM: yield* measureScatterM(path, recording, loops) };
