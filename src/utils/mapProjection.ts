@@ -1,6 +1,8 @@
 import type { GeoPoint } from '@/types/geo';
 import type { MapCamera, ViewSize } from '@/types/map';
 
+import { wrapLongitude } from './math';
+
 /** In points from the top left corner of a view. */
 export interface ViewPoint {
   x: number;
@@ -12,18 +14,21 @@ export interface ViewRect extends ViewPoint, ViewSize {}
 const EARTH_RADIUS_M = 6_378_137;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-/** Web Mercator, the projection of satellite tiles, with y growing southwards as on a screen. */
-export function convertToMercator({ lat, lon }: GeoPoint): ViewPoint {
+/**
+ * Web Mercator, the projection of satellite tiles, with y growing southwards as on a screen. x is
+ * measured from `originLon`, so that it is continuous across the 180th meridian.
+ */
+export function convertToMercator({ lat, lon }: GeoPoint, originLon: number): ViewPoint {
   return {
-    x: EARTH_RADIUS_M * lon * RADIANS_PER_DEGREE,
+    x: EARTH_RADIUS_M * wrapLongitude(lon - originLon) * RADIANS_PER_DEGREE,
     y: -EARTH_RADIUS_M * Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)),
   };
 }
 
-function convertFromMercator({ x, y }: ViewPoint): GeoPoint {
+function convertFromMercator({ x, y }: ViewPoint, originLon: number): GeoPoint {
   return {
     lat: Math.atan(Math.sinh(-y / EARTH_RADIUS_M)) / RADIANS_PER_DEGREE,
-    lon: x / EARTH_RADIUS_M / RADIANS_PER_DEGREE,
+    lon: wrapLongitude(originLon + x / EARTH_RADIUS_M / RADIANS_PER_DEGREE),
   };
 }
 
@@ -34,7 +39,8 @@ export interface MapProjection {
 }
 
 export function createMapProjection(camera: MapCamera, size: ViewSize): MapProjection {
-  const center = convertToMercator(camera.center);
+  const centerLon = camera.center.lon;
+  const centerY = convertToMercator(camera.center, centerLon).y;
   const scale = Math.cos(camera.center.lat * RADIANS_PER_DEGREE) / camera.metresPerPoint;
   const headingRad = (camera.headingDeg ?? 0) * RADIANS_PER_DEGREE;
   const cosine = Math.cos(headingRad);
@@ -42,9 +48,9 @@ export function createMapProjection(camera: MapCamera, size: ViewSize): MapProje
   return {
     pointsPerMercatorUnit: scale,
     projectPosition(position) {
-      const { x, y } = convertToMercator(position);
-      const eastPt = (x - center.x) * scale;
-      const southPt = (y - center.y) * scale;
+      const { x, y } = convertToMercator(position, centerLon);
+      const eastPt = x * scale;
+      const southPt = (y - centerY) * scale;
       return {
         x: size.width / 2 + eastPt * cosine + southPt * sine,
         y: size.height / 2 + southPt * cosine - eastPt * sine,
@@ -53,10 +59,13 @@ export function createMapProjection(camera: MapCamera, size: ViewSize): MapProje
     unprojectPoint({ x, y }) {
       const rightPt = x - size.width / 2;
       const downPt = y - size.height / 2;
-      return convertFromMercator({
-        x: center.x + (rightPt * cosine - downPt * sine) / scale,
-        y: center.y + (downPt * cosine + rightPt * sine) / scale,
-      });
+      return convertFromMercator(
+        {
+          x: (rightPt * cosine - downPt * sine) / scale,
+          y: centerY + (downPt * cosine + rightPt * sine) / scale,
+        },
+        centerLon,
+      );
     },
   };
 }

@@ -14,6 +14,7 @@ import type {
   ViewSize,
 } from '@/types/map';
 import { createMapProjection, createMetricProjection } from '@/utils/mapProjection';
+import { wrapLongitude } from '@/utils/math';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const MOVING_MARKER_Z_INDEX = 100;
@@ -33,7 +34,7 @@ function convertToRegion(camera: MapCamera, size: ViewSize): Region {
   return {
     ...convertToLatLng(camera.center),
     latitudeDelta: northWest.lat - southEast.lat,
-    longitudeDelta: southEast.lon - northWest.lon,
+    longitudeDelta: wrapLongitude(southEast.lon - northWest.lon),
   };
 }
 

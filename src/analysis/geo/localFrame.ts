@@ -1,5 +1,5 @@
 import type { GeoPoint } from '@/types/geo';
-import { interpolateLinear } from '@/utils/math';
+import { interpolateLinear, wrapLongitude } from '@/utils/math';
 
 /** Metres east (`x`) and north (`y`) of a frame's origin. */
 export interface Point {
@@ -17,12 +17,6 @@ export interface LocalFrame {
 const SEMI_MAJOR_AXIS_M = 6_378_137;
 const ECCENTRICITY_SQUARED = 0.00669437999014;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-
-/** Brings a longitude, or the difference of two across the 180th meridian, within ±180°. */
-export function wrapLongitude(degrees: number): number {
-  if (degrees > 180) return degrees - 360;
-  return degrees < -180 ? degrees + 360 : degrees;
-}
 
 export function createLocalFrame(origin: GeoPoint): LocalFrame {
   const latitudeRad = origin.lat * RADIANS_PER_DEGREE;

@@ -1,9 +1,10 @@
 import { KMH_PER_METRE_PER_SECOND } from '@/constants/units';
 import type { DetectedLap, GpsOffset, TrackLayout } from '@/types/analysis';
+import { wrapLongitude } from '@/utils/math';
 import { scaleProgress } from '@/utils/scaleProgress';
 import type { Steps } from '@/utils/steps';
 
-import { shiftFrame, toLocalPoint, wrapLongitude, type LocalFrame } from '../geo/localFrame';
+import { shiftFrame, toLocalPoint, type LocalFrame } from '../geo/localFrame';
 import { runInChunks } from '../runInChunks';
 import { toSourceIndex, type CleanRecording } from '../samples/cleanRecording';
 import { extrapolateEnds } from '../samples/extrapolateEnds';

@@ -1,7 +1,8 @@
 import type { GpsOffset, Trace, UnusableRange } from '@/types/analysis';
 import type { Recording } from '@/types/recording';
+import { wrapLongitude } from '@/utils/math';
 
-import { createLocalFrame, wrapLongitude } from '../geo/localFrame';
+import { createLocalFrame } from '../geo/localFrame';
 import type { UnusableSpan } from './projectSamples';
 
 /**

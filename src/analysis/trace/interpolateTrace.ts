@@ -1,8 +1,8 @@
 import type { Trace, TracePoint, TrackRange } from '@/types/analysis';
 import type { GeoPoint } from '@/types/geo';
-import { clampValue, interpolateLinear } from '@/utils/math';
+import { clampValue, interpolateLinear, wrapLongitude } from '@/utils/math';
 
-import { createLocalFrame, wrapLongitude } from '../geo/localFrame';
+import { createLocalFrame } from '../geo/localFrame';
 
 /** Returns the fractional index at which the non-decreasing `values` first reach `target`. */
 export function findFractionalIndex(values: ArrayLike<number>, target: number): number {

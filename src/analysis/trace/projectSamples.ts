@@ -1,7 +1,8 @@
 import type { TrackLayout, UnusableRange } from '@/types/analysis';
 import type { Recording } from '@/types/recording';
+import { wrapLongitude } from '@/utils/math';
 
-import { toLocalPoint, wrapLongitude, type LocalFrame } from '../geo/localFrame';
+import { toLocalPoint, type LocalFrame } from '../geo/localFrame';
 import { MIN_STOP_DURATION_MS, STATIONARY_SPEED_KMH } from '../samples/motion';
 import { getGapThresholdMs } from '../samples/sampleRate';
 import { findCircuitStartM, getTrackTolerance, PathCursor } from '../track/PathCursor';

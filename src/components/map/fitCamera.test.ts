@@ -24,6 +24,17 @@ it('keeps the points from under a control', () => {
   );
 });
 
+it('fits points on both sides of the 180th meridian', () => {
+  const points = [179.999, -179.999].map((lon) => ({ lat: 0, lon }));
+
+  const { projectPosition } = createMapProjection(fitCamera(points, MAP_SIZE, 20), MAP_SIZE);
+
+  expect(points.map((point) => projectPosition(point).x)).toEqual([
+    expect.closeTo(20),
+    expect.closeTo(MAP_SIZE.width - 20),
+  ]);
+});
+
 it('limits the zoom on a single point', () => {
   expect(fitCamera([createPosition(0, 0)], MAP_SIZE, 20).metresPerPoint).toBeCloseTo(0.1);
 });

@@ -1,8 +1,10 @@
 import { range } from 'd3-array';
 
+import { interpolatePosition } from '@/analysis/geo/localFrame';
 import type { GeoPoint } from '@/types/geo';
 import type { MapCamera, ViewSize } from '@/types/map';
 import { createMetricProjection, type ViewPoint, type ViewRect } from '@/utils/mapProjection';
+import { wrapLongitude } from '@/utils/math';
 
 /** Keeps a stationary recording from zooming in without limit. */
 const MIN_SPAN_M = 30;
@@ -21,11 +23,13 @@ interface GeoBounds {
   southEast: GeoPoint;
 }
 
+/** Across the 180th meridian, one longitude of the bounds lies beyond ±180°. */
 export function computeBounds(points: GeoPoint[]): GeoBounds {
   const first = points[0] ?? { lat: 0, lon: 0 };
   const northWest = { ...first };
   const southEast = { ...first };
-  for (const { lat, lon } of points) {
+  for (const { lat, lon: wrappedLon } of points) {
+    const lon = first.lon + wrapLongitude(wrappedLon - first.lon);
     northWest.lat = Math.max(northWest.lat, lat);
     northWest.lon = Math.min(northWest.lon, lon);
     southEast.lat = Math.min(southEast.lat, lat);
@@ -65,10 +69,7 @@ export function fitCamera(
   headingDeg?: number,
 ): MapCamera {
   const { northWest, southEast } = computeBounds(points);
-  const center = {
-    lat: (northWest.lat + southEast.lat) / 2,
-    lon: (northWest.lon + southEast.lon) / 2,
-  };
+  const center = interpolatePosition(northWest, southEast, 0.5);
   const { projectPosition, unprojectPoint } = createMetricProjection(center, headingDeg);
   const cornerM = projectPosition(southEast);
   const halfSpanM = { x: Math.abs(cornerM.x), y: Math.abs(cornerM.y) };

@@ -1,3 +1,4 @@
+import { interpolatePosition } from '@/analysis/geo/localFrame';
 import type { MapCamera, ViewSize } from '@/types/map';
 import { createMapProjection, type ViewPoint } from '@/utils/mapProjection';
 import { clampValue, interpolateLinear } from '@/utils/math';
@@ -36,10 +37,7 @@ export function zoomCamera(
 export function interpolateCamera(start: MapCamera, end: MapCamera, fraction: number): MapCamera {
   return {
     ...end,
-    center: {
-      lat: interpolateLinear(start.center.lat, end.center.lat, fraction),
-      lon: interpolateLinear(start.center.lon, end.center.lon, fraction),
-    },
+    center: interpolatePosition(start.center, end.center, fraction),
     metresPerPoint: interpolateLinear(start.metresPerPoint, end.metresPerPoint, fraction),
   };
 }

@@ -1,3 +1,4 @@
+import { interpolatePosition } from '@/analysis/geo/localFrame';
 import { MAP_COLORS } from '@/constants/mapColors';
 import type { GeoPoint } from '@/types/geo';
 import type { MapScene, MapStroke, MapTimingLine } from '@/types/map';
@@ -28,10 +29,9 @@ function createTimingLineStroke(
   metresPerPoint: number,
 ): MapStroke {
   const { color, widthPt, overhangPt } = TIMING_LINE_STYLES[kind];
-  const { projectPosition, unprojectPoint } = createMetricProjection({
-    lat: (line.lat + line.lat2) / 2,
-    lon: (line.lon + line.lon2) / 2,
-  });
+  const { projectPosition, unprojectPoint } = createMetricProjection(
+    interpolatePosition(line, { lat: line.lat2, lon: line.lon2 }, 0.5),
+  );
   const end = projectPosition(line);
   const halfLengthM = (computeBandWidthPt(metresPerPoint) / 2 + overhangPt) * metresPerPoint;
   const scale = halfLengthM / (Math.hypot(end.x, end.y) || 1);

@@ -15,10 +15,11 @@ export function createStrokePaths(
   color: string,
   pointColors?: string[],
 ): ColoredPath[] {
-  const origin = convertToMercator(points[0]!);
+  const originLon = points[0]!.lon;
+  const originY = convertToMercator(points[0]!, originLon).y;
   const coordinates = points.map((point) => {
-    const { x, y } = convertToMercator(point);
-    return `${(x - origin.x).toFixed(2)} ${(y - origin.y).toFixed(2)}`;
+    const { x, y } = convertToMercator(point, originLon);
+    return `${x.toFixed(2)} ${(y - originY).toFixed(2)}`;
   });
   const commandsByColor = new Map<string, string[]>();
   let previousColor: string | null = null;

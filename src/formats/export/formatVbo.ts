@@ -1,4 +1,4 @@
-import { wrapLongitude } from '@/analysis/geo/localFrame';
+import { wrapLongitude } from '@/utils/math';
 import type { Steps } from '@/utils/steps';
 
 import {

@@ -1,7 +1,7 @@
-import { wrapLongitude } from '@/analysis/geo/localFrame';
 import { isLowSampleRate, measureSampleIntervalMs } from '@/analysis/samples/sampleRate';
 import { KMH_PER_METRE_PER_SECOND, STANDARD_GRAVITY } from '@/constants/units';
 import type { Recording } from '@/types/recording';
+import { wrapLongitude } from '@/utils/math';
 import type { Steps } from '@/utils/steps';
 
 /** Differences span at least this long before and after a sample, which smooths position noise. */
