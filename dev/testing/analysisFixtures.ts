@@ -51,12 +51,14 @@ export function analyzeScript(
 }
 
 /** The largest absolute difference between `values` and `expected`; NaN if their lengths differ. */
-export function measureMaxError(values: ArrayLike<number>, expected: number | number[]): number {
-  if (values.length === 0 || (Array.isArray(expected) && expected.length !== values.length)) {
-    return NaN;
-  }
+export function measureMaxError(
+  values: ArrayLike<number>,
+  expected: number | ArrayLike<number>,
+): number {
+  const isConstant = typeof expected === 'number';
+  if (values.length === 0 || (!isConstant && expected.length !== values.length)) return NaN;
   return Array.from(values).reduce((maxError, value, index) => {
-    const expectedValue = Array.isArray(expected) ? expected[index]! : expected;
+    const expectedValue = isConstant ? expected : expected[index]!;
     return Math.max(maxError, Math.abs(value - expectedValue));
   }, 0);
 }

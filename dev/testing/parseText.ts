@@ -18,11 +18,3 @@ export function getImportFailure(text: string): ImportFailure | null {
     throw error;
   }
 }
-
-export function getMaxDifference(actual: ArrayLike<number>, expected: ArrayLike<number>): number {
-  if (actual.length !== expected.length) return Infinity;
-  return Array.from(actual).reduce(
-    (maximum, value, index) => Math.max(maximum, Math.abs(value - expected[index]!)),
-    0,
-  );
-}

@@ -1,4 +1,4 @@
-import { parseNumber } from './cellValues';
+import { parseNumber, parseOptionalNumber } from './cellValues';
 import { ImportError } from './importError';
 import { InterpolatedRowFilter } from './InterpolatedRowFilter';
 import type { Table } from './table';
@@ -34,6 +34,8 @@ export interface RowReaderResult {
 /** Collects the GPS fixes among a table's rows. */
 export class RowReader {
   private readonly samples: RawSamples;
+  /** The file's lean, HDOP, heading and acceleration columns, each with its array in `samples`. */
+  private readonly optionalColumns: { index: number; values: number[] }[];
   private readonly interpolatedRowFilter: InterpolatedRowFilter | null;
   private startedAtMs: number | null = null;
   private firstTimeMs = NaN;
@@ -57,6 +59,16 @@ export class RowReader {
       heading: [],
       accelerations,
     };
+    this.optionalColumns = [
+      ...(['lean', 'hdop', 'heading'] as const).map((name) => ({
+        index: table.columns[name],
+        values: this.samples[name],
+      })),
+      ...accelerations.map((values, axis) => ({
+        index: table.columns.accelerations[axis]!,
+        values,
+      })),
+    ].filter(({ index }) => index >= 0);
   }
 
   readRow(cells: string[], lineNumber: number): void {
@@ -71,8 +83,11 @@ export class RowReader {
     if (lat === 0 && lon === 0) return;
     const speed = parseNumber(cells[columns.speed]);
     const timeMs = table.parseTimeMs(cells[columns.time] ?? '');
+    const optionalValues = this.optionalColumns.map(({ index }) =>
+      parseOptionalNumber(cells[index]),
+    );
 
-    const invalidIndex = this.findInvalidCell(cells, timeMs, lat, lon, speed);
+    const invalidIndex = this.findInvalidCell(cells, timeMs, lat, lon, speed, optionalValues);
     if (invalidIndex >= 0) {
       // Headings, comments and rows of other sensors have no position, and are not faults.
       const hasPosition = NUMBER_LIKE_PATTERN.test(cells[columns.lat] ?? '') || !Number.isNaN(lon);
@@ -90,7 +105,7 @@ export class RowReader {
     const isRepeatedFix = speed >= MIN_MOVING_SPEED && this.isRepeatedPosition(lat, lon);
     if (elapsedMs < 0 || (isRepeatedFix && table.format !== 'kerbline')) return;
     if (this.interpolatedRowFilter?.isFix(cells, elapsedMs) === false) return;
-    this.appendSample(cells, elapsedMs, lat, lon, speed);
+    this.appendSample(elapsedMs, lat, lon, speed, optionalValues);
   }
 
   /** Throws when the rows do not make a recording. */
@@ -113,12 +128,15 @@ export class RowReader {
     lat: number,
     lon: number,
     speed: number,
+    optionalValues: number[],
   ): number {
     const { columns, maxCellCount } = this.table;
     if (Number.isNaN(timeMs) || timeMs - this.firstTimeMs > MAX_ELAPSED_MS) return columns.time;
     if (!(lat >= -90 && lat <= 90)) return columns.lat;
     if (!(lon >= -180 && lon <= 180)) return columns.lon;
     if (Number.isNaN(speed)) return columns.speed;
+    const invalidPosition = optionalValues.findIndex(Number.isNaN);
+    if (invalidPosition >= 0) return this.optionalColumns[invalidPosition]!.index;
     return cells.length > maxCellCount && cells[maxCellCount]!.trim() !== '' ? maxCellCount : -1;
   }
 
@@ -140,23 +158,17 @@ export class RowReader {
   }
 
   private appendSample(
-    cells: string[],
     elapsedMs: number,
     lat: number,
     lon: number,
     speed: number,
+    optionalValues: number[],
   ): void {
     const { samples } = this;
-    const { lean, hdop, heading, accelerations } = this.table.columns;
     samples.elapsedMs.push(elapsedMs);
     samples.lat.push(lat);
     samples.lon.push(lon);
     samples.speed.push(speed);
-    if (lean >= 0) samples.lean.push(parseNumber(cells[lean]) || 0);
-    if (hdop >= 0) samples.hdop.push(parseNumber(cells[hdop]) || 0);
-    if (heading >= 0) samples.heading.push(parseNumber(cells[heading]) || 0);
-    for (let axis = 0; axis < accelerations.length; axis++) {
-      samples.accelerations[axis]!.push(parseNumber(cells[accelerations[axis]!]) || 0);
-    }
+    this.optionalColumns.forEach(({ values }, position) => values.push(optionalValues[position]!));
   }
 }

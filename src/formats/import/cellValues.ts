@@ -13,6 +13,12 @@ export function parseNumber(cell: string | undefined): number {
   return Number.isFinite(localizedValue) ? localizedValue : NaN;
 }
 
+/** Returns 0 for a cell without a digit, which is a missing reading, and NaN for one like "(0.35)". */
+export function parseOptionalNumber(cell = ''): number {
+  const value = parseNumber(cell);
+  return Number.isNaN(value) && /\d/.test(cell) ? NaN : value || 0;
+}
+
 /** Parses an ISO 8601 date and time; one without a zone is local. Returns NaN for other text. */
 export function parseIsoTimeMs(cell: string): number {
   const text = cell.trim();

@@ -1,6 +1,7 @@
 import { KMH_PER_MPH } from '@/constants/units';
 import { simulateRecording } from '@dev/simulator/simulateRecording';
-import { getMaxDifference, parseText } from '@dev/testing/parseText';
+import { measureMaxError } from '@dev/testing/analysisFixtures';
+import { parseText } from '@dev/testing/parseText';
 import {
   FILE_START_TIME_MS,
   formatPosition,
@@ -23,8 +24,8 @@ describe('RaceBox CSV', () => {
   it('reads every position', () => {
     const { recording } = parseText(formatRaceBoxCsv(source));
 
-    expect(getMaxDifference(recording.lat, source.lat)).toBeLessThan(1e-7);
-    expect(getMaxDifference(recording.lon, source.lon)).toBeLessThan(1e-7);
+    expect(measureMaxError(recording.lat, source.lat)).toBeLessThan(1e-7);
+    expect(measureMaxError(recording.lon, source.lon)).toBeLessThan(1e-7);
   });
 
   it('has no lean channel without a lean column', () => {
@@ -43,9 +44,7 @@ describe('RaceBox CSV', () => {
         `1,${sample.t / 1000},${formatPosition(sample)},${(sample.speedKmh / kmhPerUnit).toFixed(3)}`,
     );
 
-    expect(getMaxDifference(parseText(text).recording.speedKmh, source.speedKmh)).toBeLessThan(
-      0.01,
-    );
+    expect(measureMaxError(parseText(text).recording.speedKmh, source.speedKmh)).toBeLessThan(0.01);
   });
 
   it('has no date with elapsed times and no header block', () => {

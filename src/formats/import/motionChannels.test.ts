@@ -3,7 +3,8 @@ import { mean, range } from 'd3-array';
 import { STANDARD_GRAVITY } from '@/constants/units';
 import type { Recording, Sample } from '@/types/recording';
 import { simulateRecording } from '@dev/simulator/simulateRecording';
-import { getMaxDifference, parseText } from '@dev/testing/parseText';
+import { measureMaxError } from '@dev/testing/analysisFixtures';
+import { parseText } from '@dev/testing/parseText';
 import { formatPosition, formatRecordingLines } from '@dev/testing/recordingFiles';
 
 const source = simulateRecording({ laps: [{}], isLeaning: true });
@@ -31,8 +32,8 @@ describe('G-forces of an import', () => {
   ])('uses measured axes %s', (_mounting, getValues) => {
     const recording = importWithColumns('GForceX,GForceY', getValues);
 
-    expect(getMaxDifference(recording.gLong, source.gLong)).toBe(0);
-    expect(getMaxDifference(recording.gLat, source.gLat)).toBe(0);
+    expect(measureMaxError(recording.gLong, source.gLong)).toBe(0);
+    expect(measureMaxError(recording.gLat, source.gLat)).toBe(0);
   });
 
   it.each<[string, string, (sample: Sample) => number[]]>([
@@ -69,7 +70,7 @@ describe('lateral G of a 1 Hz phone recording', () => {
     );
 
     const expectedG = Array(36).fill(20 ** 2 / 100 / STANDARD_GRAVITY);
-    expect(getMaxDifference(recording.gLat.slice(2, -2), expectedG)).toBeLessThan(0.001);
+    expect(measureMaxError(recording.gLat.slice(2, -2), expectedG)).toBeLessThan(0.001);
   });
 });
 
@@ -78,7 +79,7 @@ describe('lean of an import', () => {
     const recording = importWithColumns('LeanAngle', ({ leanDeg }) => [sign * leanDeg]);
 
     expect(recording.channels.hasLean).toBe(true);
-    expect(getMaxDifference(recording.leanDeg, source.leanDeg)).toBe(0);
+    expect(measureMaxError(recording.leanDeg, source.leanDeg)).toBe(0);
   });
 
   it('keeps the negative values that a spreadsheet wrote with a minus sign', () => {
@@ -86,7 +87,14 @@ describe('lean of an import', () => {
       leanDeg.toFixed(2).replace('-', '\u2212'),
     ]);
 
-    expect(getMaxDifference(recording.leanDeg, source.leanDeg)).toBeLessThan(0.01);
+    expect(measureMaxError(recording.leanDeg, source.leanDeg)).toBeLessThan(0.01);
+  });
+
+  it('refuses negative values in accounting brackets', () => {
+    const importBrackets = () =>
+      importWithColumns('LeanAngle', ({ leanDeg }) => [leanDeg < 0 ? '(12.5)' : leanDeg]);
+
+    expect(importBrackets).toThrow('Invalid value "(12.5)" on line');
   });
 
   it('is absent when its column holds only zeros', () => {

@@ -9,12 +9,12 @@ import type { Recording } from '@/types/recording';
 import { createRecording, listSamples } from '@/utils/recording';
 import { THREE_LAP_SCRIPT } from '@dev/simulator/scripts';
 import { simulateRecording } from '@dev/simulator/simulateRecording';
+import { measureMaxError } from '@dev/testing/analysisFixtures';
 import {
   createTestContext,
   insertTestVehicle,
   type TestContext,
 } from '@dev/testing/createTestContext';
-import { getMaxDifference } from '@dev/testing/parseText';
 import { createPickedFile, FILE_START_TIME_MS } from '@dev/testing/recordingFiles';
 
 import { saveSession } from '../sessions/saveSession';
@@ -53,7 +53,7 @@ async function measureRoundTripErrorMs(sessionId: string, format: ExportFormat):
   const { analysis } = await previewExport(sessionId, format, await createTestContext());
   const storedLaps = await listSessionLaps(context.database, sessionId);
   expect(storedLaps.length).toBeGreaterThan(1);
-  return getMaxDifference(
+  return measureMaxError(
     analysis.laps.map((lap) => lap.timeMs),
     storedLaps.map((lap) => lap.timeMs),
   );

@@ -3,12 +3,12 @@ import { findSession, listSessionSummaries } from '@/database/sessionRepository'
 import { listTracks } from '@/database/trackRepository';
 import { SLOW_SECTOR_SCRIPT, THREE_LAP_SCRIPT, THREE_LAP_TIMES_MS } from '@dev/simulator/scripts';
 import { simulateRecording } from '@dev/simulator/simulateRecording';
+import { measureMaxError } from '@dev/testing/analysisFixtures';
 import {
   createTestContext,
   insertTestVehicle,
   type TestContext,
 } from '@dev/testing/createTestContext';
-import { getMaxDifference } from '@dev/testing/parseText';
 import {
   createPickedFile,
   FILE_START_TIME_MS,
@@ -96,7 +96,7 @@ describe('importSession', () => {
     const laps = await listSessionLaps(context.database, await importText(CSV_TEXT));
 
     expect(
-      getMaxDifference(
+      measureMaxError(
         laps.map((lap) => lap.timeMs),
         THREE_LAP_TIMES_MS,
       ),
