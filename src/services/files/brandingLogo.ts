@@ -1,3 +1,4 @@
+import { deleteUnusedFiles } from '@/adapters/deleteUnusedFiles';
 import type { PickedImage } from '@/adapters/deviceServices';
 
 import type { ServiceContext } from '../serviceContext';
@@ -39,11 +40,6 @@ export async function deleteUnusedLogoFiles(
   context: ServiceContext,
   currentPath: string | null,
 ): Promise<void> {
-  try {
-    for (const path of await context.fileStore.listFiles(LOGO_DIRECTORY)) {
-      if (path !== currentPath) await context.fileStore.deleteFile(path);
-    }
-  } catch (error) {
-    context.reportError(error);
-  }
+  const usedPaths = currentPath === null ? [] : [currentPath];
+  await deleteUnusedFiles(context.fileStore, LOGO_DIRECTORY, usedPaths).catch(context.reportError);
 }

@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 
+import { deleteUnusedFiles } from '@/adapters/deleteUnusedFiles';
 import { createLocalFrame, toGeoPoint } from '@/analysis/geo/localFrame';
 import { cleanRecordingInSteps } from '@/analysis/samples/cleanRecording';
 import { listSessionLaps } from '@/database/lapRepository';
@@ -61,7 +62,7 @@ export async function exportSession(
   const text = await runCooperatively(steps, onProgress);
 
   // The receiving app may read the file after the share sheet closes, so it stays until the next export.
-  for (const path of await fileStore.listFiles(EXPORT_DIRECTORY)) await fileStore.deleteFile(path);
+  await deleteUnusedFiles(fileStore, EXPORT_DIRECTORY, []);
   const fileName = createExportFileName(startedAtMs, [trackName, vehicleName], format);
   const path = `${EXPORT_DIRECTORY}/${fileName}`;
   await fileStore.writeFile(path, strToU8(text));
