@@ -1,4 +1,5 @@
-import { getNextTrackNumber } from '@/database/trackRepository';
+import type { SqlExecutor } from '@/database/database';
+import { findTrack, getNextTrackNumber, updateTrackName } from '@/database/trackRepository';
 import type { TrackLayout } from '@/types/analysis';
 import type { Track } from '@/types/session';
 
@@ -30,4 +31,13 @@ export async function createOwnTrack(context: ServiceContext, layout: TrackLayou
 
 export function normalizeTrackName(name: string): string {
   return name.trim().slice(0, MAX_TRACK_NAME_LENGTH);
+}
+
+export async function setMissingTrackName(
+  transaction: SqlExecutor,
+  trackId: string,
+  name: string,
+): Promise<void> {
+  const track = await findTrack(transaction, trackId);
+  if (track?.name === '') await updateTrackName(transaction, trackId, normalizeTrackName(name));
 }

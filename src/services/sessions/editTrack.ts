@@ -6,8 +6,9 @@ import type { Session, Track } from '@/types/session';
 import { waitForDelay } from '@/utils/steps';
 
 import type { ServiceContext } from '../serviceContext';
+import { assignSessionsToNewTrack } from './assignSessionsToNewTrack';
 import { createOwnTrack, createTrack, normalizeTrackName } from './createTrack';
-import { isUnreadableRecordingError, timeTracklessSessions } from './reanalyzeSession';
+import { isUnreadableRecordingError } from './reanalyzeSession';
 import { requireOwnSession, requireOwnTrack } from './requiredRows';
 import { readSessionRecording } from './sampleFiles';
 import {
@@ -67,7 +68,7 @@ export function saveNewTrackSetup(
     const session = await requireOwnSession(context.database, sessionId);
     const track = await createOwnTrack(context, setup.layout);
     await commitTrackSetup(context, track, [session], setup);
-    await timeTracklessSessions(context, track).catch(context.reportError);
+    await assignSessionsToNewTrack(context, track).catch(context.reportError);
   });
 }
 

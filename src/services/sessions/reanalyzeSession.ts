@@ -1,9 +1,7 @@
-import { listTrackSessions } from '@/database/sessionRepository';
 import { SampleFileError } from '@/formats/sampleFile';
-import type { Session, Track } from '@/types/session';
+import type { Session } from '@/types/session';
 
 import type { ServiceContext } from '../serviceContext';
-import { isRouteNearTrack } from './outline';
 import { readSessionRecording } from './sampleFiles';
 import { analyzeStoredSession, writeAnalysisResult } from './sessionAnalysis';
 import { SessionError } from './sessionError';
@@ -29,17 +27,5 @@ export async function reanalyzeSession(context: ServiceContext, session: Session
     );
   } catch (error) {
     if (!isUnreadableRecordingError(error)) context.reportError(error);
-  }
-}
-
-/** Times the sessions without a track that match `newTrack`. The caller holds the session lock. */
-export async function timeTracklessSessions(
-  context: ServiceContext,
-  newTrack: Track,
-): Promise<void> {
-  for (const session of await listTrackSessions(context.database, null)) {
-    if (session.source === 'own' && isRouteNearTrack(session.routeOutline, newTrack.layout)) {
-      await reanalyzeSession(context, session);
-    }
   }
 }

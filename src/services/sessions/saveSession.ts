@@ -1,18 +1,13 @@
 import type { SqlExecutor } from '@/database/database';
 import { insertSession } from '@/database/sessionRepository';
-import {
-  deleteUnusedTracks,
-  findTrack,
-  updateTrackName,
-  upsertTrack,
-} from '@/database/trackRepository';
+import { deleteUnusedTracks, upsertTrack } from '@/database/trackRepository';
 import { decodeSampleFileInSteps } from '@/formats/sampleFile';
 import type { Session } from '@/types/session';
 import { runCooperatively } from '@/utils/steps';
 
 import type { ServiceContext } from '../serviceContext';
-import { normalizeTrackName } from './createTrack';
-import { timeTracklessSessions } from './reanalyzeSession';
+import { assignSessionsToNewTrack } from './assignSessionsToNewTrack';
+import { setMissingTrackName } from './createTrack';
 import { requireOwnSession, requireVehicle } from './requiredRows';
 import { commitWithSampleFiles, createSampleFilePath, deleteSampleFiles } from './sampleFiles';
 import {
@@ -85,7 +80,7 @@ export async function createSession(
   });
 
   if (result.newTrack) {
-    await timeTracklessSessions(context, result.newTrack).catch(context.reportError);
+    await assignSessionsToNewTrack(context, result.newTrack).catch(context.reportError);
   }
   return sessionId;
 }
@@ -114,15 +109,6 @@ export async function replaceSessionSamples(
 
   await deleteSampleFiles(context, [previous.sampleFilePath]);
   if (result.newTrack) {
-    await timeTracklessSessions(context, result.newTrack).catch(context.reportError);
+    await assignSessionsToNewTrack(context, result.newTrack).catch(context.reportError);
   }
-}
-
-async function setMissingTrackName(
-  transaction: SqlExecutor,
-  trackId: string,
-  name: string,
-): Promise<void> {
-  const track = await findTrack(transaction, trackId);
-  if (track?.name === '') await updateTrackName(transaction, trackId, normalizeTrackName(name));
 }

@@ -57,7 +57,7 @@ export async function analyzeNewRecording(
   const knownTracks = await listTracks(context.database);
   const analysis = await runCooperatively(analyzeRecording(recording, knownTracks), onProgress);
   if (analysis.matchedTrackId !== null) {
-    return createResult(recording, analysis, analysis.matchedTrackId);
+    return createAnalysisResult(recording, analysis, analysis.matchedTrackId);
   }
   const lineLayout =
     startLine && (await runCooperatively(createLayoutFromLine(recording, startLine)));
@@ -66,7 +66,7 @@ export async function analyzeNewRecording(
     return { ...(await analyzeSessionOnTrack(recording, newTrack)), newTrack };
   }
   const newTrack = analysis.layout && (await createOwnTrack(context, analysis.layout));
-  return { ...createResult(recording, analysis, newTrack?.id ?? null), newTrack };
+  return { ...createAnalysisResult(recording, analysis, newTrack?.id ?? null), newTrack };
 }
 
 /** Analyses on the session's track; without one, as a new recording. */
@@ -88,7 +88,7 @@ export async function analyzeSessionOnTrack(
   onProgress?: ProgressListener,
 ): Promise<AnalysisResult> {
   const analysis = await runCooperatively(analyzeOnTrack(recording, track.layout), onProgress);
-  return createResult(recording, analysis, track.id);
+  return createAnalysisResult(recording, analysis, track.id);
 }
 
 /** Replaces the analysis of a stored session. */
@@ -121,7 +121,7 @@ export async function writeSessionLaps(
   );
 }
 
-function createResult(
+export function createAnalysisResult(
   recording: Recording,
   analysis: SessionAnalysis,
   trackId: string | null,
