@@ -1,4 +1,4 @@
-import { Semaphore } from 'async-mutex';
+import { Mutex } from 'async-mutex';
 import mitt from 'mitt';
 
 import { StorageFullError } from '@/adapters/fileStore';
@@ -6,9 +6,6 @@ import type { SqlConnection, SqlValue } from '@/adapters/sqlConnection';
 
 import { migrateDatabase } from './migrations/migrateDatabase';
 import { runInTransaction } from './runInTransaction';
-
-/** A read holds one permit and a write holds all, so reads overlap each other but never a write. */
-const PERMIT_COUNT = 8;
 
 /** What a repository function needs: the database, or an open transaction. */
 export interface SqlExecutor {
@@ -23,12 +20,14 @@ export interface Database extends SqlExecutor {
   subscribeToChanges(listener: () => void): () => void;
 }
 
-/** Migrates the schema, then locks access so that no query joins another's transaction. */
+/** Migrates the schema, then serialises access so that no query joins another's transaction. */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   await migrateDatabase(connection);
   await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
 
-  const permits = new Semaphore(PERMIT_COUNT);
+  // Reads are serialised too: on Android, Expo looks a statement up without the lock that guards
+  // the insertion of the next one (SharedObjectRegistry.toNativeObject).
+  const mutex = new Mutex();
   const events = mitt<{ change: undefined }>();
   const executor: SqlExecutor = {
     runStatement: (sql, parameters = []) => connection.runStatement(sql, parameters),
@@ -36,13 +35,13 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   };
 
   async function runWrite<Result>(write: () => Promise<Result>): Promise<Result> {
-    const result = await permits.runExclusive(write, PERMIT_COUNT).catch(rethrowWriteError);
+    const result = await mutex.runExclusive(write).catch(rethrowWriteError);
     events.emit('change');
     return result;
   }
 
   return {
-    getRows: (sql, parameters) => permits.runExclusive(() => executor.getRows(sql, parameters)),
+    getRows: (sql, parameters) => mutex.runExclusive(() => executor.getRows(sql, parameters)),
     runStatement: (sql, parameters) => runWrite(() => executor.runStatement(sql, parameters)),
     runTransaction: (work) => runWrite(() => runInTransaction(connection, () => work(executor))),
     subscribeToChanges(listener) {

@@ -20,7 +20,7 @@ export function findPersonalBestLap(
 
 /** Returns one entry per track and vehicle, the most recently set first. */
 export async function listPersonalBests(executor: SqlExecutor): Promise<PersonalBest[]> {
-  const rowsQuery = executor.getRows<PersonalBestRow>(
+  const rows = await executor.getRows<PersonalBestRow>(
     `WITH session_bests AS (
       SELECT rowid AS position, id, track_id, vehicle_id, vehicle_name_snapshot,
         vehicle_type_snapshot, started_at_ms,
@@ -37,7 +37,7 @@ export async function listPersonalBests(executor: SqlExecutor): Promise<Personal
       started_at_ms AS startedAtMs
     FROM ranked_bests WHERE ranking = 1 ORDER BY started_at_ms DESC`,
   );
-  const [rows, tracks] = await Promise.all([rowsQuery, listTrackSummaries(executor)]);
+  const tracks = await listTrackSummaries(executor);
   return rows.flatMap(({ trackId, ...columns }) => {
     const track = tracks.find((candidate) => candidate.id === trackId);
     return track ? [{ ...columns, track }] : [];

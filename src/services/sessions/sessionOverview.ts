@@ -26,11 +26,9 @@ export interface SessionOverview {
 
 /** Loads what the session and track lists show. It parses no layout and no measurement. */
 export async function loadSessionOverview({ database }: ServiceContext): Promise<SessionOverview> {
-  const [sessionSummaries, trackSummaries, personalBests] = await Promise.all([
-    listSessionSummaries(database),
-    listTrackSummaries(database),
-    listPersonalBests(database),
-  ]);
+  const sessionSummaries = await listSessionSummaries(database);
+  const trackSummaries = await listTrackSummaries(database);
+  const personalBests = await listPersonalBests(database);
 
   const tracksById = new Map<string | null, TrackSummary>(
     trackSummaries.map((track) => [track.id, track]),

@@ -52,26 +52,27 @@ export async function loadSessionScoring(
 ): Promise<SessionScoring | null> {
   const session = await findSession(database, sessionId);
   if (!session) return null;
-  if (session.trackId === null) return { ...NO_TRACK_SCORING, session };
-  return scoreSession(database, session, session.trackId);
+  const track = session.trackId === null ? null : await findTrack(database, session.trackId);
+  return track ? scoreSession(database, session, track) : { ...NO_TRACK_SCORING, session };
 }
 
 async function scoreSession(
   executor: SqlExecutor,
   session: Session,
-  trackId: string,
+  track: Track,
 ): Promise<SessionScoring> {
-  const filter = getReferenceFilter(session, trackId);
-  const [track, laps, referenceLap, detailedLap, earlierBestLap] = await Promise.all([
-    findTrack(executor, trackId),
-    listSessionLaps(executor, session.id),
-    findFastestLap(executor, filter),
-    findFastestLap(executor, { ...filter, minSampleRateHz: MIN_DETAILED_SAMPLE_RATE_HZ }),
-    findFastestLap(executor, { ...filter, startedBeforeMs: session.startedAtMs }),
-  ]);
-  if (!track) return { ...NO_TRACK_SCORING, session };
+  const laps = await listSessionLaps(executor, session.id);
   const bestLap = findBestLap(laps);
+  const filter = getReferenceFilter(session, track);
+  const referenceLap = await findFastestLap(executor, filter);
+  const detailedLap = await findFastestLap(executor, {
+    ...filter,
+    minSampleRateHz: MIN_DETAILED_SAMPLE_RATE_HZ,
+  });
   const isPersonalBest = session.vehicleId !== null && referenceLap?.sessionId === session.id;
+  const previousBestLap = isPersonalBest
+    ? await findFastestLap(executor, { ...filter, startedBeforeMs: session.startedAtMs })
+    : null;
   const sessionTips = computeTips({
     layout: track.layout,
     laps,
@@ -86,7 +87,7 @@ async function scoreSession(
     bestLap,
     referenceLap,
     isPersonalBest,
-    previousBestLap: isPersonalBest ? earlierBestLap : null,
+    previousBestLap,
     tipReferenceLap: sessionTips.reference === 'personalBest' ? detailedLap : bestLap,
     hasSectorTags:
       hasDetailedSampleRate(session.sampleRateHz) && referenceLap?.id === detailedLap?.id,
@@ -94,8 +95,8 @@ async function scoreSession(
 }
 
 /** A received track holds only the received session and the sender's reference lap. */
-function getReferenceFilter(session: Session, trackId: string): BestLapFilter {
-  if (session.source !== 'own') return { trackId };
-  if (session.vehicleId === null) return { trackId, sessionId: session.id };
-  return { trackId, vehicleId: session.vehicleId };
+function getReferenceFilter(session: Session, track: Track): BestLapFilter {
+  if (session.source !== 'own') return { trackId: track.id };
+  if (session.vehicleId === null) return { trackId: track.id, sessionId: session.id };
+  return { trackId: track.id, vehicleId: session.vehicleId };
 }
