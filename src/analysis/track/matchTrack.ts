@@ -69,7 +69,7 @@ export function* timeOnNearbyTracks(
   return tracks.map((track, index) => ({ ...detections[index]!, track }));
 }
 
-function countValidLaps({ laps }: LapDetection): number {
+export function countValidLaps({ laps }: Pick<LapDetection, 'laps'>): number {
   return laps.filter((lap) => lap.detectedInvalidReason === null).length;
 }
 

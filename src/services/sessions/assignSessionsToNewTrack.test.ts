@@ -7,34 +7,51 @@ import { listTracks } from '@/database/trackRepository';
 
 import { saveTrackSetup } from './editTrack';
 
-/** A phone's fixes miss the same stretch of the track on every lap. */
-const PHONE_LAP: LapScript = {
-  changes: [{ kind: 'detour', range: { startM: 720, endM: 880 }, offsetM: -30 }],
-};
-const PHONE_RECORDING = simulateRecording({ laps: Array(4).fill(PHONE_LAP), sampleRateHz: 1 });
-
 let library: SessionLibrary;
-let phoneSessionId: string;
 
 beforeEach(async () => {
   library = await SessionLibrary.create();
-  phoneSessionId = await library.saveRecording(PHONE_RECORDING, { trackName: 'Amozoc' });
 });
 
-it("replaces a 1 Hz track with a logger session's, and keeps its name and laps", async () => {
-  const phoneTrack = await library.getTrack(phoneSessionId);
+/** Saves a 1 Hz session whose laps miss one stretch of the track by `offsetsM`. */
+function savePhoneSession(offsetsM = [-30, -30, -30, -30]): Promise<string> {
+  const laps = offsetsM.map((offsetM): LapScript => ({
+    changes: [{ kind: 'detour', range: { startM: 720, endM: 880 }, offsetM }],
+  }));
+  return library.saveRecording(simulateRecording({ laps, sampleRateHz: 1 }), {
+    trackName: 'Amozoc',
+  });
+}
 
-  const loggerTrack = await library.getTrack(await library.saveLaps([{}, {}]));
+it("replaces a 1 Hz track with a logger session's, which takes its name", async () => {
+  await savePhoneSession();
 
-  expect(loggerTrack.id).not.toBe(phoneTrack.id);
-  expect(await listTracks(library.context.database)).toMatchObject([
-    { id: loggerTrack.id, name: 'Amozoc' },
-  ]);
-  expect((await library.getScoring(phoneSessionId)).laps).toHaveLength(4);
+  await library.saveLaps([{}, {}]);
+
+  expect(await listTracks(library.context.database)).toMatchObject([{ number: 2, name: 'Amozoc' }]);
+});
+
+it('times the 1 Hz session on the new track', async () => {
+  const phoneSessionId = await savePhoneSession();
+
+  const { id } = await library.getTrack(await library.saveLaps([{}, {}]));
+
+  expect(await library.getScoring(phoneSessionId)).toMatchObject({
+    track: { id },
+    laps: Array(4).fill({ invalidReason: null }),
+  });
+});
+
+it('keeps a 1 Hz track when a lap would become invalid on the new one', async () => {
+  await savePhoneSession([-30, -45, -30, -45]);
+
+  await library.saveLaps([{}, {}]);
+
+  expect(await listTracks(library.context.database)).toHaveLength(2);
 });
 
 it('keeps a 1 Hz track whose lines the user has confirmed', async () => {
-  const { id, name, layout } = await library.getTrack(phoneSessionId);
+  const { id, name, layout } = await library.getTrack(await savePhoneSession());
   await saveTrackSetup(library.context, id, { name, layout });
 
   await library.saveLaps([{}, {}]);
@@ -43,6 +60,7 @@ it('keeps a 1 Hz track whose lines the user has confirmed', async () => {
 });
 
 it('keeps a 1 Hz track that is driven in the other direction', async () => {
+  await savePhoneSession();
   const circuit = reverseCircuit(BASE_CIRCUIT);
 
   await library.saveRecording(simulateRecording({ circuit, laps: [{}, {}] }));
@@ -51,7 +69,7 @@ it('keeps a 1 Hz track that is driven in the other direction', async () => {
 });
 
 it('keeps a 1 Hz track with a session whose file is missing', async () => {
-  await library.context.fileStore.deleteFile(await library.getFilePath(phoneSessionId));
+  await library.context.fileStore.deleteFile(await library.getFilePath(await savePhoneSession()));
 
   await library.saveLaps([{}, {}]);
 

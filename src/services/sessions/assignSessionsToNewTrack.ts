@@ -1,6 +1,7 @@
 import { analyzeRecording } from '@/analysis/analyzeRecording';
 import { hasDetailedSampleRate } from '@/analysis/samples/sampleRate';
-import { isNearTrack } from '@/analysis/track/matchTrack';
+import { countValidLaps, isNearTrack } from '@/analysis/track/matchTrack';
+import { listSessionLaps } from '@/database/lapRepository';
 import { listTrackSessions } from '@/database/sessionRepository';
 import { deleteTrackRow, listTracks } from '@/database/trackRepository';
 import type { Session, Track } from '@/types/session';
@@ -13,16 +14,21 @@ import { isUnreadableRecordingError, reanalyzeSession } from './reanalyzeSession
 import { readSessionRecording } from './sampleFiles';
 import { type AnalysisResult, createAnalysisResult, writeAnalysisResult } from './sessionAnalysis';
 
-/** Moves the earlier sessions that were driven on `newTrack` to it. The caller holds the session lock. */
+/**
+ * Moves the earlier sessions that were driven on `newTrack` to it. `sampleRateHz` is that of the
+ * recording that its path comes from. The caller holds the session lock.
+ */
 export async function assignSessionsToNewTrack(
   context: ServiceContext,
   newTrack: Track,
+  sampleRateHz: number,
 ): Promise<void> {
   for (const session of await listTrackSessions(context.database, null)) {
     if (session.source === 'own' && isRouteNearTrack(session.routeOutline, newTrack.layout)) {
       await reanalyzeSession(context, session);
     }
   }
+  if (!hasDetailedSampleRate(sampleRateHz)) return;
   for (const track of await listTracks(context.database)) {
     const isCandidate = track.id !== newTrack.id && !track.isConfirmed;
     if (isCandidate && isNearTrack(newTrack.layout, track.layout.centroid)) {
@@ -33,7 +39,7 @@ export async function assignSessionsToNewTrack(
 
 /**
  * A path from fixes under 5 Hz can be too coarse for a logger's session to match it. Such a track
- * is replaced by `newTrack`, if every one of its sessions matches that.
+ * is replaced by `newTrack`, if every one of its sessions matches that and keeps its valid laps.
  */
 async function mergeLowRateTrack(
   context: ServiceContext,
@@ -45,7 +51,8 @@ async function mergeLowRateTrack(
   const results = new Map<Session, AnalysisResult>();
   for (const session of sessions) {
     const result = await analyzeIfMatching(context, session, newTrack);
-    if (!result) return;
+    const storedLaps = await listSessionLaps(context.database, session.id);
+    if (!result || countValidLaps(result) < countValidLaps({ laps: storedLaps })) return;
     results.set(session, result);
   }
   if (results.size === 0) return;

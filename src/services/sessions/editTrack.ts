@@ -68,7 +68,7 @@ export function saveNewTrackSetup(
     const session = await requireOwnSession(context.database, sessionId);
     const track = await createOwnTrack(context, setup.layout);
     await commitTrackSetup(context, track, [session], setup);
-    await assignSessionsToNewTrack(context, track).catch(context.reportError);
+    await assignSessionsToNewTrack(context, track, session.sampleRateHz).catch(context.reportError);
   });
 }
 

@@ -80,7 +80,9 @@ export async function createSession(
   });
 
   if (result.newTrack) {
-    await assignSessionsToNewTrack(context, result.newTrack).catch(context.reportError);
+    await assignSessionsToNewTrack(context, result.newTrack, result.fields.sampleRateHz).catch(
+      context.reportError,
+    );
   }
   return sessionId;
 }
@@ -109,6 +111,8 @@ export async function replaceSessionSamples(
 
   await deleteSampleFiles(context, [previous.sampleFilePath]);
   if (result.newTrack) {
-    await assignSessionsToNewTrack(context, result.newTrack).catch(context.reportError);
+    await assignSessionsToNewTrack(context, result.newTrack, result.fields.sampleRateHz).catch(
+      context.reportError,
+    );
   }
 }
