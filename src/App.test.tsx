@@ -152,6 +152,16 @@ test.each([
   expectCleanRender(expectedText);
 });
 
+test('a session does not open after the user has left its list', async () => {
+  await launchSeededApp();
+  await openRoute('Tabs', { screen: 'Sessions' });
+
+  fireEvent.press(screen.getAllByText(TRACK_NAME)[0]!);
+  await pressButton(t('common.tabs.live'));
+
+  expectCleanRender(t('live.connect.title'));
+});
+
 test('the first launch renders the welcome screen', async () => {
   await launchSeededApp({ hasSeenWelcome: false });
   expectCleanRender(t('account.welcome.headline'));

@@ -38,7 +38,7 @@ async function startApp(adapters: Adapters): Promise<StartupState> {
   }
 }
 
-/** Android can mount the app again in a running process, where the first runtime is still at work. */
+/** Android can mount the app again in a running process, while the first runtime is still active. */
 const startedApps = new WeakMap<Adapters, Promise<StartupState>>();
 
 async function startAppOnce(adapters: Adapters): Promise<StartupState> {
