@@ -135,8 +135,8 @@ export class RowReader {
     if (!(lat >= -90 && lat <= 90)) return columns.lat;
     if (!(lon >= -180 && lon <= 180)) return columns.lon;
     if (Number.isNaN(speed)) return columns.speed;
-    const invalidPosition = optionalValues.findIndex(Number.isNaN);
-    if (invalidPosition >= 0) return this.optionalColumns[invalidPosition]!.index;
+    const invalidValueIndex = optionalValues.findIndex(Number.isNaN);
+    if (invalidValueIndex >= 0) return this.optionalColumns[invalidValueIndex]!.index;
     return cells.length > maxCellCount && cells[maxCellCount]!.trim() !== '' ? maxCellCount : -1;
   }
 
@@ -169,6 +169,8 @@ export class RowReader {
     samples.lat.push(lat);
     samples.lon.push(lon);
     samples.speed.push(speed);
-    this.optionalColumns.forEach(({ values }, position) => values.push(optionalValues[position]!));
+    this.optionalColumns.forEach(({ values }, valueIndex) =>
+      values.push(optionalValues[valueIndex]!),
+    );
   }
 }

@@ -28,10 +28,11 @@ export async function findDuplicateSessionId(
       summary.source === 'own' &&
       Math.abs(summary.durationS - durationS) <= MAX_DURATION_DIFFERENCE_S,
   );
+  if (candidates.length === 0) return null;
+  const imported = await runCooperatively(cleanRecordingInSteps(recording));
   for (const { id } of candidates) {
     const storedRecording = await readRecordingOrNull(context, id);
     if (!storedRecording) continue;
-    const imported = await runCooperatively(cleanRecordingInSteps(recording));
     const stored = await runCooperatively(cleanRecordingInSteps(storedRecording));
     if (isSameRun(imported, stored)) return id;
   }
