@@ -160,6 +160,6 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   // The button's touch target overhangs its label, which lines up with the title.
-  link: { alignItems: 'flex-start', marginLeft: -SPACING.md, marginVertical: -10 },
+  link: { alignItems: 'flex-start', marginHorizontal: -SPACING.md, marginVertical: -10 },
   value: { minWidth: 56 },
 });
