@@ -35,7 +35,7 @@ export async function deleteStoredFiles(page: Page) {
   );
 }
 
-/** Lets `readCount` file reads through; later ones stay pending until the next launch. */
+/** Completes `readCount` file reads; later ones stay pending until the next launch. */
 export async function suspendFileReads(page: Page, readCount: number) {
   await page.evaluate((remainingCount) => {
     const { get } = IDBObjectStore.prototype;

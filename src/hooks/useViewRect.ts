@@ -6,6 +6,11 @@ import type { ViewRect } from '@/utils/mapProjection';
 /** `offsetWidth` and its siblings are rounded to whole points; a layout event is not. */
 const ROUNDING_TOLERANCE_PT = 0.5;
 
+interface MeasuringProps {
+  ref: (view: View | null) => void;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
 function isSameRect(first: ViewRect, second: ViewRect): boolean {
   return (['x', 'y', 'width', 'height'] as const).every(
     (key) => Math.abs(first[key] - second[key]) <= ROUNDING_TOLERANCE_PT,
@@ -16,11 +21,7 @@ function isSameRect(first: ViewRect, second: ViewRect): boolean {
  * Returns a view's rectangle in its parent, null while it is not mounted, and the props that measure
  * it. The first measurement precedes the first paint, so content that needs it appears with the view.
  */
-export function useViewRect(): [
-  ViewRect | null,
-  (event: LayoutChangeEvent) => void,
-  (view: View | null) => void,
-] {
+export function useViewRect(): [ViewRect | null, MeasuringProps] {
   const [rect, setRect] = useState<ViewRect | null>(null);
 
   const updateRect = useCallback(({ x, y, width, height }: ViewRect) => {
@@ -39,5 +40,5 @@ export function useViewRect(): [
     [updateRect],
   );
 
-  return [rect, ({ nativeEvent }) => updateRect(nativeEvent.layout), ref];
+  return [rect, { ref, onLayout: ({ nativeEvent }) => updateRect(nativeEvent.layout) }];
 }

@@ -45,7 +45,7 @@ export function ChartSurface({
   onScrub,
   ...decorations
 }: ChartSurfaceProps): ReactElement {
-  const [rect, onLayout, ref] = useViewRect();
+  const [rect, measuringProps] = useViewRect();
   const width = rect?.width;
   const { gaps, captions } = decorations;
   const layout = useMemo(() => {
@@ -105,8 +105,7 @@ export function ChartSurface({
         accessibilityActions={cursor && ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
         collapsable={false}
-        ref={ref}
-        onLayout={onLayout}
+        {...measuringProps}
         style={{ height }}
       >
         {layout && <ChartPlot layout={layout} xAxis={xAxis} yAxis={yAxis} {...decorations} />}

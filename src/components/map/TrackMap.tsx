@@ -33,10 +33,10 @@ export function TrackMap({
   const { t } = useTranslation();
   const { Renderer, hasImagery, isImageryAvailable } = useMapRenderer();
   // The controls are measured with the map, so that the scene is fitted around them only once.
-  const [rect, onLayout, ref] = useViewRect();
-  const [topLeftRect, onTopLeftLayout, topLeftRef] = useViewRect();
-  const [layerButtonRect, onLayerButtonLayout, layerButtonRef] = useViewRect();
-  const [legendRect, onLegendLayout, legendRef] = useViewRect();
+  const [rect, measuringProps] = useViewRect();
+  const [topLeftRect, topLeftProps] = useViewRect();
+  const [layerButtonRect, layerButtonProps] = useViewRect();
+  const [legendRect, legendProps] = useViewRect();
   const { width = 0, height = 0 } = rect ?? {};
   const size = useMemo(() => ({ width, height }), [width, height]);
   const controlRects = useMemo(
@@ -46,8 +46,7 @@ export function TrackMap({
 
   return (
     <View
-      ref={ref}
-      onLayout={onLayout}
+      {...measuringProps}
       role="group"
       aria-label={accessibilityLabel}
       style={[styles.map, style]}
@@ -68,21 +67,17 @@ export function TrackMap({
           />
         )}
         {topLeft && (
-          <View ref={topLeftRef} onLayout={onTopLeftLayout} style={[styles.slot, styles.topLeft]}>
+          <View {...topLeftProps} style={[styles.slot, styles.topLeft]}>
             {topLeft}
           </View>
         )}
         {legend && (
-          <View ref={legendRef} onLayout={onLegendLayout} style={[styles.slot, styles.legend]}>
+          <View {...legendProps} style={[styles.slot, styles.legend]}>
             {legend}
           </View>
         )}
         {isImageryAvailable && (
-          <View
-            ref={layerButtonRef}
-            onLayout={onLayerButtonLayout}
-            style={[styles.slot, styles.topRight]}
-          >
+          <View {...layerButtonProps} style={[styles.slot, styles.topRight]}>
             <MapChip
               isIconOnly
               icon={Layers}

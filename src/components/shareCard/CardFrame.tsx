@@ -33,11 +33,11 @@ export function CardFrame({
   cardRef,
   children,
 }: CardFrameProps): ReactElement {
-  const [rect, handleLayout] = useViewRect();
+  const [rect, measuringProps] = useViewRect();
   const scale = rect ? Math.min(rect.width / CARD_WIDTH_PT, rect.height / heightPt) : 0;
   const cardSize = { width: CARD_WIDTH_PT, height: heightPt };
   return (
-    <View testID="cardFrame" onLayout={handleLayout} style={[styles.space, style]}>
+    <View testID="cardFrame" {...measuringProps} style={[styles.space, style]}>
       {rect && (
         <View
           accessible

@@ -83,7 +83,7 @@ export function PreviewCard({ preview }: PreviewCardProps): ReactElement {
 
 function RouteDrawing({ preview: { track, analysis } }: PreviewCardProps): ReactElement {
   const height = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 104 : 190;
-  const [rect, handleLayout] = useViewRect();
+  const [rect, measuringProps] = useViewRect();
   const scene = useMemo(
     () =>
       track
@@ -93,7 +93,7 @@ function RouteDrawing({ preview: { track, analysis } }: PreviewCardProps): React
   );
   return (
     <View aria-hidden style={styles.drawingFrame}>
-      <View onLayout={handleLayout} style={{ height }}>
+      <View {...measuringProps} style={{ height }}>
         {rect && <SceneDrawing scene={scene} width={rect.width} height={rect.height} />}
       </View>
     </View>

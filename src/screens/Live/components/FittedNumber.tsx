@@ -29,7 +29,7 @@ export function FittedNumber({
   color,
   accessibilityLabel,
 }: FittedNumberProps): ReactElement {
-  const [rect, handleLayout] = useViewRect();
+  const [rect, measuringProps] = useViewRect();
   const { width = 0, height = 0 } = rect ?? {};
   // A longer value has a separator, which is half as wide as a digit.
   const widthInDigits = Math.max(digitCount, value.length - 0.5);
@@ -41,7 +41,7 @@ export function FittedNumber({
   const top = height / 2 - fontSize * (DIGIT_CENTRE_FROM_LINE_TOP + descent / 2);
 
   return (
-    <View onLayout={handleLayout} style={[styles.box, { maxHeight: maxFontSize * inkHeight }]}>
+    <View {...measuringProps} style={[styles.box, { maxHeight: maxFontSize * inkHeight }]}>
       {fontSize > 0 && (
         <Text
           aria-label={accessibilityLabel}

@@ -32,9 +32,9 @@ interface CardRouteProps extends Route {
 
 /** The driven line, coloured by speed, on a ribbon of track that fills the given space. */
 export function CardRoute({ style, ...route }: CardRouteProps): ReactElement {
-  const [rect, handleLayout] = useViewRect();
+  const [rect, measuringProps] = useViewRect();
   return (
-    <View onLayout={handleLayout} style={style}>
+    <View {...measuringProps} style={style}>
       <View style={StyleSheet.absoluteFill}>
         {rect && <RouteDrawing {...route} width={rect.width} height={rect.height} />}
       </View>
