@@ -71,7 +71,8 @@ function StandingBadge({ scoring }: BestLapSummaryProps): ReactElement | null {
   }
   if (bestLap.id === referenceLap.id) return null;
   const delta = formatDelta(bestLap.timeMs - referenceLap.timeMs);
-  return <Badge label={t('sessions.detail.gapToBest', { delta })} />;
+  const gapKey = scoring.session.source === 'own' ? 'gapToBest' : 'gapToSenderBest';
+  return <Badge label={t(`sessions.detail.${gapKey}`, { delta })} />;
 }
 
 const styles = StyleSheet.create({

@@ -31,13 +31,12 @@ interface TipRowProps extends TipListProps {
 
 export function TipList({ scoring }: TipListProps): ReactElement {
   const { t } = useTranslation();
-  const { tips, reference, noTipsReason } = scoring;
+  const { session, tips, reference, noTipsReason } = scoring;
+  const isSenderBest = reference === 'personalBest' && session.source !== 'own';
+  const referenceName = t(`tips.reference.${isSenderBest ? 'senderBest' : reference}`);
   return (
     <>
-      <SectionHeader
-        title={t('tips.title')}
-        detail={tips.length > 0 ? t(`tips.reference.${reference}`) : undefined}
-      />
+      <SectionHeader title={t('tips.title')} detail={tips.length > 0 ? referenceName : undefined} />
       {reference === 'sessionBestOffPace' && (
         <Notice icon={CloudRain} tone="warning" message={t('tips.offPace')} />
       )}
@@ -63,6 +62,7 @@ function TipRow({ scoring, tip }: TipRowProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const { formatDistance, formatSeconds, formatSpeed } = useFormatters();
+  const { affectedLapCount: affected, consideredLapCount: total } = tip;
   const values = {
     turn: tip.cornerIndex + 1,
     difference: (tip.kind === 'earlyBraking' ? formatDistance : formatSpeed)(tip.difference),
@@ -90,7 +90,9 @@ function TipRow({ scoring, tip }: TipRowProps): ReactElement {
       <View style={styles.figures}>
         <Badge tone="success" label={t('tips.worth', { time: formatSeconds(tip.gainMs) })} />
         <Text variant="footnote" color="secondaryText">
-          {t('tips.frequency', { affected: tip.affectedLapCount, count: tip.consideredLapCount })}
+          {affected > 1
+            ? t('tips.averageFrequency', { affected, total })
+            : t('tips.frequency', { affected, count: total })}
         </Text>
       </View>
     </Touchable>
