@@ -68,6 +68,18 @@ test("a sector's sheet shows its tags", async ({ app, t }) => {
   await expect(app.getDialog()).toContainText(t('tips.tag.earlyBraking'));
 });
 
+test("a sector's sheet opens Compare on that sector", async ({ app, t }) => {
+  await openAfterPersonalBest(app, EARLY_BRAKING_SCRIPT);
+  await app.getButton(matchSubstring(t('sessions.sector.title', { number: 1 }))).click();
+
+  await app
+    .getDialog()
+    .getByRole('button', { name: t('sessions.laps.compare') })
+    .click();
+
+  await expect(app.getButton(t('compare.focus.next.sector'))).toBeVisible();
+});
+
 test('a tip opens Compare on its corner', async ({ app, page, t }) => {
   await openAfterPersonalBest(app, EARLY_BRAKING_SCRIPT);
 

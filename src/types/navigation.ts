@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { SegmentId } from './comparison';
+
 export type TabParamList = {
   Garage: undefined;
   Sessions: undefined;
@@ -18,7 +20,7 @@ export type RootStackParamList = {
   VehicleDetail: { vehicleId: string };
   SessionDetail: { sessionId: string };
   /** A missing lap id is filled with a useful default. */
-  Compare: { sessionId: string; lapAId?: string; lapBId?: string; cornerIndex?: number };
+  Compare: { sessionId: string; lapAId?: string; lapBId?: string; focus?: SegmentId };
   Replay: { sessionId: string; lapId?: string };
   /** `sessionId` is the session whose laps are previewed; without `trackId` it has no track yet. */
   TrackSetup: { trackId?: string; sessionId?: string };

@@ -11,7 +11,7 @@ import { CircuitIllustration } from './CircuitIllustration';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
-interface EmptyStateAction {
+export interface EmptyStateAction {
   label: string;
   icon?: LucideIcon;
   onPress: () => void;

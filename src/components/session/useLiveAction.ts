@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
-import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { EmptyState } from '@/components/common/EmptyState';
+import type { EmptyStateAction } from '@/components/common/EmptyState';
 
 /** The action of an empty state that is filled by recording a session. */
-export function useLiveAction(): ComponentProps<typeof EmptyState>['action'] {
+export function useLiveAction(): EmptyStateAction {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return {

@@ -53,7 +53,10 @@ async function layOutComparison(): Promise<void> {
 
 async function openComparison(script: RecordingScript, cornerIndex?: number): Promise<void> {
   const sessionId = await library.saveRecording(simulateRecording(script));
-  await renderScreen({ sessionId, cornerIndex });
+  await renderScreen({
+    sessionId,
+    focus: cornerIndex === undefined ? undefined : { kind: 'corner', index: cornerIndex },
+  });
   await layOutComparison();
 }
 

@@ -80,7 +80,7 @@ function CompareContent({ catalog, params }: CompareContentProps): ReactElement 
       <ComparisonLoader
         layout={track.layout}
         pair={pair}
-        initialCornerIndex={params.cornerIndex}
+        initialFocus={params.focus}
         onChooseLap={openPicker}
       />
       {pickerSide && (

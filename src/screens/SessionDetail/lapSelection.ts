@@ -45,6 +45,6 @@ export function getTipCompareParams(
     sessionId: scoring.session.id,
     lapAId: scoring.tipReferenceLap?.id,
     lapBId: scoring.laps.find((lap) => lap.number === tip.exampleLapNumber)?.id,
-    cornerIndex: tip.cornerIndex,
+    focus: { kind: 'corner', index: tip.cornerIndex },
   };
 }

@@ -19,7 +19,7 @@ import { LapSelectors } from './LapSelectors';
 interface ComparisonLoaderProps {
   layout: TrackLayout;
   pair: LapPair<LapOption>;
-  initialCornerIndex?: number;
+  initialFocus?: SegmentId;
   onChooseLap: (side: LapSide) => void;
 }
 
@@ -27,16 +27,14 @@ interface ComparisonLoaderProps {
 export function ComparisonLoader({
   layout,
   pair,
-  initialCornerIndex,
+  initialFocus,
   onChooseLap,
 }: ComparisonLoaderProps): ReactElement {
   const { t } = useTranslation();
   const { deviceControls } = useAppRuntime().adapters;
   const { getSessionErrorMessage } = useSessionLabels();
   const { data: comparison, error, refetch } = useComparison(layout, pair);
-  const [focusId, setFocusId] = useState<SegmentId | null>(
-    initialCornerIndex === undefined ? null : { kind: 'corner', index: initialCornerIndex },
-  );
+  const [focusId, setFocusId] = useState(initialFocus ?? null);
   const selectors = <LapSelectors pair={pair} onPress={onChooseLap} />;
 
   function handleFocus(segment: SegmentId | null): void {

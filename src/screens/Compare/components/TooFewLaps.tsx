@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { ScreenScrollView } from '@/components/common/ScreenScrollView';
+import { useLiveAction } from '@/components/session/useLiveAction';
 
 interface TooFewLapsProps {
   /** A received session cannot gain laps, so it offers its replay instead. */
@@ -14,6 +15,7 @@ interface TooFewLapsProps {
 export function TooFewLaps({ receivedSessionId }: TooFewLapsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const liveAction = useLiveAction();
   const content = receivedSessionId
     ? {
         message: t('compare.empty.receivedMessage'),
@@ -24,15 +26,7 @@ export function TooFewLaps({ receivedSessionId }: TooFewLapsProps): ReactElement
       }
     : {
         message: t('compare.empty.message'),
-        action: {
-          label: t('compare.empty.record'),
-          onPress: () =>
-            navigation.navigate(
-              'Tabs',
-              { screen: 'Live', params: { mode: 'laps' } },
-              { pop: true },
-            ),
-        },
+        action: { ...liveAction, label: t('compare.empty.record') },
         secondaryAction: {
           label: t('sessions.list.import'),
           onPress: () => navigation.navigate('Import'),

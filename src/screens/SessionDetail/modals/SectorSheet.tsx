@@ -49,7 +49,10 @@ export function SectorSheet({
 
   function openCompare(): void {
     onClose();
-    navigation.navigate('Compare', getCompareParams(scoring, lap));
+    navigation.navigate('Compare', {
+      ...getCompareParams(scoring, lap),
+      focus: { kind: 'sector', index: sectorIndex },
+    });
   }
 
   return (
