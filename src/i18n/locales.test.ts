@@ -48,6 +48,9 @@ describe.each(LANGUAGES)('%s', (language) => {
           'ios.NSBluetoothAlwaysUsageDescription',
         ),
         NSPhotoLibraryUsageDescription: translations.get('ios.NSPhotoLibraryUsageDescription'),
+        NSPhotoLibraryAddUsageDescription: translations.get(
+          'ios.NSPhotoLibraryAddUsageDescription',
+        ),
       },
     });
   });
