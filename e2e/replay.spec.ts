@@ -127,11 +127,12 @@ test('absent channels are hidden', async ({ app, page, t }) => {
 
 test('a missing sample file gives a clear message', async ({ app, page, t }) => {
   await app.open(SEED);
-  await openSessionCard(app, BIKE.name);
-  await expect(app.getButton(t('sessions.detail.replay'))).toBeEnabled();
+  await openReplay(app, t);
+  await expect(getReadout(app, 'time')).toBeVisible();
 
   await deleteStoredFiles(page);
-  await app.getButton(t('sessions.detail.replay')).click();
+  await app.getButton(t('replay.chooseLap')).click();
+  await page.getByRole('radio', { name: t('sessions.lap', { number: 2 }) }).click();
 
   await expect(app.getText(t('sessions.fileFault.missing'))).toBeVisible();
 });
